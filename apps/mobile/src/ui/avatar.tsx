@@ -1,0 +1,70 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from './text';
+import { AVATAR_GRADIENTS, RADII, type Gradient } from './tokens';
+
+const LARGE_INITIAL_SIZE = 72;
+
+interface AvatarProps {
+  name: string;
+  uri?: string | null;
+  /** Selects the gradient. Defaults to `name`. */
+  seed?: string;
+  /** `tile` is a rounded portrait at the parent's width; `fill` covers the parent. */
+  variant?: 'circle' | 'tile' | 'fill';
+  /** The diameter of the `circle` variant. */
+  size?: number;
+}
+
+export function Avatar({ name, uri, seed = name, variant = 'circle', size = 48 }: AvatarProps): ReactNode {
+  const [failedUri, setFailedUri] = useState<string>();
+  const isCircle = variant === 'circle';
+  const fontSize = isCircle ? Math.round(size * 0.38) : LARGE_INITIAL_SIZE;
+  return (
+    <LinearGradient
+      aria-hidden
+      colors={selectGradient(seed)}
+      start={{ x: 0.2, y: 0 }}
+      end={{ x: 0.8, y: 1 }}
+      style={[styles.avatar, styles[variant], isCircle && { width: size, height: size }]}
+    >
+      {uri && uri !== failedUri ? (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          contentFit="cover"
+          accessibilityLabel=""
+          onError={() => setFailedUri(uri)}
+          style={styles.fill}
+        />
+      ) : (
+        <Text
+          variant={isCircle ? 'label' : 'display'}
+          color="onInverse"
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * 1.3 }}
+        >
+          {getInitial(name)}
+        </Text>
+      )}
+    </LinearGradient>
+  );
+}
+
+function getInitial(name: string): string {
+  return Array.from(name.trim())[0]?.toUpperCase() ?? '';
+}
+
+function selectGradient(seed: string): Gradient {
+  const checksum = Array.from(seed).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return AVATAR_GRADIENTS[checksum % AVATAR_GRADIENTS.length] ?? AVATAR_GRADIENTS[0];
+}
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  circle: { borderRadius: RADII.full },
+  tile: { width: '100%', aspectRatio: 0.92, borderRadius: RADII.card },
+  fill: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+});

@@ -1,0 +1,96 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { playHaptic } from './haptics';
+import { Icon } from './icon';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { RADII, type ColorName } from './tokens';
+import { Touchable } from './touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'inverse' | 'text';
+
+const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
+  primary: { foreground: 'onAccent', background: 'accent' },
+  secondary: { foreground: 'text', background: 'surfaceRaised' },
+  danger: { foreground: 'danger', background: 'dangerTint' },
+  inverse: { foreground: 'onInverse', background: 'inverse' },
+  text: { foreground: 'accentText' },
+};
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: LucideIcon;
+  isCompact?: boolean;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  hasHaptic?: boolean;
+  /** The share of a parent `Row` that the button fills. */
+  flex?: number;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact,
+  isLoading = false,
+  isDisabled,
+  hasHaptic,
+  flex,
+  'aria-label': accessibleName = label,
+  style,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = VARIANT_COLORS[variant];
+
+  function handlePress(): void {
+    if (hasHaptic) playHaptic('impact');
+    onPress();
+  }
+
+  return (
+    <Touchable
+      aria-label={accessibleName}
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
+      onPress={handlePress}
+      style={[
+        styles.button,
+        isCompact ? styles.compact : styles.regular,
+        background ? { backgroundColor: colors[background] } : styles.unfilled,
+        flex !== undefined && [styles.flexible, { flex }],
+        isLoading && styles.loading,
+        style,
+      ]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {!isLoading && icon && <Icon icon={icon} size={18} color={foreground} />}
+      <Text variant={isCompact ? 'control' : 'label'} color={foreground} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    maxWidth: '100%',
+    paddingVertical: 4,
+    borderRadius: RADII.sheet,
+  },
+  regular: { minHeight: 54, paddingHorizontal: 28 },
+  compact: { paddingHorizontal: 18 },
+  flexible: { paddingHorizontal: 8 },
+  unfilled: { paddingHorizontal: 4 },
+  loading: { opacity: 0.85 },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { FieldError } from './field-error';
+import { SelectionIndicator } from './selection-indicator';
+import { Stack } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface CheckboxProps {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  error?: string;
+  isDisabled?: boolean;
+}
+
+export function Checkbox({ label, value, onChange, error, isDisabled }: CheckboxProps): ReactNode {
+  return (
+    <Stack gap={4}>
+      <Touchable
+        role="checkbox"
+        aria-label={label}
+        aria-checked={value}
+        isDisabled={isDisabled}
+        onPress={() => onChange(!value)}
+        style={styles.row}
+      >
+        <SelectionIndicator shape="square" isSelected={value} />
+        <Text>{label}</Text>
+      </Touchable>
+      <FieldError message={error} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+});

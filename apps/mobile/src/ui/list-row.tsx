@@ -1,0 +1,81 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
+import { IconCircle } from './icon-circle';
+import { Stack } from './stack';
+import { Text } from './text';
+import type { ColorName, Tone } from './tokens';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  /** Drawn in an `IconCircle`. Use `leading` for an avatar or a bare icon. */
+  icon?: LucideIcon;
+  iconTone?: Tone;
+  leading?: ReactNode;
+  value?: string;
+  valueColor?: ColorName;
+  /** A `Switch`, `Badge` or `Button`. Omit `onPress` when it is a control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true when `onPress` is set. */
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+  'aria-label'?: string;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  icon,
+  iconTone,
+  leading,
+  value,
+  valueColor,
+  trailing,
+  onPress,
+  hasChevron = onPress !== undefined,
+  isDisabled,
+  'aria-label': accessibleName,
+}: ListRowProps): ReactNode {
+  const hasBoldTitle = Boolean(icon || leading || subtitle);
+  const content = (
+    <>
+      {icon ? <IconCircle icon={icon} tone={iconTone} /> : leading}
+      <Stack flex={1}>
+        <Text variant={hasBoldTitle ? 'label' : 'body'} color={titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {value ? (
+        <Text variant="bodyStrong" color={valueColor} align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable aria-label={accessibleName} isDisabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 12 },
+  value: { maxWidth: '55%' },
+});

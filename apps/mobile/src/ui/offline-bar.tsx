@@ -1,0 +1,50 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Icon } from './icon';
+import { Row } from './row';
+import { Text } from './text';
+import { createThemedStyles } from './theme';
+import { SCREEN_MARGIN } from './tokens';
+
+const MINUTE_MS = 60_000;
+
+export function OfflineBar({ updatedAtMs }: { updatedAtMs?: number }): ReactNode {
+  const styles = useStyles();
+  const [nowMs, setNowMs] = useState(Date.now);
+
+  useEffect(() => {
+    const interval = setInterval(() => setNowMs(Date.now()), MINUTE_MS);
+    return () => clearInterval(interval);
+  }, []);
+
+  return (
+    <Row accessible role="status" aria-live="polite" justify="center" isWrapping style={styles.bar}>
+      <Icon icon={WifiOff} size={16} color="warning" />
+      <Text variant="captionStrong" color="warning">
+        {"You're offline"}
+      </Text>
+      {updatedAtMs ? (
+        <Text variant="caption" color="warning">{`Updated ${formatAge(nowMs - updatedAtMs)}`}</Text>
+      ) : null}
+    </Row>
+  );
+}
+
+function formatAge(ageMs: number): string {
+  const minuteCount = Math.floor(ageMs / MINUTE_MS);
+  const hourCount = Math.floor(minuteCount / 60);
+  if (minuteCount < 1) return 'just now';
+  if (hourCount < 1) return `${minuteCount} min ago`;
+  if (hourCount < 48) return `${hourCount} h ago`;
+  return `${Math.floor(hourCount / 24)} days ago`;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    rowGap: 0,
+    marginBottom: 4,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 9,
+    backgroundColor: colors.warningTint,
+  },
+}));

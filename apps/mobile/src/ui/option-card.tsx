@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { IconCircle } from './icon-circle';
+import { SelectionIndicator } from './selection-indicator';
+import { Stack } from './stack';
+import { Text } from './text';
+import { createThemedStyles } from './theme';
+import { RADII } from './tokens';
+import { Touchable } from './touchable';
+
+interface OptionCardProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  isSelected: boolean;
+  onPress: () => void;
+  isDisabled?: boolean;
+}
+
+/** One option of a radio group. */
+export function OptionCard({ title, subtitle, icon, isSelected, onPress, isDisabled }: OptionCardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.card, isSelected && styles.selected]}
+    >
+      {icon && <IconCircle icon={icon} />}
+      <Stack flex={1} gap={2}>
+        <Text variant="label">{title}</Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      <SelectionIndicator shape="circle" isSelected={isSelected} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 14,
+    borderWidth: 1.5,
+    borderRadius: RADII.card,
+    borderColor: colors.surfaceBorder,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.accent },
+}));

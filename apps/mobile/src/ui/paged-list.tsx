@@ -1,0 +1,104 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { CardListSkeleton } from './card-list-skeleton';
+import { GroupedCell } from './grouped-cell';
+import { NextPageFooter, type NextPageState } from './next-page-footer';
+import { QueryFallback, type QueryState } from './query-fallback';
+import { Stack } from './stack';
+import { SCREEN_MARGIN } from './tokens';
+import { useBottomInset } from './use-bottom-inset';
+import { useRefreshControl } from './use-refresh-control';
+
+/** Half of the gap between two columns. */
+const CELL_PADDING = 6;
+
+interface PagedQuery<Item> extends QueryState, NextPageState {
+  data: { pages: readonly { items: readonly Item[] }[] } | undefined;
+  hasNextPage: boolean;
+}
+
+interface PagedListProps<Item> {
+  /** The result of `useInfiniteQuery`. */
+  query: PagedQuery<Item>;
+  renderItem: (item: Item, index: number) => ReactNode;
+  getKey: (item: Item) => string;
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  /** Scrolls with the list and stays mounted in every state. */
+  header?: ReactNode;
+  numColumns?: number;
+  rowGap?: number;
+  /** Draws the items as rows of one card. */
+  isGrouped?: boolean;
+}
+
+/** A virtualized list with its own margins. Mount it in `<Screen layout="fixed">`. */
+export function PagedList<Item>({
+  query,
+  renderItem,
+  getKey,
+  empty,
+  skeleton = <CardListSkeleton />,
+  header,
+  numColumns,
+  rowGap = 12,
+  isGrouped,
+}: PagedListProps<Item>): ReactNode {
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(query.refetch);
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+
+  function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+    const content = renderItem(item, index);
+    return (
+      <View style={{ paddingHorizontal: CELL_PADDING, paddingBottom: isGrouped ? 0 : rowGap }}>
+        {isGrouped ? (
+          <GroupedCell isFirst={index === 0} isLast={index === items.length - 1}>
+            {content}
+          </GroupedCell>
+        ) : (
+          content
+        )}
+      </View>
+    );
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderCell}
+      keyExtractor={getKey}
+      numColumns={numColumns}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      // With the default, an item inserted at index 0 is placed above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingHorizontal: SCREEN_MARGIN - CELL_PADDING,
+        paddingBottom: bottomInset + 12,
+      }}
+      ListHeaderComponent={
+        header ? (
+          <Stack gap={14} style={{ paddingHorizontal: CELL_PADDING, paddingBottom: 14 }}>
+            {header}
+          </Stack>
+        ) : null
+      }
+      ListEmptyComponent={
+        <View style={{ flexGrow: 1, paddingHorizontal: CELL_PADDING }}>
+          {query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+        </View>
+      }
+      ListFooterComponent={<NextPageFooter query={query} />}
+    />
+  );
+}

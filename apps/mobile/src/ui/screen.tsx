@@ -1,0 +1,93 @@
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBar } from './offline-bar';
+import { OfflineContext } from './offline-context';
+import { createThemedStyles } from './theme';
+import { SCREEN_MARGIN } from './tokens';
+import { useBottomInset } from './use-bottom-inset';
+import { useRefreshControl } from './use-refresh-control';
+
+const FOOTER_PADDING = 14;
+/** The space kept below the caret for the field's frame and its error. */
+const CARET_MARGIN = 56;
+
+interface ScreenProps {
+  /** A `LargeHeader` or a `CompactHeader`. It does not scroll. */
+  header?: ReactNode;
+  /** Stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** `scroll` adds margins, gaps and keyboard avoidance. `fixed` adds none, for a `PagedList` or media. */
+  layout?: 'scroll' | 'fixed';
+  /** Draws the content without margins, under the status bar and the header. */
+  isEdgeToEdge?: boolean;
+  /** Enables pull-to-refresh in the `scroll` layout. */
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  layout = 'scroll',
+  isEdgeToEdge,
+  onRefresh,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const topInset = useSafeAreaInsets().top;
+  const bottomInset = useBottomInset();
+  const tabBarHeight = useContext(TabBarLayoutContext)?.height ?? 0;
+  const { isOffline, updatedAtMs } = useContext(OfflineContext);
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerInset = Math.max(0, bottomInset - FOOTER_PADDING);
+
+  return (
+    <View style={styles.screen}>
+      <View style={[{ paddingTop: topInset }, isEdgeToEdge && styles.floatingHeader]}>
+        {isOffline && <OfflineBar updatedAtMs={updatedAtMs} />}
+        {header}
+      </View>
+      {layout === 'scroll' ? (
+        <KeyboardAwareScrollView
+          bottomOffset={(footer ? footerHeight : 0) + CARET_MARGIN}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          style={styles.body}
+          contentContainerStyle={[
+            styles.content,
+            !isEdgeToEdge && styles.paddedContent,
+            { paddingBottom: (footer ? 0 : bottomInset) + 16 },
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: footerInset + tabBarHeight }}
+          style={[styles.footer, { paddingBottom: footerInset }]}
+        >
+          <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footerContent}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  floatingHeader: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  body: { flex: 1 },
+  content: { flexGrow: 1 },
+  paddedContent: { gap: 14, paddingTop: 2, paddingHorizontal: SCREEN_MARGIN },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.background },
+  footerContent: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingVertical: FOOTER_PADDING },
+}));

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from './theme';
+import {
+  FONT_FAMILIES,
+  MAX_FONT_SCALE,
+  REDUCED_MAX_FONT_SCALE,
+  TEXT_STYLES,
+  type ColorName,
+  type TextVariant,
+} from './tokens';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Gives all digits the same width, for timers and columns of amounts. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  isTabular,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const variantStyle = TEXT_STYLES[variant];
+  const isDisplayType = variantStyle.fontFamily === FONT_FAMILIES.display;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isDisplayType ? REDUCED_MAX_FONT_SCALE : MAX_FONT_SCALE}
+      style={[
+        styles.text,
+        variantStyle,
+        { color: colors[color], textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { ToastCard } from './toast-card';
+
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1, isVisible }) => <ToastCard type="success" message={text1} isVisible={isVisible} />,
+  error: ({ text1, isVisible }) => <ToastCard type="error" message={text1} isVisible={isVisible} />,
+  info: ({ text1, isVisible }) => <ToastCard type="info" message={text1} isVisible={isVisible} />,
+};
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 4} />;
+}

@@ -1,0 +1,118 @@
+import type { TextStyle } from 'react-native';
+
+const FIXED_COLORS = {
+  accent: '#6D4AFF',
+  onAccent: '#FFFFFF',
+  dangerSolid: '#D92638',
+  inverse: '#FFFFFF',
+  onInverse: '#17131F',
+  mediaScrim: 'rgba(13, 11, 18, 0.74)',
+  onMedia: '#FFFFFF',
+  backdrop: 'rgba(5, 4, 8, 0.62)',
+};
+
+export const DARK_COLORS = {
+  ...FIXED_COLORS,
+  background: '#0D0B12',
+  surface: '#1A1722',
+  surfaceBorder: '#1A1722',
+  surfaceRaised: '#262231',
+  border: '#2E2A3B',
+  controlOutline: '#6F6882',
+  text: '#F7F5FA',
+  textSecondary: '#ABA4BA',
+  accentText: '#B9A6FF',
+  accentTint: '#251C4A',
+  success: '#5FDBA0',
+  successTint: '#12302A',
+  warning: '#FFC566',
+  warningTint: '#382A14',
+  danger: '#FF8A8A',
+  dangerTint: '#3D1A20',
+  highlight: '#6B4A12',
+};
+
+export type ColorName = keyof typeof DARK_COLORS;
+export type Colors = Record<ColorName, string>;
+
+export const LIGHT_COLORS: Colors = {
+  ...FIXED_COLORS,
+  background: '#F8F7FB',
+  surface: '#FFFFFF',
+  surfaceBorder: '#E4E0EC',
+  surfaceRaised: '#EEEBF4',
+  border: '#E4E0EC',
+  controlOutline: '#918AA1',
+  text: '#17131F',
+  textSecondary: '#635C73',
+  accentText: '#5533E0',
+  accentTint: '#EDE8FF',
+  success: '#0B7048',
+  successTint: '#DDF5E9',
+  warning: '#8A5200',
+  warningTint: '#FFF0D4',
+  danger: '#BD2130',
+  dangerTint: '#FFE5E7',
+  highlight: '#FFDF9E',
+};
+
+export interface ColorPair {
+  foreground: ColorName;
+  background: ColorName;
+}
+
+export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger' | 'media';
+
+export const TONE_COLORS: Record<Tone, ColorPair> = {
+  neutral: { foreground: 'textSecondary', background: 'surfaceRaised' },
+  accent: { foreground: 'accentText', background: 'accentTint' },
+  success: { foreground: 'success', background: 'successTint' },
+  warning: { foreground: 'warning', background: 'warningTint' },
+  danger: { foreground: 'danger', background: 'dangerTint' },
+  media: { foreground: 'onMedia', background: 'mediaScrim' },
+};
+
+export type Gradient = readonly [string, string];
+
+export const ACCENT_GRADIENT: Gradient = ['#6D4AFF', '#9B3FE0'];
+
+export const AVATAR_GRADIENTS = [
+  ['#FFC2A8', '#FF8F7A'],
+  ['#D5C8FF', '#A48BFF'],
+  ['#BDF2DA', '#6FD6B0'],
+  ['#FFE6A8', '#FFC35C'],
+  ['#BFE2FF', '#7DB8FF'],
+  ['#FFCDE2', '#FF93BF'],
+] as const;
+
+export const SCREEN_MARGIN = 20;
+export const MIN_TOUCH_SIZE = 44;
+export const RADII = { field: 16, card: 20, sheet: 28, full: 999 };
+
+export const FONT_FAMILIES = {
+  display: 'BricolageGrotesque_700Bold',
+  medium: 'PlusJakartaSans_500Medium',
+  bold: 'PlusJakartaSans_700Bold',
+};
+
+export const TEXT_STYLES = {
+  display: { fontFamily: FONT_FAMILIES.display, fontSize: 40, lineHeight: 46, letterSpacing: -0.8 },
+  title: { fontFamily: FONT_FAMILIES.display, fontSize: 32, lineHeight: 36, letterSpacing: -0.6 },
+  headline: { fontFamily: FONT_FAMILIES.display, fontSize: 26, lineHeight: 32, letterSpacing: -0.4 },
+  heading: { fontFamily: FONT_FAMILIES.display, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
+  label: { fontFamily: FONT_FAMILIES.bold, fontSize: 16, lineHeight: 22 },
+  bodyLarge: { fontFamily: FONT_FAMILIES.medium, fontSize: 16, lineHeight: 24 },
+  body: { fontFamily: FONT_FAMILIES.medium, fontSize: 15, lineHeight: 22 },
+  bodyStrong: { fontFamily: FONT_FAMILIES.bold, fontSize: 15, lineHeight: 22 },
+  control: { fontFamily: FONT_FAMILIES.bold, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: FONT_FAMILIES.medium, fontSize: 13, lineHeight: 18 },
+  captionStrong: { fontFamily: FONT_FAMILIES.bold, fontSize: 13, lineHeight: 18 },
+  badge: { fontFamily: FONT_FAMILIES.bold, fontSize: 12, lineHeight: 16 },
+  tab: { fontFamily: FONT_FAMILIES.bold, fontSize: 11, lineHeight: 14 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
+
+export const MAX_FONT_SCALE = 2;
+/** Applies to display type and to labels inside controls of fixed size. */
+export const REDUCED_MAX_FONT_SCALE = 1.3;

@@ -1,0 +1,45 @@
+import { useCallback, useEffect, useId, useRef } from 'react';
+import { Keyboard } from 'react-native';
+import { ConfirmationPanel, type ConfirmationOptions } from './confirmation-panel';
+import { useOverlayRegistry } from './overlay-context';
+import { ThemeContext, useTheme } from './theme';
+
+/**
+ * Returns a function that opens a confirmation dialog. Its promise resolves to true on confirmation,
+ * and to false when the dialog is dismissed or replaced, or the calling component unmounts.
+ */
+export function useConfirmation(): (options: ConfirmationOptions) => Promise<boolean> {
+  const id = useId();
+  const theme = useTheme();
+  const { showOverlay, hideOverlay } = useOverlayRegistry();
+  const resolveRef = useRef<(isConfirmed: boolean) => void>(undefined);
+
+  const settleConfirmation = useCallback(
+    (isConfirmed: boolean) => {
+      if (!resolveRef.current) return;
+      resolveRef.current(isConfirmed);
+      resolveRef.current = undefined;
+      hideOverlay(id);
+    },
+    [hideOverlay, id],
+  );
+
+  useEffect(() => () => settleConfirmation(false), [settleConfirmation]);
+
+  return useCallback(
+    (options) => {
+      settleConfirmation(false);
+      Keyboard.dismiss();
+      const content = (
+        <ThemeContext value={theme}>
+          <ConfirmationPanel {...options} onAnswer={settleConfirmation} />
+        </ThemeContext>
+      );
+      showOverlay({ id, content, onClose: () => settleConfirmation(false) });
+      return new Promise((resolve) => {
+        resolveRef.current = resolve;
+      });
+    },
+    [id, settleConfirmation, showOverlay, theme],
+  );
+}
