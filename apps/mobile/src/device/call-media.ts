@@ -67,7 +67,7 @@ export interface CallMediaService {
   /** Opens the front camera and the microphone. */
   openLocalStream(): Promise<LocalStream>;
   StreamView: ComponentType<StreamViewProps>;
-  /** Routes call audio to a connected headset, or otherwise to the loudspeaker. */
+  /** Routes call audio to a connected headset, or otherwise to the loudspeaker. Call it after `openLocalStream`. */
   startAudioSession(): void;
   stopAudioSession(): void;
   /** `true` forces the loudspeaker; `false` selects a connected headset or the earpiece. */

@@ -41,3 +41,8 @@ export interface FileService {
   /** Downloads to a temporary file that the caller deletes. Rejects on a non-2xx status, a network error or an abort. */
   downloadFile(options: DownloadOptions): Promise<LocalFile>;
 }
+
+/** Returns the completed fraction of a transfer. `totalBytes` is not positive when there is no Content-Length. */
+export function calculateProgress(transferredBytes: number, totalBytes: number): number {
+  return totalBytes > 0 ? Math.min(transferredBytes / totalBytes, 1) : 0;
+}

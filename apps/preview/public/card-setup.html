@@ -1,0 +1,3 @@
+<!doctype html>
+<!-- The card page redirects here when it finishes; src/device/card-page.ts then closes the frame. -->
+<title>Card setup finished</title>
