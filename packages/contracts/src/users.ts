@@ -44,3 +44,10 @@ export const updateCurrentUserEndpoint = defineEndpoint({
   body: z.object({ displayName: displayNameSchema }),
   response: userSchema,
 });
+
+export const deleteAccountEndpoint = defineEndpoint({
+  method: 'DELETE',
+  path: '/v1/me',
+  summary: 'Delete the account, its content and its personal data',
+  access: 'user',
+});
