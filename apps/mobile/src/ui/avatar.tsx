@@ -1,14 +1,18 @@
+import { getSizedAvatarUrl } from '@reach/contracts/avatars';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { Text } from './text';
 import { AVATAR_GRADIENTS, RADII, type Gradient } from './tokens';
 
 const LARGE_INITIAL_SIZE = 72;
+/** The typical widths, in points, of the variants that take their size from the parent. */
+const NOMINAL_WIDTHS = { tile: 180, fill: 390 };
 
 interface AvatarProps {
   name: string;
+  /** An `avatarUrl` from the server. */
   uri?: string | null;
   /** Selects the gradient. Defaults to `name`. */
   seed?: string;
@@ -22,6 +26,7 @@ export function Avatar({ name, uri, seed = name, variant = 'circle', size = 48 }
   const [failedUri, setFailedUri] = useState<string>();
   const isCircle = variant === 'circle';
   const fontSize = isCircle ? Math.round(size * 0.38) : LARGE_INITIAL_SIZE;
+  const pixelSize = PixelRatio.getPixelSizeForLayoutSize(isCircle ? size : NOMINAL_WIDTHS[variant]);
   return (
     <LinearGradient
       aria-hidden
@@ -32,7 +37,7 @@ export function Avatar({ name, uri, seed = name, variant = 'circle', size = 48 }
     >
       {uri && uri !== failedUri ? (
         <Image
-          source={{ uri }}
+          source={{ uri: getSizedAvatarUrl(uri, pixelSize) }}
           recyclingKey={uri}
           contentFit="cover"
           accessibilityLabel=""

@@ -20,7 +20,7 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
       <Screen>
         <ErrorState
           title="Something went wrong"
-          message="Reach couldn't show this screen. Try again, or restart the app."
+          message="We couldn't show this screen. Try again, or restart the app."
           onRetry={() => this.setState({ hasError: false })}
         />
       </Screen>

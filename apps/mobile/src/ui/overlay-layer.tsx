@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Overlay } from './overlay-context';
 import { createThemedStyles } from './theme';
 
@@ -19,7 +19,7 @@ interface OverlayLayerProps extends Overlay {
 export function OverlayLayer({ id, content, onClose, isOpen, isActive, onExited }: OverlayLayerProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height } = useSafeAreaFrame();
   const progress = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - progress.get()) * height }] }));

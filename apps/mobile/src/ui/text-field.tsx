@@ -1,3 +1,4 @@
+import { countCodePoints } from '@reach/contracts/text';
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
@@ -52,6 +53,7 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const characterCount = countCodePoints(value);
   const frameStyle = [fieldStyles.frame, isFocused && fieldStyles.focused, Boolean(error) && fieldStyles.invalid];
 
   const input = (
@@ -92,8 +94,8 @@ export function TextField({
             {input}
           </View>
           {characterLimit !== undefined && (
-            <Text variant="caption" color={value.length > characterLimit ? 'danger' : 'textSecondary'} align="right">
-              {`${value.length.toLocaleString('en')} / ${characterLimit.toLocaleString('en')}`}
+            <Text variant="caption" color={characterCount > characterLimit ? 'danger' : 'textSecondary'} align="right">
+              {`${characterCount.toLocaleString('en')} / ${characterLimit.toLocaleString('en')}`}
             </Text>
           )}
         </View>
