@@ -1,0 +1,51 @@
+import { createAlternation, splitWords } from '../text/patterns';
+
+/** After a number and a name, these words nearly always mean a street. */
+const PRIMARY_TYPES = `
+  street st str strt stret steet road rd raod avenue ave av avenu crescent cres cresent boulevard blvd lane ln
+  terrace tce pde highway hwy parkway pkwy esplanade mews wynd marg salai cct crt cir cl
+`;
+/** Street types that are also everyday words or abbreviations. */
+const AMBIGUOUS_TYPES = `
+  drive dr drv place pl court ct close way wy parade circuit circle grove gr gve square sq trail trl gardens gdns
+  rise row quay loop promenade freeway fwy expressway turnpike pike plaza alley ter terr cr esp broadway croft
+`;
+/** Words that end a street name only when other evidence is present. */
+const RARE_TYPES = `
+  walk hill park green view vale heights hts ridge creek glen glade gate chase cove crossing bend run pass path point
+  track link mall market arcade approach outlook retreat vista common commons end field fields meadow meadows wharf
+  yard bank brae strand landing hollow trace ramble circus bay valley manor side line
+`;
+
+const TYPE_WEIGHTS = new Map([
+  ...splitWords(PRIMARY_TYPES).map((type) => [type, 2] as const),
+  ...splitWords(AMBIGUOUS_TYPES).map((type) => [type, 1] as const),
+  ...splitWords(RARE_TYPES).map((type) => [type, -1] as const),
+]);
+const LOOKALIKE_LETTERS = new Map(Object.entries({ 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's', 7: 't', $: 's', '@': 'a' }));
+
+export const STREET_TYPE = createAlternation(PRIMARY_TYPES + AMBIGUOUS_TYPES);
+
+/** A street type and a following word that gives it another meaning. */
+export const COMPOUND_NOUN = new RegExp(
+  `^${createAlternation(String.raw`
+    road\s(?:trip|game|win|loss|race|bike|run|ride|map|rage|test|shoe|work|block|crew|case|safety|rule|sign|team|record)
+    street\s(?:food|art|artist|style|fight|fighter|race|party|parties|light|cred|wear|smart|performer|team|dog|cat|view)
+    drive[\s-](?:thru|through|in\smovie|me|each|away|home|from)
+    court\s(?:case|date|order|appearance|hearing|side|press|shot|room|session|battle|time)
+    place\s(?:finish|medal|ribbon|trophy|to\s(?:be|go|eat|visit|live|start)|i\s|you\s|u\s)
+    way\s(?:tie|too|to|of|more|less|better|back|out|before|ahead|street|split|trip|ticket|up|down|off)
+    close\s(?:to|call|friend|mate|game|loss|win|up|one|grip|match|race|second)
+    lane\s(?:highway|road|pool|change|swim)
+    circuit\s(?:race|training|breaker|workout|board)
+    square\s(?:met(?:er|re)|f[eo]{2}t|mile|k|kilomet(?:er|re)|inch|meal|yard)
+    trail\s(?:run|race|shoe|mix|ride|marathon)
+    dr\.?\s(?:who|pepper|dre|seuss|strange|marten|phil|appointment|visit)
+    st\.?\s(?:patrick|bernard|place)
+  `)}(?:e?s)?\\b`,
+);
+
+/** Returns how strongly `word` indicates a street, or undefined if it is no street type. Accepts "r0ad" and "str33t". */
+export function getStreetTypeWeight(word: string): number | undefined {
+  return TYPE_WEIGHTS.get(word.replace(/[\d$@]/g, (character) => LOOKALIKE_LETTERS.get(character) ?? character));
+}

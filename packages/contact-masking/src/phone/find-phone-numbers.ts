@@ -1,0 +1,93 @@
+import type { NormalizedText } from '../text/normalize-text';
+import type { Span } from '../text/span';
+import { findPhoneCandidates, type PhoneCandidate } from './candidates';
+import { getNumberContext } from './number-context';
+import { hasConventionalFormat, matchesNumberingPlan } from './numbering-plans';
+import { isNumberSeries } from './quantities';
+
+const PLUS_PREFIX = /(?:\(?\+ ?\(?|\bplus[ -]?)$/;
+const MAX_PLUS_PREFIX_LENGTH = 6;
+
+function getPlusPrefix(text: string, { start }: Span): string {
+  return PLUS_PREFIX.exec(text.slice(Math.max(0, start - MAX_PLUS_PREFIX_LENGTH), start))?.[0] ?? '';
+}
+
+function isSeries({ groupedDigits }: PhoneCandidate): boolean {
+  return isNumberSeries(groupedDigits.split(' '));
+}
+
+/** "0491 570 006", "(312) 555-0147", "+44 7700 900461". */
+function isConventionalNumber(text: string, candidate: PhoneCandidate): boolean {
+  if (!hasConventionalFormat(candidate.digits, candidate.groupedDigits)) return false;
+  if (getPlusPrefix(text, candidate)) return true;
+  if (text.startsWith('one ', candidate.start)) return false;
+  const context = getNumberContext(text, candidate);
+  if (context === 'phone') return true;
+  if (context === 'labelled') return /^04\d\d \d{3} \d{3}$/.test(candidate.groupedDigits);
+  const hasDistinctiveFormat = /^0|^1[38]00 |^(?:1 )?\d{3} \d{3} \d{4}$/.test(candidate.groupedDigits);
+  return !isSeries(candidate) && (hasDistinctiveFormat || (context === 'unknown' && candidate.isDelimited));
+}
+
+/** "+33 1 99 00 12 34": any country. */
+function isInternationalNumber(text: string, candidate: PhoneCandidate): boolean {
+  if (!candidate.isDelimited || candidate.digits.length < 10 || !getPlusPrefix(text, candidate)) return false;
+  return !text.slice(candidate.start, candidate.end).includes('+') && getNumberContext(text, candidate) !== 'labelled';
+}
+
+/** "04 91 57 00 06", "3 1 2 5 5 5 0 1 4 7": a complete number with unusual grouping. */
+function isRegroupedNumber(text: string, candidate: PhoneCandidate): boolean {
+  if (!candidate.isDelimited || !matchesNumberingPlan(candidate.digits)) return false;
+  const context = getNumberContext(text, candidate);
+  if (context !== 'unknown') return context === 'phone';
+  // Values in an ordinary list have no leading zero, and a long list is rarely all single digits.
+  const isUnlikeList = /\b0\d|^0|^(?:\d )+\d$/.test(candidate.groupedDigits) || candidate.numberWordCount >= 2;
+  return isUnlikeList && !isSeries(candidate);
+}
+
+/** "five five five oh one six four": mostly words, whether or not the number is complete. */
+function isSpelledNumber(text: string, candidate: PhoneCandidate): boolean {
+  if (!candidate.isDelimited || candidate.numberWordCount < 5 || candidate.digits.length < 7) return false;
+  const isCounting = /1 2 3 4|5 6 7 8|4 3 2 1/.test(candidate.groupedDigits) && !candidate.digits.startsWith('0');
+  if (isCounting || isSeries(candidate)) return false;
+  return (
+    matchesNumberingPlan(candidate.digits) ||
+    (candidate.numberWordCount >= 7 && getNumberContext(text, candidate) === 'unknown')
+  );
+}
+
+/** "ring 5550 1234", "555-0164": an incomplete number needs a cue, or the North American local format. */
+function isLocalNumber(text: string, candidate: PhoneCandidate): boolean {
+  if (!candidate.isDelimited || !/^\d{7,13}$|^13\d{4}$/.test(candidate.digits) || isSeries(candidate)) return false;
+  const context = getNumberContext(text, candidate);
+  if (context !== 'unknown') return context === 'phone';
+  return /^[2-9]\d\d-(?!\d\d[05]0|1)\d{4}$|^[2-9]\d{2,3}[ .]0\d\d[1-9]$/.test(
+    text.slice(candidate.start, candidate.end),
+  );
+}
+
+/** In order of precedence: of two overlapping candidates, the one that an earlier rule accepts is the number. */
+const RULES = [isConventionalNumber, isInternationalNumber, isRegroupedNumber, isSpelledNumber, isLocalNumber];
+
+/** Extends `span` over a leading plus sign, and over brackets that are closed or opened inside it. */
+function includePunctuation(text: string, span: Span): Span {
+  const numberText = text.slice(span.start, span.end);
+  const hasOpeningBracket = /[([]/.test(text.charAt(span.start - 1)) && /^[^([]*[)\]]/.test(numberText);
+  const hasClosingBracket = /[)\]]/.test(text.charAt(span.end)) && /[([][^)\]]*$/.test(numberText);
+  const prefixLength = getPlusPrefix(text, span).length || Number(hasOpeningBracket);
+  return { start: span.start - prefixLength, end: span.end + Number(hasClosingBracket) };
+}
+
+export function findPhoneNumbers({ text }: NormalizedText): Span[] {
+  const longestFirst = findPhoneCandidates(text).sort((left, right) => right.digits.length - left.digits.length);
+  const matchedOffsets = new Uint8Array(text.length);
+  const spans: Span[] = [];
+  for (const isPhoneNumber of RULES) {
+    for (const candidate of longestFirst) {
+      const { start, end } = candidate;
+      if (matchedOffsets.subarray(start, end).includes(1) || !isPhoneNumber(text, candidate)) continue;
+      matchedOffsets.fill(1, start, end);
+      spans.push(includePunctuation(text, candidate));
+    }
+  }
+  return spans;
+}

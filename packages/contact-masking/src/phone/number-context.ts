@@ -1,0 +1,49 @@
+import { getTextAfter, getTextBefore } from '../text/context';
+import { createAlternation, findMatches } from '../text/patterns';
+import type { Span } from '../text/span';
+import { MEASUREMENT_UNIT } from '../text/vocabulary';
+
+/**
+ * What the surrounding words say a number is. `labelled` is a direct label or unit ("order no. 123", "123 views"),
+ * and `statistic` is a nearby word about scores or measurements.
+ */
+type NumberContext = 'phone' | 'labelled' | 'statistic' | 'unknown';
+
+const PHONE_CUE = createAlternation(String.raw`
+  call ring te?xt sms dial (?:tele)?phone fone ph tel mob(?:ile)? cell landline hotline fax whats\s?app wh?atsap+ wa
+  telegram viber facetime imessage contact reach hmu bell buzz digits msg message\sme hit\sme\sup
+  (?:my|our|his|her|their|new|home|work|office|mera|s)\s(?:number|numba|num|no|line)
+`);
+const IDENTIFIER_LABEL = createAlternation(`
+  order invoice inv receipt ref reference booking confirmation tracking consignment parcel ticket serial barcode isbn
+  abn acn tfn pnr imei sku member(?:ship)? policy claim case account acct transaction txn utr id uid licen[cs]e
+  passport registration roll student customer patent model batch seed score (?<!area.|country.)code
+`);
+const STATISTIC_CUE = createAlternation(`
+  scores? scored scorecard shot innings splits? laps? reps? sets? stats figures averages? ratings? rated marks grades
+  riff tabs? frets? chords? tuning pattern sequence lotto lottery powerball odds population pi ages aged sizes?
+  measurements weights macros shifts? dates timestamp salary revenue worth owe costs? sold prices? total views streams
+`);
+
+const CUE = new RegExp(String.raw`(?<![a-z])(?:(${PHONE_CUE})|${STATISTIC_CUE}|${IDENTIFIER_LABEL})(?![a-z])`, 'g');
+const LABEL_BEFORE = new RegExp(
+  String.raw`(?:\b${IDENTIFIER_LABEL}(?: (?:number|num|no|id))?(?: is| was)?[ .:#-]{0,4}|\$ ?|\b(?:rs|inr)\.? ?|\b(?:1|one) in )$`,
+);
+const UNIT_AFTER = new RegExp(String.raw`^ ?(?!(?:am|pm|day|days|night|nights|yo)\b)${MEASUREMENT_UNIT}\b`);
+const PHONE_CUE_AFTER = new RegExp(
+  String.raw`^\W{1,4}(?:(?:is|that'?s) (?:me\b|(?:my |the |our )?${PHONE_CUE}\b)|(?:call|te?xt|ring|whatsapp) (?:me|us)\b|on whatsapp)`,
+);
+const PHONE_CUE_BEFORE = new RegExp(
+  String.raw`(?<![a-z])${PHONE_CUE}(?:[^a-z\d]{1,3}(?:me|us|him|her|them|back|on|at|is|its|it's|number|no|(?:the|my|our) [a-z]+|[a-z]+ on)){0,3}[^a-z\d]{0,5}$`,
+);
+
+/** Classifies the number at `span`. Of several cues before it, the nearest decides. */
+export function getNumberContext(text: string, span: Span): NumberContext {
+  const textBefore = getTextBefore(text, span.start);
+  const textAfter = getTextAfter(text, span.end);
+  if (LABEL_BEFORE.test(textBefore)) return 'labelled';
+  if (PHONE_CUE_BEFORE.test(textBefore) || PHONE_CUE_AFTER.test(textAfter)) return 'phone';
+  if (UNIT_AFTER.test(textAfter)) return 'labelled';
+  const nearestCue = findMatches(CUE, textBefore).at(-1);
+  return nearestCue && !nearestCue[1] ? 'statistic' : 'unknown';
+}
