@@ -1,0 +1,3 @@
+export function NotificationListener(): null {
+  return null;
+}

@@ -1,0 +1,92 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+
+import { useIsSignedIn, useSessionStage } from '../api/session';
+import { AccountScreen } from '../features/account/account-screen';
+import { DeleteAccountScreen } from '../features/account/delete-account-screen';
+import { DisplayNameScreen } from '../features/account/display-name-screen';
+import { SuspendedScreen } from '../features/account/suspended-screen';
+import { SignInCodeScreen } from '../features/auth/sign-in-code-screen';
+import { SignUpScreen } from '../features/auth/sign-up-screen';
+import { WelcomeScreen } from '../features/auth/welcome-screen';
+import { CallRoomScreen } from '../features/calls/call-room-screen';
+import { CardsScreen } from '../features/cards/cards-screen';
+import { BookCallScreen } from '../features/checkout/book-call-screen';
+import { ComposeDmScreen } from '../features/checkout/compose-dm-screen';
+import { ProfileScreen } from '../features/discovery/profile-screen';
+import { EarningsReportScreen } from '../features/earnings/earnings-report-screen';
+import { InvoiceScreen } from '../features/earnings/invoice-screen';
+import { NotificationListener } from '../features/notifications/notification-listener';
+import { NotificationSettingsScreen } from '../features/notifications/notification-settings-screen';
+import { OnboardingScreen } from '../features/onboarding/onboarding-screen';
+import { ConnectToolsScreen } from '../features/promotion/connect-tools-screen';
+import { MyRepliesScreen } from '../features/replies/my-replies-screen';
+import { RecordReplyScreen } from '../features/replies/record-reply-screen';
+import { ReplyUploadsProvider } from '../features/replies/reply-uploads-provider';
+import { ReceiptScreen } from '../features/requests/receipt-screen';
+import { RequestDetailScreen } from '../features/requests/request-detail-screen';
+import { BlockedUsersScreen } from '../features/safety/blocked-users-screen';
+import { CreatorTabs, SeekerTabs } from './role-tabs';
+import type { RootStackParamList } from './routes';
+
+const SLIDE_UP_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function renderSignedInLayout({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ReplyUploadsProvider>
+      {children}
+      <NotificationListener />
+    </ReplyUploadsProvider>
+  );
+}
+
+/** No screen is presented as a modal, because iOS draws modals outside the capture protection. */
+export function RootStack(): ReactNode {
+  const stage = useSessionStage();
+  const isSignedIn = useIsSignedIn();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }} layout={isSignedIn ? renderSignedInLayout : undefined}>
+      {stage === 'signedOut' && (
+        <>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        </>
+      )}
+      {stage === 'signUp' && <Stack.Screen name="SignUp" component={SignUpScreen} />}
+      {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+      {stage === 'suspended' && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
+      {isSignedIn && (
+        <>
+          <Stack.Screen name="Tabs" component={stage === 'creator' ? CreatorTabs : SeekerTabs} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
+          <Stack.Screen name="CallRoom" component={CallRoomScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+          <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+          <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </>
+      )}
+      {stage === 'seeker' && (
+        <>
+          <Stack.Screen name="ComposeDm" component={ComposeDmScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="BookCall" component={BookCallScreen} />
+          <Stack.Screen name="Cards" component={CardsScreen} />
+          <Stack.Screen name="Receipt" component={ReceiptScreen} />
+        </>
+      )}
+      {stage === 'creator' && (
+        <>
+          <Stack.Screen name="RecordReply" component={RecordReplyScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="MyReplies" component={MyRepliesScreen} />
+          <Stack.Screen name="EarningsReport" component={EarningsReportScreen} />
+          <Stack.Screen name="Invoice" component={InvoiceScreen} />
+          <Stack.Screen name="ConnectTools" component={ConnectToolsScreen} />
+          <Stack.Screen name="Account" component={AccountScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}
