@@ -89,6 +89,7 @@ function SingleSourceVideoView({
     seekTo(positionSec) {
       hasEndedRef.current = false;
       setPosition(videoPlayer, positionSec);
+      reportStatus();
     },
   }));
 
