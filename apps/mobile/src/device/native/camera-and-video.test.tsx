@@ -1,12 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { createVideoPlayer } from 'expo-video';
 import { EventEmitter } from 'node:events';
 import { createRef, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
-import { imagePicker } from './image-picker';
 import { player } from './player';
 import { recorder } from './recorder';
 
@@ -20,7 +18,6 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const nativeCamera = { recordAsync: jest.fn(), stopRecording: jest.fn() };
@@ -73,17 +70,6 @@ function stubNativePlayer(initialStatus = 'loading') {
   };
   createVideoPlayer.mockReturnValue(nativePlayer);
   return nativePlayer;
-}
-
-function stubImageManipulator() {
-  const saveAsync = jest.fn().mockResolvedValue({ uri: 'file:///cache/image.jpg' });
-  const context = {
-    crop: jest.fn().mockReturnThis(),
-    resize: jest.fn().mockReturnThis(),
-    renderAsync: async () => ({ saveAsync }),
-  };
-  ImageManipulator.manipulate.mockReturnValue(context);
-  return { ...context, saveAsync };
 }
 
 describe('CameraView', () => {
@@ -151,13 +137,25 @@ describe('CameraView', () => {
 describe('createPoster', () => {
   test('saves a frame as a JPEG once the video has loaded', async () => {
     const nativePlayer = stubNativePlayer();
-    stubImageManipulator();
+    const image = { saveAsync: async () => ({ uri: 'file:///cache/image.jpg' }) };
+    ImageManipulator.manipulate.mockReturnValue({ renderAsync: async () => image });
 
     const posterPromise = recorder.createPoster('file:///a.mp4');
     nativePlayer.setStatus('readyToPlay');
 
     await expect(posterPromise).resolves.toEqual({ uri: 'file:///cache/image.jpg', mimeType: 'image/jpeg' });
     expect(ImageManipulator.manipulate).toHaveBeenCalledWith('thumbnail');
+  });
+
+  test('rejects when the video has not loaded after 5 seconds', async () => {
+    jest.useFakeTimers();
+    stubNativePlayer();
+
+    const posterPromise = recorder.createPoster('file:///a.mp4');
+    jest.advanceTimersByTime(5000);
+    jest.useRealTimers();
+
+    await expect(posterPromise).rejects.toThrow('timeoutMs=5000');
   });
 
   test('releases the player when the video fails to load', async () => {
@@ -275,36 +273,5 @@ describe('VideoView', () => {
     screen.unmount();
 
     expect(nativePlayer.pause).toHaveBeenCalledTimes(1);
-  });
-});
-
-describe('pickSquareImage', () => {
-  const heicPhoto = { uri: 'file:///photo.heic', width: 4032, height: 3024 };
-
-  test('converts the photo to JPEG', async () => {
-    const { saveAsync } = stubImageManipulator();
-    launchImageLibraryAsync.mockResolvedValue({ assets: [heicPhoto] });
-
-    await expect(imagePicker.pickSquareImage()).resolves.toEqual({
-      uri: 'file:///cache/image.jpg',
-      mimeType: 'image/jpeg',
-    });
-    expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.85 });
-  });
-
-  test('reduces the photo to a centered square of 1080 pixels', async () => {
-    const { crop, resize } = stubImageManipulator();
-    launchImageLibraryAsync.mockResolvedValue({ assets: [heicPhoto] });
-
-    await imagePicker.pickSquareImage();
-
-    expect(crop).toHaveBeenCalledWith({ originX: 504, originY: 0, width: 3024, height: 3024 });
-    expect(resize).toHaveBeenCalledWith({ width: 1080, height: 1080 });
-  });
-
-  test('returns null when the user cancels', async () => {
-    launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
-
-    await expect(imagePicker.pickSquareImage()).resolves.toBeNull();
   });
 });

@@ -12,6 +12,7 @@ import { saveJpeg } from './jpeg';
 const VIDEO_BITS_PER_SECOND = 2_500_000;
 /** Past the camera's exposure ramp, and within the shortest valid reply. */
 const POSTER_TIME_SEC = 0.5;
+const VIDEO_LOAD_TIMEOUT_MS = 5000;
 
 function CameraView({ ref, facing, onReady, onError, style }: CameraViewProps): ReactElement {
   const cameraRef = useRef<ExpoCameraView>(null);
@@ -55,10 +56,16 @@ function CameraView({ ref, facing, onReady, onError, style }: CameraViewProps): 
 
 function waitUntilReady(player: VideoPlayer): Promise<void> {
   return new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(
+      () => reject(new Error(`Video did not load: timeoutMs=${VIDEO_LOAD_TIMEOUT_MS}`)),
+      VIDEO_LOAD_TIMEOUT_MS,
+    );
     player.addListener('statusChange', ({ status, error }) => {
       if (status === 'readyToPlay') {
+        clearTimeout(timeoutId);
         resolve();
       } else if (status === 'error') {
+        clearTimeout(timeoutId);
         reject(new Error(`Video failed to load: ${error?.message}`));
       }
     });
