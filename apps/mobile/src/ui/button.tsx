@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   compact: { paddingHorizontal: 18 },
   flexible: { paddingHorizontal: 8 },
   unfilled: { paddingHorizontal: 4 },
-  loading: { opacity: 0.85 },
+  loading: { opacity: 1 },
 });

@@ -19,7 +19,12 @@ export function HighlightLayer({ text, ranges }: HighlightLayerProps): ReactNode
     <Text aria-hidden variant="bodyLarge" color="surface" textBreakStrategy="simple">
       {splitTextByRanges(text, ranges).map((segment, index) =>
         segment.isHighlighted ? (
-          <Text key={index} variant="bodyLarge" color="highlight" style={{ backgroundColor: colors.highlight }}>
+          <Text
+            key={index}
+            variant="bodyLarge"
+            color="highlight"
+            style={{ borderRadius: 4, backgroundColor: colors.highlight }}
+          >
             {segment.text}
           </Text>
         ) : (

@@ -4,12 +4,7 @@ import { Button } from './button';
 import { Stack } from './stack';
 import { Text } from './text';
 import { useTheme } from './theme';
-
-export interface NextPageState {
-  isFetchingNextPage: boolean;
-  isFetchNextPageError: boolean;
-  fetchNextPage: () => Promise<unknown>;
-}
+import type { NextPageState } from './use-next-page';
 
 export function NextPageFooter({ query }: { query: NextPageState }): ReactNode {
   const { colors } = useTheme();

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@reach/contracts/durations';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Icon } from './icon';
@@ -5,8 +6,6 @@ import { Row } from './row';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { SCREEN_MARGIN } from './tokens';
-
-const MINUTE_MS = 60_000;
 
 export function OfflineBar({ updatedAtMs }: { updatedAtMs?: number }): ReactNode {
   const styles = useStyles();

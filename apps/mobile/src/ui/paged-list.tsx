@@ -3,11 +3,12 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CardListSkeleton } from './card-list-skeleton';
 import { GroupedCell } from './grouped-cell';
-import { NextPageFooter, type NextPageState } from './next-page-footer';
+import { NextPageFooter } from './next-page-footer';
 import { QueryFallback, type QueryState } from './query-fallback';
 import { Stack } from './stack';
 import { SCREEN_MARGIN } from './tokens';
 import { useBottomInset } from './use-bottom-inset';
+import { useNextPage, type NextPageState } from './use-next-page';
 import { useRefreshControl } from './use-refresh-control';
 
 /** Half of the gap between two columns. */
@@ -15,7 +16,6 @@ const CELL_PADDING = 6;
 
 interface PagedQuery<Item> extends QueryState, NextPageState {
   data: { pages: readonly { items: readonly Item[] }[] } | undefined;
-  hasNextPage: boolean;
 }
 
 interface PagedListProps<Item> {
@@ -33,7 +33,7 @@ interface PagedListProps<Item> {
   isGrouped?: boolean;
 }
 
-/** A virtualized list with its own margins. Mount it in `<Screen layout="fixed">`. */
+/** A virtualized list with its own margins. Mount it in `<Screen layout="fixed">`; a new `key` resets the scroll. */
 export function PagedList<Item>({
   query,
   renderItem,
@@ -48,6 +48,7 @@ export function PagedList<Item>({
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const requestNextPage = useNextPage(query);
 
   function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     const content = renderItem(item, index);
@@ -64,17 +65,13 @@ export function PagedList<Item>({
     );
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) void query.fetchNextPage();
-  }
-
   return (
     <FlashList
       data={items}
       renderItem={renderCell}
       keyExtractor={getKey}
       numColumns={numColumns}
-      onEndReached={loadNextPage}
+      onEndReached={requestNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       // With the default, an item inserted at index 0 is placed above the viewport.

@@ -1,3 +1,4 @@
+import { ApiError } from '@reach/contracts/errors';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { EmptyState } from './empty-state';
@@ -29,8 +30,8 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
     );
   }
   if (query.error) {
-    // Only errors with a `code` carry a message that is written for users.
-    const message = 'code' in query.error ? query.error.message : undefined;
+    // Only an `ApiError` has a message that is written for users.
+    const message = query.error instanceof ApiError ? query.error.message : undefined;
     return <ErrorState message={message} onRetry={() => void query.refetch()} />;
   }
   return (

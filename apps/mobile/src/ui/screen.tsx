@@ -1,6 +1,6 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBar } from './offline-bar';
@@ -13,6 +13,8 @@ import { useRefreshControl } from './use-refresh-control';
 const FOOTER_PADDING = 14;
 /** The space kept below the caret for the field's frame and its error. */
 const CARET_MARGIN = 56;
+/** The scroll offset after which an edge-to-edge header is opaque, so that text stays clear of the status bar. */
+const OPAQUE_HEADER_OFFSET = 140;
 
 interface ScreenProps {
   /** A `LargeHeader` or a `CompactHeader`. It does not scroll. */
@@ -43,11 +45,18 @@ export function Screen({
   const { isOffline, updatedAtMs } = useContext(OfflineContext);
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   const footerInset = Math.max(0, bottomInset - FOOTER_PADDING);
+
+  function updateHeaderBackground(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    setIsHeaderOpaque(event.nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET);
+  }
 
   return (
     <View style={styles.screen}>
-      <View style={[{ paddingTop: topInset }, isEdgeToEdge && styles.floatingHeader]}>
+      <View
+        style={[{ paddingTop: topInset }, isEdgeToEdge && styles.floatingHeader, isHeaderOpaque && styles.opaqueHeader]}
+      >
         {isOffline && <OfflineBar updatedAtMs={updatedAtMs} />}
         {header}
       </View>
@@ -56,6 +65,7 @@ export function Screen({
           bottomOffset={(footer ? footerHeight : 0) + CARET_MARGIN}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
+          onScroll={isEdgeToEdge ? updateHeaderBackground : undefined}
           style={styles.body}
           contentContainerStyle={[
             styles.content,
@@ -85,6 +95,7 @@ export function Screen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   floatingHeader: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  opaqueHeader: { backgroundColor: colors.background },
   body: { flex: 1 },
   content: { flexGrow: 1 },
   paddedContent: { gap: 14, paddingTop: 2, paddingHorizontal: SCREEN_MARGIN },
