@@ -2,11 +2,13 @@ import { getOwnCreatorProfileEndpoint, type OwnCreatorProfile } from '@reach/con
 import type { QueryClient } from '@tanstack/react-query';
 
 import { getQueryKey, useApiQuery, type ApiQuery } from './hooks';
+import { useCurrentUser } from './session';
 
 const OWN_PROFILE_KEY = getQueryKey(getOwnCreatorProfileEndpoint);
 
+/** Has no data for a Seeker. */
 export function useOwnProfileQuery(): ApiQuery<typeof getOwnCreatorProfileEndpoint> {
-  return useApiQuery(getOwnCreatorProfileEndpoint, {});
+  return useApiQuery(getOwnCreatorProfileEndpoint, {}, { enabled: useCurrentUser().role === 'creator' });
 }
 
 export function storeOwnProfile(queryClient: QueryClient, profile: OwnCreatorProfile): void {

@@ -1,7 +1,112 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { APP_NAME } from '@reach/contracts/brand';
+import { getCurrentUserEndpoint, signUpEndpoint, type Role, type User } from '@reach/contracts/users';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
 
-import { LargeHeader } from '../../ui/large-header';
+import type { ApiClient, EndpointInput } from '../../api/api-client';
+import { hasErrorCode } from '../../api/errors';
+import { setFormErrors } from '../../api/form-errors';
+import { useSession } from '../../api/session';
+import { Button } from '../../ui/button';
+import { Checkbox } from '../../ui/checkbox';
+import { CompactHeader } from '../../ui/compact-header';
+import { FormTextField } from '../../ui/form-text-field';
+import { OptionCard } from '../../ui/option-card';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Stack } from '../../ui/stack';
+import { DISPLAY_NAME_HINTS } from './display-name-hints';
+import { FormHeading } from './form-heading';
+import { SubmitError } from './submit-error';
+import { useConfirmedSignOut } from './use-confirmed-sign-out';
+import { useOpenWebPage } from './use-open-web-page';
+
+const ROLE_OPTIONS = [
+  { value: 'seeker', icon: MessageCircle, title: "I'm a Seeker", subtitle: 'Ask questions and book calls' },
+  { value: 'creator', icon: Sparkles, title: "I'm a Creator", subtitle: 'Get paid to answer on video' },
+] as const;
+
+async function signUp(apiClient: ApiClient, input: EndpointInput<typeof signUpEndpoint>): Promise<User> {
+  try {
+    return await apiClient.callEndpoint(signUpEndpoint, input);
+  } catch (error) {
+    // The user exists if the response to an earlier attempt was lost.
+    if (hasErrorCode(error, 'conflict')) return apiClient.callEndpoint(getCurrentUserEndpoint, {});
+    throw error;
+  }
+}
 
 export function SignUpScreen(): ReactNode {
-  return <LargeHeader title="Sign Up" />;
+  const { apiClient, updateSession } = useSession();
+  const confirmSignOut = useConfirmedSignOut();
+  const openWebPage = useOpenWebPage();
+  const form = useForm({
+    resolver: zodResolver(signUpEndpoint.body),
+    defaultValues: { role: 'seeker' as Role, displayName: '', hasAcceptedTerms: false },
+  });
+  const { errors, isSubmitting } = form.formState;
+  const roleField = useController({ control: form.control, name: 'role' }).field;
+  const termsField = useController({ control: form.control, name: 'hasAcceptedTerms' }).field;
+
+  const submitForm = form.handleSubmit(async (body) => {
+    try {
+      await updateSession({ user: await signUp(apiClient, { body }) });
+    } catch (error) {
+      setFormErrors(form, error);
+    }
+  });
+
+  return (
+    <Screen
+      header={
+        <CompactHeader
+          leading="close"
+          onLeadingPress={() => void confirmSignOut("You'll need a new code to finish creating your account.")}
+        />
+      }
+      footer={
+        <>
+          <SubmitError message={errors.root?.message ?? errors.hasAcceptedTerms?.message} />
+          <Button label="Create account" isLoading={isSubmitting} onPress={() => void submitForm()} />
+        </>
+      }
+    >
+      <FormHeading title={`How will you use ${APP_NAME}?`}>
+        {"An account has one role, and you can't change it later."}
+      </FormHeading>
+      <Stack role="radiogroup" aria-label="Role" gap={10}>
+        {ROLE_OPTIONS.map(({ value, ...option }) => (
+          <OptionCard
+            key={value}
+            {...option}
+            isSelected={roleField.value === value}
+            onPress={() => roleField.onChange(value)}
+          />
+        ))}
+      </Stack>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Display name"
+        hint={DISPLAY_NAME_HINTS[roleField.value]}
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <Stack>
+        <Checkbox
+          label="I'm 18 or older and accept the terms and the privacy policy"
+          value={termsField.value}
+          onChange={termsField.onChange}
+        />
+        <Row justify="center" isWrapping>
+          <Button label="Terms" variant="text" isCompact onPress={() => openWebPage('/terms')} />
+          <Button label="Privacy policy" variant="text" isCompact onPress={() => openWebPage('/privacy')} />
+        </Row>
+      </Stack>
+    </Screen>
+  );
 }

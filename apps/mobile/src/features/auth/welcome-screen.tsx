@@ -1,7 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { sendSignInCodeEndpoint } from '@reach/contracts/auth';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { LargeHeader } from '../../ui/large-header';
+import { setFormErrors } from '../../api/form-errors';
+import { useApiClient } from '../../api/hooks';
+import { useStackNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/button';
+import { FormTextField } from '../../ui/form-text-field';
+import { Screen } from '../../ui/screen';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { SCREEN_MARGIN } from '../../ui/tokens';
+import { useBottomInset } from '../../ui/use-bottom-inset';
+import { PortraitCollage } from './portrait-collage';
+import { SubmitError } from './submit-error';
+
+/** The space kept between the caret and the keyboard, for an error and the button. */
+const KEYBOARD_OFFSET = 150;
+const MIN_DISPLAY_TYPE_WIDTH = 360;
 
 export function WelcomeScreen(): ReactNode {
-  return <LargeHeader title="Welcome" />;
+  const apiClient = useApiClient();
+  const navigation = useStackNavigation();
+  const bottomInset = useBottomInset();
+  const isNarrow = useSafeAreaFrame().width < MIN_DISPLAY_TYPE_WIDTH;
+  const form = useForm({ resolver: zodResolver(sendSignInCodeEndpoint.body), defaultValues: { email: '' } });
+  const { errors, isSubmitting } = form.formState;
+
+  const sendCode = form.handleSubmit(async (body) => {
+    try {
+      await apiClient.callEndpoint(sendSignInCodeEndpoint, { body });
+      navigation.navigate('SignInCode', body);
+    } catch (error) {
+      setFormErrors(form, error);
+    }
+  });
+
+  return (
+    <Screen layout="fixed" isEdgeToEdge>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: Math.max(bottomInset + 4, 16) }}
+      >
+        <PortraitCollage />
+        <Stack gap={14} style={{ paddingHorizontal: SCREEN_MARGIN }}>
+          <Stack gap={10} style={{ paddingBottom: 6 }}>
+            <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
+              {'Ask the people\nyou look up to.'}
+            </Text>
+            <Text variant="bodyLarge" color="textSecondary">
+              Get a personal video reply or a 15-minute call. No answer, no charge.
+            </Text>
+          </Stack>
+          <FormTextField
+            control={form.control}
+            name="email"
+            label="Email address"
+            isLabelHidden
+            placeholder="Email address"
+            icon={Mail}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+            onSubmitEditing={() => void sendCode()}
+          />
+          <SubmitError message={errors.root?.message} />
+          <Button label="Email me a code" isLoading={isSubmitting} onPress={() => void sendCode()} />
+          <Text variant="caption" color="textSecondary" align="center">
+            Your email is never shown to anyone.
+          </Text>
+        </Stack>
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
 }

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { useOwnProfileQuery } from '../../api/own-profile-query';
+import { useCurrentUser } from '../../api/session';
+import { Avatar } from '../../ui/avatar';
+import { Card } from '../../ui/card';
+import { InfoLine } from '../../ui/info-line';
+import { Row } from '../../ui/row';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+
+export function AccountSummary(): ReactNode {
+  const { displayName, email } = useCurrentUser();
+  const { data: creatorProfile } = useOwnProfileQuery();
+  return (
+    <Card gap={14}>
+      <Row gap={14}>
+        <Avatar name={displayName} uri={creatorProfile?.avatarUrl} size={60} />
+        <Stack flex={1} gap={2}>
+          <Text variant="heading">{displayName}</Text>
+          <Text variant="caption" color="textSecondary">
+            {email}
+          </Text>
+        </Stack>
+      </Row>
+      <InfoLine>Your email is never shown to anyone.</InfoLine>
+    </Card>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '../../ui/notice';
+
+/** The error of a form submission that belongs to no field. */
+export function SubmitError({ message }: { message: string | undefined }): ReactNode {
+  return message ? <Notice tone="danger" message={message} /> : null;
+}

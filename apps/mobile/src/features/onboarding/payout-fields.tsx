@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { payoutDetailsSchema } from '@reach/contracts/seller-details';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { FormTextField } from '../../ui/form-text-field';
+import { InfoLine } from '../../ui/info-line';
+import { Stack } from '../../ui/stack';
+
+/** The field paths equal those in the server's errors, such as `payout.bsb`. */
+const payoutFormSchema = z.object({ payout: payoutDetailsSchema });
+type PayoutForm = UseFormReturn<z.output<typeof payoutFormSchema>>;
+
+export function usePayoutForm(): PayoutForm {
+  return useForm({
+    resolver: zodResolver(payoutFormSchema),
+    defaultValues: { payout: { accountName: '', bsb: '', accountNumber: '' } },
+  });
+}
+
+export function PayoutFields({ form }: { form: PayoutForm }): ReactNode {
+  return (
+    <Stack gap={18}>
+      <FormTextField
+        control={form.control}
+        name="payout.accountName"
+        label="Account name"
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('payout.bsb')}
+      />
+      <FormTextField
+        control={form.control}
+        name="payout.bsb"
+        label="BSB"
+        placeholder="6 digits"
+        inputMode="numeric"
+        autoComplete="off"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('payout.accountNumber')}
+      />
+      <FormTextField
+        control={form.control}
+        name="payout.accountNumber"
+        label="Account number"
+        inputMode="numeric"
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <InfoLine icon={Lock}>Your bank details are stored encrypted, and Seekers never see them.</InfoLine>
+    </Stack>
+  );
+}

@@ -1,0 +1,125 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { findContactDetails } from '@reach/contact-masking';
+import {
+  bioSchema,
+  CATEGORY_LABELS,
+  categorySchema,
+  checkHandleEndpoint,
+  handleSchema,
+} from '@reach/contracts/creators';
+import { MAX_BIO_LENGTH } from '@reach/contracts/limits';
+import Check from 'lucide-react-native/icons/check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { useController, useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { useApiQuery } from '../../api/hooks';
+import { useDebouncedValue } from '../../api/use-debounced-value';
+import { Badge } from '../../ui/badge';
+import { ChipRow } from '../../ui/chip-row';
+import { FieldError } from '../../ui/field-error';
+import { FormTextField } from '../../ui/form-text-field';
+import { Notice } from '../../ui/notice';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+
+export const HANDLE_TAKEN_MESSAGE = 'That handle is taken';
+
+const CATEGORY_OPTIONS = categorySchema.options.map((value) => ({ value, label: CATEGORY_LABELS[value].singular }));
+
+const profileFormSchema = z.object({ handle: handleSchema, category: categorySchema, bio: bioSchema });
+type ProfileValues = z.output<typeof profileFormSchema>;
+
+interface ProfileFieldsProps {
+  form: UseFormReturn<ProfileValues>;
+}
+
+export function useProfileForm({
+  handle = '',
+  category,
+  bio = '',
+}: Partial<ProfileValues>): UseFormReturn<ProfileValues> {
+  return useForm<ProfileValues>({ resolver: zodResolver(profileFormSchema), defaultValues: { handle, category, bio } });
+}
+
+export function ProfileFields({ form }: ProfileFieldsProps): ReactNode {
+  return (
+    <Stack gap={18}>
+      <HandleField form={form} />
+      <CategoryField form={form} />
+      <BioField form={form} />
+    </Stack>
+  );
+}
+
+/** Returns undefined while `text` is not a valid handle or has not been checked. */
+function useIsHandleAvailable(text: string): boolean | undefined {
+  const handle = handleSchema.safeParse(text).data ?? '';
+  const debouncedHandle = useDebouncedValue(handle);
+  const query = useApiQuery(
+    checkHandleEndpoint,
+    { params: { handle } },
+    { enabled: handle !== '' && handle === debouncedHandle, isPersisted: false },
+  );
+  return query.data?.isAvailable;
+}
+
+function HandleField({ form: { control } }: ProfileFieldsProps): ReactNode {
+  const isAvailable = useIsHandleAvailable(useWatch({ control, name: 'handle' }));
+  return (
+    <FormTextField
+      control={control}
+      name="handle"
+      label="Handle"
+      prefix="@"
+      hint="3 to 30 letters, digits or underscores. It's part of your profile link."
+      error={isAvailable === false ? HANDLE_TAKEN_MESSAGE : undefined}
+      trailing={
+        isAvailable && (
+          <View style={{ paddingHorizontal: 8 }}>
+            <Badge label="Available" tone="success" icon={Check} />
+          </View>
+        )
+      }
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="done"
+    />
+  );
+}
+
+function CategoryField({ form: { control } }: ProfileFieldsProps): ReactNode {
+  const { field, fieldState } = useController({ control, name: 'category' });
+  return (
+    <Stack gap={8}>
+      <Text aria-hidden variant="control">
+        Category
+      </Text>
+      <ChipRow label="Category" options={CATEGORY_OPTIONS} value={field.value} onChange={field.onChange} isWrapping />
+      <FieldError message={fieldState.error?.message} />
+    </Stack>
+  );
+}
+
+function BioField({ form: { control } }: ProfileFieldsProps): ReactNode {
+  const contactDetails = findContactDetails(useWatch({ control, name: 'bio' }));
+  return (
+    <Stack gap={10}>
+      <FormTextField
+        control={control}
+        name="bio"
+        label="Bio"
+        placeholder="What should people ask you about?"
+        multiline
+        characterLimit={MAX_BIO_LENGTH}
+        highlightRanges={contactDetails}
+      />
+      {contactDetails.length > 0 && (
+        <Notice icon={EyeOff} message='To keep you safe, people will see "[hidden]" instead of contact details.' />
+      )}
+    </Stack>
+  );
+}
