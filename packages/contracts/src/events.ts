@@ -13,6 +13,6 @@ const requestEventSchema = z.object({
 });
 export type RequestEvent = z.output<typeof requestEventSchema>;
 
-/** `ready` follows authentication, and is repeated whenever events may have been lost: the client then refetches. */
+/** `ready` follows authentication. Events before it were lost, so the client then refetches. */
 export const serverEventSchema = z.union([z.object({ type: z.literal('ready') }), requestEventSchema]);
 export type ServerEvent = z.output<typeof serverEventSchema>;

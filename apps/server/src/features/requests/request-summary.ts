@@ -1,0 +1,47 @@
+import { addDuration, DAY_MS } from '@reach/contracts/durations';
+import type { RequestSummary } from '@reach/contracts/requests';
+import type { Role, User } from '@reach/contracts/users';
+import { and, count, eq, exists, gt, isNotNull, isNull, lte, min, or, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { getOnlyRow } from '../../infrastructure/database/database';
+import { definePreparedQuery } from '../../infrastructure/database/prepared-query';
+import { replies } from '../../infrastructure/database/schema/replies';
+import { isActiveDm, isScheduledCall, requests } from '../../infrastructure/database/schema/requests';
+import { PARTY_COLUMNS } from './request-view';
+
+const EXPIRING_REPLY_WINDOW_MS = 7 * DAY_MS;
+
+const getSummaryQuery = definePreparedQuery((executor, { role }: { role: Role }) => {
+  const userId = sql.placeholder('userId');
+  const now = sql.placeholder('now');
+  const isOwnRequest = eq(PARTY_COLUMNS[role], userId);
+  const isStoredReply = and(isNull(replies.removedAt), gt(replies.deleteAt, now));
+  const hasUnplayedReply = exists(
+    executor.select().from(replies).where(and(eq(replies.requestId, requests.id), isStoredReply, isNull(replies.playedAt))),
+  );
+
+  return executor
+    .select({
+      pendingDmCount: count(),
+      pendingDmAmount: sql`coalesce(sum(${requests.fee}), 0)`.mapWith(Number),
+      nextDmExpiresAt: min(requests.expiresAt),
+      scheduledCallCount: executor.$count(requests, and(isOwnRequest, isScheduledCall)),
+      actionableRequestCount: executor.$count(
+        requests,
+        and(eq(requests.seekerId, userId), isNull(requests.refundReason), or(isNotNull(requests.cardDeclinedAt), hasUnplayedReply)),
+      ),
+      expiringReplyCount: executor.$count(
+        replies,
+        and(eq(replies.creatorId, userId), isStoredReply, lte(replies.deleteAt, sql.placeholder('windowEnd'))),
+      ),
+    })
+    .from(requests)
+    .where(and(isOwnRequest, isActiveDm(now)));
+});
+
+export async function getRequestSummary(context: ServerContext, user: User): Promise<RequestSummary> {
+  const now = context.clock.getNow();
+  const windowEnd = addDuration(now, EXPIRING_REPLY_WINDOW_MS);
+  const summary = getOnlyRow(await getSummaryQuery(context.database, { role: user.role }).execute({ userId: user.id, now, windowEnd }));
+  return { ...summary, nextDmExpiresAt: summary.nextDmExpiresAt && summary.nextDmExpiresAt.toISOString() };
+}

@@ -1,0 +1,135 @@
+import { addDuration } from '@reach/contracts/durations';
+import { ApiError } from '@reach/contracts/errors';
+import { CALL_DURATION_MS, CONTENT_LIFETIME_MS } from '@reach/contracts/limits';
+import type { PaidRequest } from '@reach/contracts/requests';
+import type { Role, User } from '@reach/contracts/users';
+import { and, eq, sql, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
+import { alias, type PgPreparedQuery, type PreparedQueryConfig } from 'drizzle-orm/pg-core';
+import type { ServerContext } from '../../context';
+import type { Executor } from '../../infrastructure/database/database';
+import { definePreparedQuery } from '../../infrastructure/database/prepared-query';
+import { callSessions } from '../../infrastructure/database/schema/calls';
+import { creatorProfiles } from '../../infrastructure/database/schema/creators';
+import { replies } from '../../infrastructure/database/schema/replies';
+import { requests } from '../../infrastructure/database/schema/requests';
+import { users } from '../../infrastructure/database/schema/users';
+import { getAvatarUrl } from '../users/public-urls';
+import { getEffectiveStatus, getSeekerReplyAvailability, isReplyDeleted } from './request-rules';
+import { REQUEST_NOT_FOUND_MESSAGE } from './request-store';
+
+/** The party for whom a request is rendered. */
+export interface Viewer {
+  user: User;
+  baseUrl: string;
+}
+
+export const PARTY_COLUMNS = { seeker: requests.seekerId, creator: requests.creatorId };
+
+const seekers = alias(users, 'seekers');
+const creators = alias(users, 'creators');
+
+const requestColumns = {
+  id: requests.id,
+  type: requests.type,
+  status: requests.status,
+  statusHistory: requests.statusHistory,
+  body: requests.body,
+  fee: requests.fee,
+  currency: requests.currency,
+  gstAmount: requests.gstAmount,
+  createdAt: requests.createdAt,
+  expiresAt: requests.expiresAt,
+  callStart: requests.callStart,
+  paymentStatus: requests.paymentStatus,
+  cardDeclinedAt: requests.cardDeclinedAt,
+  refundReason: requests.refundReason,
+  seekerName: seekers.displayName,
+  creatorName: creators.displayName,
+  creatorHandle: creatorProfiles.handle,
+  creatorAvatarKey: creatorProfiles.avatarKey,
+};
+const replyColumns = { durationSec: replies.durationSec, deleteAt: replies.deleteAt, playedAt: replies.playedAt, removedAt: replies.removedAt };
+const callColumns = { noShow: callSessions.noShow, startedAt: callSessions.startedAt };
+
+type RequestViewRow = InferColumnsDataTypes<typeof requestColumns> & {
+  reply: InferColumnsDataTypes<typeof replyColumns> | null;
+  call: InferColumnsDataTypes<typeof callColumns> | null;
+};
+
+/** Builds the query for up to `limit` (a placeholder) rows that `toPaidRequest` accepts. */
+export function buildRequestViewQuery(
+  executor: Executor,
+  condition: SQL | undefined,
+  order: SQL[] = [],
+): { prepare(name: string): PgPreparedQuery<PreparedQueryConfig & { execute: RequestViewRow[] }> } {
+  return executor
+    .select({ ...requestColumns, reply: replyColumns, call: callColumns })
+    .from(requests)
+    .innerJoin(seekers, eq(seekers.id, requests.seekerId))
+    .innerJoin(creators, eq(creators.id, requests.creatorId))
+    .innerJoin(creatorProfiles, eq(creatorProfiles.userId, requests.creatorId))
+    .leftJoin(replies, eq(replies.requestId, requests.id))
+    .leftJoin(callSessions, eq(callSessions.requestId, requests.id))
+    .where(condition)
+    .orderBy(...order)
+    .limit(sql.placeholder('limit'));
+}
+
+function toReplyView(request: RequestViewRow, role: Role, now: Date): PaidRequest["reply"] {
+  const { reply } = request;
+  if (!reply) return null;
+  const availability = role === 'seeker' ? getSeekerReplyAvailability(request) : 'available';
+  return {
+    availability: isReplyDeleted(reply, now) ? 'unavailable' : availability,
+    durationSec: reply.durationSec,
+    deleteAt: reply.deleteAt.toISOString(),
+    isPlayed: reply.playedAt !== null,
+  };
+}
+
+function toCallView(call: RequestViewRow['call']): PaidRequest['call'] {
+  const startedAt = call?.startedAt ?? null;
+  return {
+    startedAt: startedAt && startedAt.toISOString(),
+    endsAt: startedAt && addDuration(startedAt, CALL_DURATION_MS).toISOString(),
+    noShow: call?.noShow ?? 'none',
+  };
+}
+
+export function toPaidRequest(row: RequestViewRow, viewer: Viewer, now: Date): PaidRequest {
+  const status = getEffectiveStatus(row, now);
+  const expiresAt = row.expiresAt && row.expiresAt.toISOString();
+  const isAwaitingExpiryJob = expiresAt !== null && status !== row.status;
+  return {
+    id: row.id,
+    type: row.type,
+    status,
+    statusHistory: isAwaitingExpiryJob ? [...row.statusHistory, { status, changedAt: expiresAt }] : row.statusHistory,
+    body: now.getTime() - row.createdAt.getTime() < CONTENT_LIFETIME_MS ? row.body : null,
+    fee: row.fee,
+    currency: row.currency,
+    gstAmount: row.gstAmount,
+    createdAt: row.createdAt.toISOString(),
+    expiresAt,
+    callStart: row.callStart && row.callStart.toISOString(),
+    paymentStatus: row.paymentStatus,
+    needsAnotherCard: row.cardDeclinedAt !== null,
+    refundReason: isAwaitingExpiryJob ? 'expired' : row.refundReason,
+    refundAmount: status === 'refunded' ? row.fee : null,
+    creator: { handle: row.creatorHandle, displayName: row.creatorName, avatarUrl: getAvatarUrl(viewer.baseUrl, row.creatorAvatarKey) },
+    seeker: { displayName: row.seekerName },
+    reply: toReplyView(row, viewer.user.role, now),
+    call: row.type === 'call' ? toCallView(row.call) : null,
+  };
+}
+
+const getRequestViewQuery = definePreparedQuery((executor, { role }: { role: Role }) =>
+  buildRequestViewQuery(executor, and(eq(requests.id, sql.placeholder('requestId')), eq(PARTY_COLUMNS[role], sql.placeholder('userId')))),
+);
+
+export async function getRequestView(context: ServerContext, requestId: string, viewer: Viewer): Promise<PaidRequest> {
+  const { id: userId, role } = viewer.user;
+  const [row] = await getRequestViewQuery(context.database, { role }).execute({ requestId, userId, limit: 1 });
+  if (!row) throw new ApiError('not_found', REQUEST_NOT_FOUND_MESSAGE);
+  return toPaidRequest(row, viewer, context.clock.getNow());
+}

@@ -1,0 +1,76 @@
+import { EventEmitter } from 'node:events';
+import { sql } from 'drizzle-orm';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Executor } from './database';
+import { definePreparedQuery } from './prepared-query';
+
+const CHANNEL = 'messages';
+const RECONNECT_DELAY_MS = 500;
+const RECONNECT_EVENT = Symbol('reconnect');
+
+const getNotifyQuery = definePreparedQuery((executor) =>
+  executor.select({ result: sql`1` }).from(sql`pg_notify(${CHANNEL}, ${sql.placeholder('envelope')})`),
+);
+
+/** Messages between server processes. A message is limited to about 7,900 bytes of JSON. */
+export class Topic<Message> {
+  constructor(readonly name: string) {}
+
+  /** Inside a transaction, the message is delivered at commit. */
+  async publishMessage(executor: Executor, message: Message): Promise<void> {
+    await getNotifyQuery(executor).execute({ envelope: JSON.stringify({ topic: this.name, message }) });
+  }
+}
+
+/** Receives every topic's messages on a dedicated connection, and reconnects when that is lost. */
+export class Subscriber {
+  private readonly emitter = new EventEmitter();
+  private client: pg.Client | undefined;
+  private reconnectTimer: NodeJS.Timeout | undefined;
+  private isClosed = false;
+
+  constructor(
+    private readonly databaseUrl: string,
+    private readonly logger: Logger,
+  ) {}
+
+  addMessageListener<Message>(topic: Topic<Message>, listener: (message: Message) => void): void {
+    this.emitter.on(topic.name, listener);
+  }
+
+  /** Calls `listener` after an outage, during which messages were lost. */
+  addReconnectListener(listener: () => void): void {
+    this.emitter.on(RECONNECT_EVENT, listener);
+  }
+
+  async openConnection(): Promise<void> {
+    const client = new pg.Client({ connectionString: this.databaseUrl, keepAlive: true });
+    this.client = client;
+    client.on('error', (err) => this.logger.warn({ err }, 'Subscriber connection lost'));
+    client.once('end', () => this.scheduleReconnect());
+    client.on('notification', ({ payload = '{}' }) => {
+      const { topic, message } = JSON.parse(payload) as { topic: string; message: unknown };
+      this.emitter.emit(topic, message);
+    });
+    await client.connect();
+    await client.query(`listen ${CHANNEL}`);
+  }
+
+  async closeConnection(): Promise<void> {
+    this.isClosed = true;
+    clearTimeout(this.reconnectTimer);
+    await this.client?.end();
+  }
+
+  private scheduleReconnect(): void {
+    if (this.isClosed) return;
+    // A failed attempt emits `end`, which schedules the next one.
+    this.reconnectTimer = setTimeout(() => {
+      this.openConnection().then(
+        () => this.emitter.emit(RECONNECT_EVENT),
+        (err: unknown) => this.logger.warn({ err }, 'Subscriber reconnect failed'),
+      );
+    }, RECONNECT_DELAY_MS);
+  }
+}

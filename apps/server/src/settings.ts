@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+const commaSeparatedListSchema = z
+  .string()
+  .default('')
+  .transform((text) => text.split(',').map((entry) => entry.trim()).filter(Boolean));
+
+const secretSchema = z.string().min(32, 'must have at least 32 characters');
+
+/** The environment variables that every entry point reads. */
+export const settingsSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_BASE_URL: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin).optional(),
+  TRUSTED_PROXIES: commaSeparatedListSchema,
+  MEDIA_DIRECTORY: z.string().min(1),
+  SIGNING_SECRET: secretSchema,
+  ENCRYPTION_SECRET: secretSchema,
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(600),
+  OPERATOR_EMAILS: commaSeparatedListSchema.pipe(z.array(z.email().toLowerCase())),
+  SUPPORT_EMAIL: z.email().optional(),
+  APP_STORE_URL: z.httpUrl().optional(),
+  PLAY_STORE_URL: z.httpUrl().optional(),
+  BUNDLE_IDENTIFIER: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedListSchema,
+});
+export type Settings = z.output<typeof settingsSchema>;
+
+/** A problem that the person starting the server can fix. Entry points print its message without a stack trace. */
+export class StartupError extends Error {}
+
+/** Validates `environment`, and names each missing or invalid variable without printing its value. */
+export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: NodeJS.ProcessEnv): Output {
+  const result = schema.safeParse(environment, {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `  ${String(issue.path[0])}: ${issue.message}`);
+  throw new StartupError(`Invalid configuration:\n${problems.join('\n')}`);
+}
