@@ -21,4 +21,26 @@ import { requestsFeature } from './features/requests/feature';
 import { retentionFeature } from './features/retention/feature';
 import { settlementFeature } from './features/settlement/feature';
 
-export const FEATURES: Feature[] = [ accountFeature, accountDeletionFeature, authFeature, availabilityFeature, avatarsFeature, callsFeature, checkoutFeature, creatorsFeature, discoveryFeature, earningsFeature, eventsFeature, legalFeature, moderationFeature, notificationsFeature, operatorFeature, paymentsFeature, promotionFeature, repliesFeature, requestsFeature, retentionFeature, settlementFeature,];
+export const FEATURES: Feature[] = [
+  accountFeature,
+  accountDeletionFeature,
+  authFeature,
+  availabilityFeature,
+  avatarsFeature,
+  callsFeature,
+  checkoutFeature,
+  creatorsFeature,
+  discoveryFeature,
+  earningsFeature,
+  eventsFeature,
+  legalFeature,
+  moderationFeature,
+  notificationsFeature,
+  operatorFeature,
+  paymentsFeature,
+  promotionFeature,
+  repliesFeature,
+  requestsFeature,
+  retentionFeature,
+  settlementFeature,
+];

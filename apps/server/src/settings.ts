@@ -3,7 +3,12 @@ import { z } from 'zod';
 const commaSeparatedListSchema = z
   .string()
   .default('')
-  .transform((text) => text.split(',').map((entry) => entry.trim()).filter(Boolean));
+  .transform((text) =>
+    text
+      .split(',')
+      .map((entry) => entry.trim())
+      .filter(Boolean),
+  );
 
 const secretSchema = z.string().min(32, 'must have at least 32 characters');
 
@@ -13,7 +18,10 @@ export const settingsSchema = z.object({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  PUBLIC_BASE_URL: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin).optional(),
+  PUBLIC_BASE_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform((url) => new URL(url).origin)
+    .optional(),
   TRUSTED_PROXIES: commaSeparatedListSchema,
   MEDIA_DIRECTORY: z.string().min(1),
   SIGNING_SECRET: secretSchema,

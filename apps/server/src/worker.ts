@@ -42,7 +42,7 @@ function createTaskList(context: ServerContext): TaskList {
   return taskList;
 }
 
-export function createRunnerOptions(context: ServerContext): RunnerOptions {
+export function createRunnerOptions(context: ServerContext): RunnerOptions & { taskList: TaskList } {
   return {
     pgPool: context.database.$client,
     concurrency: Math.min(WORKER_CONCURRENCY, context.settings.DATABASE_POOL_SIZE - 1),

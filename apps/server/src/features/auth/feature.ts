@@ -13,9 +13,12 @@ export const authFeature: Feature = {
       await consumeSignInCode(context, body.email, body.code);
       return createSession(context, body.email);
     });
-    addRoute(app, deleteSessionEndpoint, ({ session }) => revokeSessions(context.database, eq(sessions.id, session.id)));
+    addRoute(app, deleteSessionEndpoint, ({ session }) =>
+      revokeSessions(context.database, eq(sessions.id, session.id)),
+    );
   },
   scheduledJobs: {
-    'delete-expired-credentials': async (context) => (await deleteExpiredSignInCodes(context)) + (await deleteExpiredSessions(context)),
+    'delete-expired-credentials': async (context) =>
+      (await deleteExpiredSignInCodes(context)) + (await deleteExpiredSessions(context)),
   },
 };

@@ -27,15 +27,28 @@ const getSessionQuery = definePreparedQuery((executor) =>
 );
 
 /** Signs in `email`, which the caller has verified. */
-export async function createSession(context: ServerContext, email: string): Promise<{ token: string; user: User | null }> {
+export async function createSession(
+  context: ServerContext,
+  email: string,
+): Promise<{ token: string; user: User | null }> {
   const now = context.clock.getNow();
   return runTransaction(context.database, async (transaction) => {
     const { subject } = getOnlyRow(
-      await transaction.insert(identities).values({ email }).onConflictDoUpdate({ target: identities.email, set: { email } }).returning(),
+      await transaction
+        .insert(identities)
+        .values({ email })
+        .onConflictDoUpdate({ target: identities.email, set: { email } })
+        .returning(),
     );
-    const [account] = await transaction.select({ user: userColumns, suspendedAt: users.suspendedAt }).from(users).where(eq(users.authSubject, subject));
+    const [account] = await transaction
+      .select({ user: userColumns, suspendedAt: users.suspendedAt })
+      .from(users)
+      .where(eq(users.authSubject, subject));
     if (account?.suspendedAt) {
-      throw new ApiError('account_suspended', 'This account is suspended. Contact support if you think this is a mistake.');
+      throw new ApiError(
+        'account_suspended',
+        'This account is suspended. Contact support if you think this is a mistake.',
+      );
     }
     const session = getOnlyRow(await transaction.insert(sessions).values({ subject, renewedAt: now }).returning());
     return {
@@ -65,7 +78,11 @@ export function isTokenRenewalDue(session: Session, now: Date): boolean {
 export async function renewSessionToken(context: ServerContext, session: Session): Promise<string> {
   const now = context.clock.getNow();
   await context.database.update(sessions).set({ renewedAt: now }).where(eq(sessions.id, session.id));
-  return signSessionToken(context.keys.sessionToken, { sessionId: session.id, subject: session.subject, issuedAt: now });
+  return signSessionToken(context.keys.sessionToken, {
+    sessionId: session.id,
+    subject: session.subject,
+    issuedAt: now,
+  });
 }
 
 /** Deletes the sessions that match `condition`, and closes their sockets in every process. */
@@ -76,6 +93,8 @@ export async function revokeSessions(executor: Executor, condition: SQL): Promis
 
 /** Deletes the sessions whose newest token has expired, and returns how many. */
 export async function deleteExpiredSessions(context: ServerContext): Promise<number> {
-  const result = await context.database.delete(sessions).where(lte(sessions.renewedAt, addDuration(context.clock.getNow(), -TOKEN_LIFETIME_MS)));
+  const result = await context.database
+    .delete(sessions)
+    .where(lte(sessions.renewedAt, addDuration(context.clock.getNow(), -TOKEN_LIFETIME_MS)));
   return result.rowCount ?? 0;
 }

@@ -43,7 +43,9 @@ export async function sendSignInCode(context: ServerContext, email: string, ipAd
     if (recentCodes.length >= MAX_CODES_PER_EMAIL_AND_HOUR || ipAddressCodeCount >= MAX_CODES_PER_IP_ADDRESS_AND_HOUR) {
       throw new ApiError('rate_limited', "You've asked for too many codes. Try again in an hour.");
     }
-    return getOnlyRow(await transaction.insert(signInCodes).values({ emailHash, ipAddressHash, codeHash, createdAt: now }).returning());
+    return getOnlyRow(
+      await transaction.insert(signInCodes).values({ emailHash, ipAddressHash, codeHash, createdAt: now }).returning(),
+    );
   });
 
   try {
@@ -92,6 +94,8 @@ export async function consumeSignInCode(context: ServerContext, email: string, c
 
 /** Deletes the codes that no longer count toward any limit, and returns how many. */
 export async function deleteExpiredSignInCodes(context: ServerContext): Promise<number> {
-  const result = await context.database.delete(signInCodes).where(lte(signInCodes.createdAt, addDuration(context.clock.getNow(), -HOUR_MS)));
+  const result = await context.database
+    .delete(signInCodes)
+    .where(lte(signInCodes.createdAt, addDuration(context.clock.getNow(), -HOUR_MS)));
   return result.rowCount ?? 0;
 }

@@ -20,7 +20,12 @@ const takenSlotsMs = sql<number[]>`array(
 
 const getScheduleQuery = definePreparedQuery((executor) =>
   executor
-    .select({ timeZone: creatorProfiles.timeZone, ranges: availabilities.ranges, excludedDates: availabilities.excludedDates, takenSlotsMs })
+    .select({
+      timeZone: creatorProfiles.timeZone,
+      ranges: availabilities.ranges,
+      excludedDates: availabilities.excludedDates,
+      takenSlotsMs,
+    })
     .from(creatorProfiles)
     .leftJoin(availabilities, eq(availabilities.creatorId, creatorProfiles.userId))
     .where(eq(creatorProfiles.userId, sql.placeholder('creatorId'))),
@@ -34,7 +39,9 @@ export async function getSchedule(executor: Executor, creatorId: string, now: Da
 
 /** Sorts `ranges` and joins those that overlap or touch. */
 function mergeRanges(ranges: AvailabilityRange[]): AvailabilityRange[] {
-  const sortedRanges = ranges.toSorted((left, right) => left.weekday - right.weekday || left.startMinute - right.startMinute);
+  const sortedRanges = ranges.toSorted(
+    (left, right) => left.weekday - right.weekday || left.startMinute - right.startMinute,
+  );
   const mergedRanges: AvailabilityRange[] = [];
   for (const range of sortedRanges) {
     const previousRange = mergedRanges.at(-1);
@@ -48,11 +55,18 @@ function mergeRanges(ranges: AvailabilityRange[]): AvailabilityRange[] {
 }
 
 /** Stores `availability` in its normal form, and returns that. Existing bookings are unaffected. */
-export async function replaceAvailability(executor: Executor, creatorId: string, availability: Availability): Promise<Availability> {
+export async function replaceAvailability(
+  executor: Executor,
+  creatorId: string,
+  availability: Availability,
+): Promise<Availability> {
   const normalForm = {
     ranges: mergeRanges(availability.ranges),
     excludedDates: [...new Set(availability.excludedDates)].sort(),
   };
-  await executor.insert(availabilities).values({ creatorId, ...normalForm }).onConflictDoUpdate({ target: availabilities.creatorId, set: normalForm });
+  await executor
+    .insert(availabilities)
+    .values({ creatorId, ...normalForm })
+    .onConflictDoUpdate({ target: availabilities.creatorId, set: normalForm });
   return normalForm;
 }

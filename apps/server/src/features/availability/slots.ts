@@ -43,7 +43,9 @@ function createAvailabilityPredicate(schedule: Schedule): (instantMs: number) =>
     const minute = localEpochMinute % MINUTES_PER_DAY;
     return (
       !excludedEpochDays.has(localEpochDay) &&
-      schedule.ranges.some((range) => range.weekday === weekday && range.startMinute <= minute && minute < range.endMinute)
+      schedule.ranges.some(
+        (range) => range.weekday === weekday && range.startMinute <= minute && minute < range.endMinute,
+      )
     );
   };
 }
@@ -67,8 +69,10 @@ export function listOpenSlots(schedule: Schedule, now: Date, maxCount = Infinity
 export function assertSlotIsOpen(schedule: Schedule, callStart: Date, now: Date): void {
   const slotMs = callStart.getTime();
   const noticeMs = slotMs - now.getTime();
-  if (noticeMs < MIN_BOOKING_NOTICE_MS) throw new ApiError('slot_unavailable', 'Calls must be booked at least 24 hours ahead');
-  if (noticeMs > MAX_BOOKING_NOTICE_MS) throw new ApiError('slot_unavailable', 'Calls can be booked up to 30 days ahead');
+  if (noticeMs < MIN_BOOKING_NOTICE_MS)
+    throw new ApiError('slot_unavailable', 'Calls must be booked at least 24 hours ahead');
+  if (noticeMs > MAX_BOOKING_NOTICE_MS)
+    throw new ApiError('slot_unavailable', 'Calls can be booked up to 30 days ahead');
   if (slotMs % SLOT_MS !== 0 || !createAvailabilityPredicate(schedule)(slotMs)) {
     throw new ApiError('slot_unavailable', "This creator isn't available at that time");
   }

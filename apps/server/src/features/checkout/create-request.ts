@@ -22,7 +22,9 @@ export async function createRequest(context: ServerContext, checkout: Omit<Check
   if (attempt.status === 'in_flight') {
     const authorization = await authorizeHold(context, attempt);
     const maskedBody = maskContactDetails(checkout.input.body);
-    attempt = await creatorMutex.runExclusive(creatorId, () => resolveAttempt(context, attempt, authorization, maskedBody));
+    attempt = await creatorMutex.runExclusive(creatorId, () =>
+      resolveAttempt(context, attempt, authorization, maskedBody),
+    );
   }
   assertAttemptSucceeded(attempt);
   return attempt.requestId;

@@ -20,7 +20,10 @@ export function createBlockedError(): ApiError {
 
 /** Whether either party has blocked the other. Uses the placeholders `seekerId` and `creatorId`. */
 export function selectIsBlocked(executor: Executor): SQL<boolean> {
-  const isOfParties = and(eq(blocks.seekerId, sql.placeholder('seekerId')), eq(blocks.creatorId, sql.placeholder('creatorId')));
+  const isOfParties = and(
+    eq(blocks.seekerId, sql.placeholder('seekerId')),
+    eq(blocks.creatorId, sql.placeholder('creatorId')),
+  );
   return exists(executor.select().from(blocks).where(isOfParties)).mapWith(Boolean);
 }
 
@@ -36,7 +39,13 @@ const getOfferQuery = definePreparedQuery((executor, { type }: { type: RequestTy
       executor
         .select({ seekerId: paymentAttempts.seekerId })
         .from(paymentAttempts)
-        .where(and(eq(paymentAttempts.creatorId, creatorId), equalsLiteral(paymentAttempts.purpose, type), isReservedAttempt(now))),
+        .where(
+          and(
+            eq(paymentAttempts.creatorId, creatorId),
+            equalsLiteral(paymentAttempts.purpose, type),
+            isReservedAttempt(now),
+          ),
+        ),
     )
     .as('open_requests');
 
@@ -77,7 +86,10 @@ export async function checkCreatorRules(
     throw new ApiError('inbox_full', INBOX_FULL_MESSAGE);
   }
   if (offer.seekerOpenRequestCount >= MAX_OPEN_REQUESTS_PER_SEEKER) {
-    throw new ApiError('too_many_open_requests', `You already have ${MAX_OPEN_REQUESTS_PER_SEEKER} open ${typeLabel} with this creator`);
+    throw new ApiError(
+      'too_many_open_requests',
+      `You already have ${MAX_OPEN_REQUESTS_PER_SEEKER} open ${typeLabel} with this creator`,
+    );
   }
   return { amount: offer.fee, currency: offer.currency };
 }

@@ -7,7 +7,11 @@ import { createRequest } from './create-request';
 export const checkoutFeature: Feature = {
   registerRoutes(app, context) {
     addRoute(app, createRequestEndpoint, async ({ user, headers, body, baseUrl }) => {
-      const requestId = await createRequest(context, { seekerId: user.id, clientKey: headers['idempotency-key'], input: body });
+      const requestId = await createRequest(context, {
+        seekerId: user.id,
+        clientKey: headers['idempotency-key'],
+        input: body,
+      });
       return getRequestView(context, requestId, { user, baseUrl });
     });
   },

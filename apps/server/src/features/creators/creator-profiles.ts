@@ -19,7 +19,11 @@ function assertGstDetails(profile: { gstRegistered: boolean; gstNumber?: string 
   if (profile.gstRegistered && !profile.gstNumber) throw createFieldError('gstNumber', 'Enter your ABN');
 }
 
-export async function getOwnCreatorProfile(context: ServerContext, creatorId: string, baseUrl: string): Promise<OwnCreatorProfile> {
+export async function getOwnCreatorProfile(
+  context: ServerContext,
+  creatorId: string,
+  baseUrl: string,
+): Promise<OwnCreatorProfile> {
   const [row] = await context.database
     .select({ ...getTableColumns(creatorProfiles), ...creatorSummaryColumns })
     .from(creatorProfiles)
@@ -38,7 +42,11 @@ export async function getOwnCreatorProfile(context: ServerContext, creatorId: st
   };
 }
 
-export async function createCreatorProfile(context: ServerContext, user: User, profile: NewCreatorProfile): Promise<void> {
+export async function createCreatorProfile(
+  context: ServerContext,
+  user: User,
+  profile: NewCreatorProfile,
+): Promise<void> {
   assertGstDetails(profile);
   const { payout, ...fields } = profile;
   await runTransaction(context.database, async (transaction) => {
@@ -59,13 +67,25 @@ export async function createCreatorProfile(context: ServerContext, user: User, p
 }
 
 /** Writes `columns` without applying any rule. */
-export async function setCreatorProfileColumns(executor: Executor, creatorId: string, columns: Partial<CreatorProfileRow>): Promise<void> {
+export async function setCreatorProfileColumns(
+  executor: Executor,
+  creatorId: string,
+  columns: Partial<CreatorProfileRow>,
+): Promise<void> {
   await executor.update(creatorProfiles).set(columns).where(eq(creatorProfiles.userId, creatorId));
 }
 
-export async function updateCreatorProfile(context: ServerContext, creatorId: string, changes: CreatorProfileChanges): Promise<void> {
+export async function updateCreatorProfile(
+  context: ServerContext,
+  creatorId: string,
+  changes: CreatorProfileChanges,
+): Promise<void> {
   await runTransaction(context.database, async (transaction) => {
-    const [profile] = await transaction.select().from(creatorProfiles).where(eq(creatorProfiles.userId, creatorId)).for('update');
+    const [profile] = await transaction
+      .select()
+      .from(creatorProfiles)
+      .where(eq(creatorProfiles.userId, creatorId))
+      .for('update');
     if (!profile) throw new ApiError('not_found', NO_PROFILE_MESSAGE);
     assertGstDetails({ ...profile, ...changes });
 

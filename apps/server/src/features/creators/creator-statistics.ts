@@ -9,9 +9,17 @@ const MIN_SAMPLE_SIZE = 5;
 const MAX_SAMPLE_SIZE = 200;
 
 /** Recomputes a Creator's statistics from their latest closed requests. A decline is a response; an expiry is not. */
-export async function refreshCreatorStatistics(context: ServerContext, { creatorId }: { creatorId: string }): Promise<void> {
+export async function refreshCreatorStatistics(
+  context: ServerContext,
+  { creatorId }: { creatorId: string },
+): Promise<void> {
   const sample = context.database
-    .select({ id: requests.id, type: requests.type, createdAt: requests.createdAt, refundReason: requests.refundReason })
+    .select({
+      id: requests.id,
+      type: requests.type,
+      createdAt: requests.createdAt,
+      refundReason: requests.refundReason,
+    })
     .from(requests)
     .where(and(eq(requests.creatorId, creatorId), notInArray(requests.status, ['pending', 'scheduled'])))
     .orderBy(desc(requests.createdAt))

@@ -1,10 +1,20 @@
 import {
-  checkHandleEndpoint, createCreatorProfileEndpoint, getOwnCreatorProfileEndpoint, requestVerificationEndpoint, updateCreatorProfileEndpoint, updatePayoutDetailsEndpoint,
+  checkHandleEndpoint,
+  createCreatorProfileEndpoint,
+  getOwnCreatorProfileEndpoint,
+  requestVerificationEndpoint,
+  updateCreatorProfileEndpoint,
+  updatePayoutDetailsEndpoint,
 } from '@reach/contracts/creators';
 import type { Feature } from '../../context';
 import { addRoute } from '../../infrastructure/http/add-route';
 import { consumeSignInCode } from '../auth/sign-in-codes';
-import { createCreatorProfile, getOwnCreatorProfile, setCreatorProfileColumns, updateCreatorProfile } from './creator-profiles';
+import {
+  createCreatorProfile,
+  getOwnCreatorProfile,
+  setCreatorProfileColumns,
+  updateCreatorProfile,
+} from './creator-profiles';
 import { refreshCreatorStatistics } from './creator-statistics';
 import { isHandleAvailable } from './handles';
 import { encryptPayoutDetails } from './payout-details';

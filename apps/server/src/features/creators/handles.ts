@@ -5,7 +5,10 @@ import { definePreparedQuery } from '../../infrastructure/database/prepared-quer
 import { handles } from '../../infrastructure/database/schema/creators';
 
 const getHandleQuery = definePreparedQuery((executor) =>
-  executor.select({ creatorId: handles.creatorId }).from(handles).where(eq(handles.handle, sql.placeholder('handle'))),
+  executor
+    .select({ creatorId: handles.creatorId })
+    .from(handles)
+    .where(eq(handles.handle, sql.placeholder('handle'))),
 );
 
 /** Returns the id of the Creator who has or once had `handle`. */

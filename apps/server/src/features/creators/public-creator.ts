@@ -12,9 +12,15 @@ export const CREATOR_NOT_FOUND_MESSAGE = "We couldn't find this creator";
 export type PublicCreatorRow = CreatorSummaryRow & { isInboxFull: boolean };
 
 const getPublicCreatorQuery = definePreparedQuery((executor) => {
-  const activeDmCount = executor.$count(requests, and(eq(requests.creatorId, creatorProfiles.userId), isActiveDm(sql.placeholder('now'))));
+  const activeDmCount = executor.$count(
+    requests,
+    and(eq(requests.creatorId, creatorProfiles.userId), isActiveDm(sql.placeholder('now'))),
+  );
   return executor
-    .select({ ...creatorSummaryColumns, isInboxFull: sql<boolean>`${activeDmCount} >= ${creatorProfiles.dmActiveLimit}` })
+    .select({
+      ...creatorSummaryColumns,
+      isInboxFull: sql<boolean>`${activeDmCount} >= ${creatorProfiles.dmActiveLimit}`,
+    })
     .from(handles)
     .innerJoin(creatorProfiles, eq(creatorProfiles.userId, handles.creatorId))
     .innerJoin(users, eq(users.id, handles.creatorId))
@@ -22,7 +28,11 @@ const getPublicCreatorQuery = definePreparedQuery((executor) => {
 });
 
 /** Finds a Creator by a current or former handle. A suspended or deleted Creator is not found. */
-export async function findPublicCreator(executor: Executor, handle: string, now: Date): Promise<PublicCreatorRow | undefined> {
+export async function findPublicCreator(
+  executor: Executor,
+  handle: string,
+  now: Date,
+): Promise<PublicCreatorRow | undefined> {
   const [row] = await getPublicCreatorQuery(executor).execute({ handle, now });
   return row;
 }

@@ -8,7 +8,9 @@ import { searchCreators } from './search';
 export const discoveryFeature: Feature = {
   registerRoutes(app, context) {
     addRoute(app, searchCreatorsEndpoint, ({ query, baseUrl }) => searchCreators(context.database, query, baseUrl));
-    addRoute(app, getCreatorProfileEndpoint, ({ params, baseUrl }) => getCreatorProfile(context, params.handle, baseUrl));
+    addRoute(app, getCreatorProfileEndpoint, ({ params, baseUrl }) =>
+      getCreatorProfile(context, params.handle, baseUrl),
+    );
     addRoute(app, listSlotsEndpoint, ({ params }) => listCreatorSlots(context, params.handle));
   },
 };

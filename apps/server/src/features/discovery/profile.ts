@@ -20,7 +20,11 @@ async function listSlots(context: ServerContext, creator: PublicCreatorRow, maxC
   return listOpenSlots(await getSchedule(context.database, creator.creatorId, now), now, maxCount);
 }
 
-export async function getCreatorProfile(context: ServerContext, handle: string, baseUrl: string): Promise<CreatorProfile> {
+export async function getCreatorProfile(
+  context: ServerContext,
+  handle: string,
+  baseUrl: string,
+): Promise<CreatorProfile> {
   const creator = await getPublicCreator(context, handle);
   const nextSlots = await listSlots(context, creator, NEXT_SLOT_COUNT);
   return { ...toCreatorSummary(creator, baseUrl), isInboxFull: creator.isInboxFull, nextSlots };

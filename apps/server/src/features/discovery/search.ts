@@ -24,7 +24,11 @@ function createMatchCondition(query: string): SQL | undefined {
 }
 
 /** The statement is not prepared, because the best plan depends on how common the search text is. */
-export async function searchCreators(executor: Executor, search: CreatorSearch, baseUrl: string): Promise<Page<CreatorSummary>> {
+export async function searchCreators(
+  executor: Executor,
+  search: CreatorSearch,
+  baseUrl: string,
+): Promise<Page<CreatorSummary>> {
   const { popularity, userId } = creatorProfiles;
   const cursor = decodeCursor(search.cursor, cursorSchema);
   const rows = await executor

@@ -35,7 +35,10 @@ export const eventsFeature: Feature = {
     }
 
     app.get(EVENTS_PATH, { websocket: true, schema: { hide: true } }, (socket, request) => {
-      const timeoutTimer = setTimeout(() => socket.close(POLICY_VIOLATION_CLOSE_CODE), AUTHENTICATION_TIMEOUT_MS).unref();
+      const timeoutTimer = setTimeout(
+        () => socket.close(POLICY_VIOLATION_CLOSE_CODE),
+        AUTHENTICATION_TIMEOUT_MS,
+      ).unref();
       socket.once('message', (data) => {
         clearTimeout(timeoutTimer);
         authenticateSocket(socket, data).catch((err: unknown) => {

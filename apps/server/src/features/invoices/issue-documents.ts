@@ -12,14 +12,20 @@ async function allocateNumber(transaction: Transaction, creatorId: string, kind:
     await transaction
       .insert(invoiceCounters)
       .values({ creatorId, kind, lastNumber: 1 })
-      .onConflictDoUpdate({ target: [invoiceCounters.creatorId, invoiceCounters.kind], set: { lastNumber: sql`${invoiceCounters.lastNumber} + 1` } })
+      .onConflictDoUpdate({
+        target: [invoiceCounters.creatorId, invoiceCounters.kind],
+        set: { lastNumber: sql`${invoiceCounters.lastNumber} + 1` },
+      })
       .returning(),
   );
   return `${NUMBER_PREFIXES[kind]}-${String(lastNumber).padStart(6, '0')}`;
 }
 
 async function getTimeZone(transaction: Transaction, creatorId: string): Promise<string> {
-  const rows = await transaction.select({ timeZone: creatorProfiles.timeZone }).from(creatorProfiles).where(eq(creatorProfiles.userId, creatorId));
+  const rows = await transaction
+    .select({ timeZone: creatorProfiles.timeZone })
+    .from(creatorProfiles)
+    .where(eq(creatorProfiles.userId, creatorId));
   return getOnlyRow(rows).timeZone;
 }
 
@@ -49,7 +55,10 @@ export async function issueInvoice(transaction: Transaction, request: RequestRow
 /** Call in the transaction that records the refund of `request`. The credit note mirrors its invoice. */
 export async function issueCreditNote(transaction: Transaction, request: RequestRow, now: Date): Promise<void> {
   const { id: originalInvoiceId, ...invoice } = getOnlyRow(
-    await transaction.select().from(invoices).where(and(eq(invoices.requestId, request.id), eq(invoices.kind, 'invoice'))),
+    await transaction
+      .select()
+      .from(invoices)
+      .where(and(eq(invoices.requestId, request.id), eq(invoices.kind, 'invoice'))),
   );
   await transaction.insert(invoices).values({
     ...invoice,

@@ -30,7 +30,11 @@ const getUsableCardQuery = definePreparedQuery((executor) =>
 );
 
 /** Throws unless the card is one of the Seeker's, and the Seeker is under the limit of declined payments. */
-export async function assertSeekerCanPay(executor: Executor, payer: { seekerId: string; paymentMethodId: string }, now: Date): Promise<void> {
+export async function assertSeekerCanPay(
+  executor: Executor,
+  payer: { seekerId: string; paymentMethodId: string },
+  now: Date,
+): Promise<void> {
   const [card] = await getUsableCardQuery(executor).execute({ ...payer, windowStart: addDuration(now, -HOUR_MS) });
   if (!card) throw createFieldError('paymentMethodId', "We couldn't find this card. Choose another one.", 'not_found');
   if (card.recentDeclineCount >= MAX_DECLINES_PER_HOUR) {

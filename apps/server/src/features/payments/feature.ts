@@ -1,4 +1,9 @@
-import { completeCardSetupEndpoint, createCardSetupEndpoint, listPaymentMethodsEndpoint, removePaymentMethodEndpoint } from '@reach/contracts/payment-methods';
+import {
+  completeCardSetupEndpoint,
+  createCardSetupEndpoint,
+  listPaymentMethodsEndpoint,
+  removePaymentMethodEndpoint,
+} from '@reach/contracts/payment-methods';
 import type { Feature } from '../../context';
 import { addRoute } from '../../infrastructure/http/add-route';
 import { voidHold } from './holds';
@@ -6,8 +11,13 @@ import { completeCardSetup, createCardSetup, listPaymentMethods, removePaymentMe
 
 export const paymentsFeature: Feature = {
   registerRoutes(app, context) {
-    addRoute(app, listPaymentMethodsEndpoint, async ({ user }) => ({ items: await listPaymentMethods(context, user.id), nextCursor: null }));
-    addRoute(app, createCardSetupEndpoint, ({ user, body, baseUrl }) => createCardSetup(context, user.id, { returnUrl: body.returnUrl, baseUrl }));
+    addRoute(app, listPaymentMethodsEndpoint, async ({ user }) => ({
+      items: await listPaymentMethods(context, user.id),
+      nextCursor: null,
+    }));
+    addRoute(app, createCardSetupEndpoint, ({ user, body, baseUrl }) =>
+      createCardSetup(context, user.id, { returnUrl: body.returnUrl, baseUrl }),
+    );
     addRoute(app, completeCardSetupEndpoint, ({ user, params }) => completeCardSetup(context, user.id, params.id));
     addRoute(app, removePaymentMethodEndpoint, ({ user, params }) => removePaymentMethod(context, user.id, params.id));
   },

@@ -11,7 +11,10 @@ import type { AuthorizeInput, Hold } from './payment-provider';
 export type Authorization = { hold: Hold; failure?: undefined } | { hold?: undefined; failure: ApiError };
 
 const getCardTokenQuery = definePreparedQuery((executor) =>
-  executor.select({ cardToken: paymentMethods.cardToken }).from(paymentMethods).where(eq(paymentMethods.id, sql.placeholder('paymentMethodId'))),
+  executor
+    .select({ cardToken: paymentMethods.cardToken })
+    .from(paymentMethods)
+    .where(eq(paymentMethods.id, sql.placeholder('paymentMethodId'))),
 );
 
 /** Asks the gateway for the attempt's hold, and retries once if the outcome is unknown. Call it outside any transaction. */
@@ -29,7 +32,9 @@ export async function authorizeHold(context: ServerContext, attempt: PaymentAtte
   };
   try {
     const result = await context.paymentGateway.authorize(input).catch(() => context.paymentGateway.authorize(input));
-    return result.outcome === 'approved' ? { hold: result } : { failure: new ApiError('payment_declined', result.message) };
+    return result.outcome === 'approved'
+      ? { hold: result }
+      : { failure: new ApiError('payment_declined', result.message) };
   } catch (err) {
     context.logger.warn({ err, attemptId: attempt.id }, 'Authorization outcome is unknown after one retry');
     return { failure: createPaymentTimeoutError() };

@@ -16,12 +16,18 @@ const getInsertEntryQuery = definePreparedQuery((executor) =>
 );
 
 /** Does nothing if the attempt already has an entry of this kind. */
-export async function appendLedgerEntry(transaction: Transaction, entry: typeof ledgerEntries.$inferInsert): Promise<void> {
+export async function appendLedgerEntry(
+  transaction: Transaction,
+  entry: typeof ledgerEntries.$inferInsert,
+): Promise<void> {
   await getInsertEntryQuery(transaction).execute(entry);
 }
 
 /** Records the void of an attempt's hold. A failed attempt has no hold in the ledger, and gets no entry. */
 export async function appendVoidEntry(transaction: Transaction, attemptId: string, now: Date): Promise<void> {
-  const [holdEntry] = await transaction.select().from(ledgerEntries).where(and(eq(ledgerEntries.attemptId, attemptId), eq(ledgerEntries.kind, 'hold')));
+  const [holdEntry] = await transaction
+    .select()
+    .from(ledgerEntries)
+    .where(and(eq(ledgerEntries.attemptId, attemptId), eq(ledgerEntries.kind, 'hold')));
   if (holdEntry) await appendLedgerEntry(transaction, { ...holdEntry, kind: 'void', createdAt: now });
 }

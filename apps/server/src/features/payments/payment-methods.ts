@@ -24,16 +24,30 @@ export async function createCardSetup(
 }
 
 /** Repeating the call returns the same payment method. */
-export async function completeCardSetup(context: ServerContext, seekerId: string, setupId: string): Promise<PaymentMethod> {
-  const [setup] = await context.database.select().from(cardSetups).where(and(eq(cardSetups.id, setupId), eq(cardSetups.seekerId, seekerId)));
+export async function completeCardSetup(
+  context: ServerContext,
+  seekerId: string,
+  setupId: string,
+): Promise<PaymentMethod> {
+  const [setup] = await context.database
+    .select()
+    .from(cardSetups)
+    .where(and(eq(cardSetups.id, setupId), eq(cardSetups.seekerId, seekerId)));
   const card = setup && (await context.cardTokenizer.getSavedCard(setup.setupRef));
   if (!card) throw new ApiError('not_found', 'No card was added');
 
-  await context.database.insert(paymentMethods).values({ id: setupId, seekerId, ...card, createdAt: context.clock.getNow() }).onConflictDoNothing();
+  await context.database
+    .insert(paymentMethods)
+    .values({ id: setupId, seekerId, ...card, createdAt: context.clock.getNow() })
+    .onConflictDoNothing();
   return { id: setupId, brand: card.brand, lastFour: card.lastFour };
 }
 
-export async function removePaymentMethod(context: ServerContext, seekerId: string, paymentMethodId: string): Promise<void> {
+export async function removePaymentMethod(
+  context: ServerContext,
+  seekerId: string,
+  paymentMethodId: string,
+): Promise<void> {
   const { rowCount } = await context.database
     .update(paymentMethods)
     .set({ removedAt: context.clock.getNow() })

@@ -52,7 +52,11 @@ export interface SavedCard {
 /** Card numbers are entered on the processor's own page, and never reach the app or the server. */
 export interface CardTokenizer {
   /** The page at `url` redirects to `returnUrl` when it is done. `baseUrl` is this server's origin. */
-  createCardSetup(input: { customerId: string; returnUrl: string; baseUrl: string }): Promise<{ setupRef: string; url: string }>;
+  createCardSetup(input: {
+    customerId: string;
+    returnUrl: string;
+    baseUrl: string;
+  }): Promise<{ setupRef: string; url: string }>;
   /** Returns undefined until a card has been entered. */
   getSavedCard(setupRef: string): Promise<SavedCard | undefined>;
 }

@@ -1,4 +1,12 @@
-import { cancelRequestEndpoint, declineRequestEndpoint, getRequestEndpoint, getRequestSummaryEndpoint, listRequestsEndpoint, refundRequestEndpoint, type PaidRequest } from '@reach/contracts/requests';
+import {
+  cancelRequestEndpoint,
+  declineRequestEndpoint,
+  getRequestEndpoint,
+  getRequestSummaryEndpoint,
+  listRequestsEndpoint,
+  refundRequestEndpoint,
+  type PaidRequest,
+} from '@reach/contracts/requests';
 import type { Feature, ServerContext } from '../../context';
 import { runTransaction, type Transaction } from '../../infrastructure/database/database';
 import type { RequestRow } from '../../infrastructure/database/schema/requests';
@@ -31,7 +39,9 @@ export const requestsFeature: Feature = {
     addRoute(app, declineRequestEndpoint, (call) => applyAction(context, call, declineRequest));
     addRoute(app, cancelRequestEndpoint, (call) => applyAction(context, call, cancelCall));
     addRoute(app, refundRequestEndpoint, (call) =>
-      applyAction(context, call, (transaction, request, now) => requestRefund(transaction, request, 'creator_refund', now)),
+      applyAction(context, call, (transaction, request, now) =>
+        requestRefund(transaction, request, 'creator_refund', now),
+      ),
     );
   },
   scheduledJobs: { 'expire-requests': expireRequests },

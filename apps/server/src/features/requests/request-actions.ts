@@ -13,7 +13,10 @@ import { transitionRequest, updateRequest } from './request-store';
 const CLOSED_MESSAGE = 'This request is already closed';
 
 export async function hasCallStarted(transaction: Transaction, requestId: string): Promise<boolean> {
-  const sessionCount = await transaction.$count(callSessions, and(eq(callSessions.requestId, requestId), isNotNull(callSessions.startedAt)));
+  const sessionCount = await transaction.$count(
+    callSessions,
+    and(eq(callSessions.requestId, requestId), isNotNull(callSessions.startedAt)),
+  );
   return sessionCount > 0;
 }
 
@@ -28,7 +31,8 @@ export async function declineRequest(transaction: Transaction, request: RequestR
 }
 
 export async function cancelCall(transaction: Transaction, request: RequestRow, now: Date): Promise<void> {
-  if (!request.callStart) throw new ApiError('conflict', "A DM can't be withdrawn. Without a reply in 7 days, you pay nothing.");
+  if (!request.callStart)
+    throw new ApiError('conflict', "A DM can't be withdrawn. Without a reply in 7 days, you pay nothing.");
   if (request.refundReason === 'cancelled') return;
   if (request.status !== 'scheduled') throw new ApiError('request_closed', CLOSED_MESSAGE);
   if (now > getCancellationDeadline(request.callStart)) {
@@ -38,10 +42,19 @@ export async function cancelCall(transaction: Transaction, request: RequestRow, 
 }
 
 /** Makes the refund of an answered DM or a completed call due. The status changes when the gateway confirms it. */
-export async function requestRefund(transaction: Transaction, request: RequestRow, refundReason: RefundReason, now: Date): Promise<void> {
+export async function requestRefund(
+  transaction: Transaction,
+  request: RequestRow,
+  refundReason: RefundReason,
+  now: Date,
+): Promise<void> {
   const wasDelivered = request.statusHistory.some((entry) => isDelivered(entry.status));
   if (!wasDelivered) throw new ApiError('request_closed', 'Only an answered DM or a completed call can be refunded');
   if (request.refundReason) return;
-  await updateRequest(transaction, request, { refundReason, unsettledSince: request.unsettledSince ?? now, cardDeclinedAt: null });
+  await updateRequest(transaction, request, {
+    refundReason,
+    unsettledSince: request.unsettledSince ?? now,
+    cardDeclinedAt: null,
+  });
   await enqueueJob(transaction, 'settle-payment', { requestId: request.id });
 }

@@ -6,7 +6,12 @@ import { requests, type RequestRow } from '../../infrastructure/database/schema/
 /** Yields every request that matches `condition`, in constant memory. */
 export function iterateRequests(database: Database, condition: SQL | undefined): AsyncGenerator<RequestRow> {
   return iterateRowsById((afterId) =>
-    database.select().from(requests).where(and(condition, gt(requests.id, afterId))).orderBy(requests.id).limit(BATCH_SIZE),
+    database
+      .select()
+      .from(requests)
+      .where(and(condition, gt(requests.id, afterId)))
+      .orderBy(requests.id)
+      .limit(BATCH_SIZE),
   );
 }
 
@@ -22,7 +27,11 @@ export async function changeMatchingRequests(
   let requestCount = 0;
   for await (const { id } of iterateRequests(database, condition)) {
     await runTransaction(database, async (transaction) => {
-      const [request] = await transaction.select().from(requests).where(and(eq(requests.id, id), condition)).for('no key update');
+      const [request] = await transaction
+        .select()
+        .from(requests)
+        .where(and(eq(requests.id, id), condition))
+        .for('no key update');
       if (!request) return;
       await changeRequest(transaction, request);
       requestCount += 1;

@@ -21,7 +21,10 @@ function createStatusCondition(status: RequestStatus): SQL | undefined {
 }
 
 /** Open requests are listed soonest due first, and any other list newest first. */
-function getSortOrder(status: RequestStatus | undefined): { field: 'expiresAt' | 'callStart' | 'createdAt'; isAscending: boolean } {
+function getSortOrder(status: RequestStatus | undefined): {
+  field: 'expiresAt' | 'callStart' | 'createdAt';
+  isAscending: boolean;
+} {
   if (status === 'pending') return { field: 'expiresAt', isAscending: true };
   if (status === 'scheduled') return { field: 'callStart', isAscending: true };
   return { field: 'createdAt', isAscending: false };
@@ -42,13 +45,23 @@ const getListQuery = definePreparedQuery((executor, { role, status, type, phase,
   return buildRequestViewQuery(executor, condition, [requests[field], requests.id].map(isAscending ? asc : desc));
 });
 
-export async function listRequests(context: ServerContext, query: RequestListQuery, viewer: Viewer): Promise<Page<PaidRequest>> {
+export async function listRequests(
+  context: ServerContext,
+  query: RequestListQuery,
+  viewer: Viewer,
+): Promise<Page<PaidRequest>> {
   const { status, type, phase, limit } = query;
   const [cursorInstant, cursorId] = decodeCursor(query.cursor, instantAndIdCursorSchema) ?? [];
   const variant = { role: viewer.user.role, status, type, phase, hasCursor: cursorId !== undefined };
   const now = context.clock.getNow();
 
-  const rows = await getListQuery(context.database, variant).execute({ userId: viewer.user.id, now, cursorInstant, cursorId, limit: limit + 1 });
+  const rows = await getListQuery(context.database, variant).execute({
+    userId: viewer.user.id,
+    now,
+    cursorInstant,
+    cursorId,
+    limit: limit + 1,
+  });
   return createPage(rows, {
     limit,
     getSortKey: (row) => [row[getSortOrder(status).field], row.id],

@@ -33,7 +33,9 @@ export function isReplyDeleted(reply: Pick<ReplyRow, 'deleteAt' | 'removedAt'>, 
 }
 
 /** What the payment allows the Seeker to do with a reply that is not deleted. The Creator always has access to it. */
-export function getSeekerReplyAvailability(request: Pick<RequestRow, 'paymentStatus' | 'refundReason'>): ReplyAvailability {
+export function getSeekerReplyAvailability(
+  request: Pick<RequestRow, 'paymentStatus' | 'refundReason'>,
+): ReplyAvailability {
   if (request.refundReason) return 'unavailable';
   return request.paymentStatus === 'failed' ? 'locked' : 'available';
 }

@@ -11,7 +11,10 @@ import { isValidTransition } from './request-rules';
 export const REQUEST_NOT_FOUND_MESSAGE = "We couldn't find this request";
 
 const getRequestQuery = definePreparedQuery((executor, { isLocking }: { isLocking: boolean }) => {
-  const query = executor.select().from(requests).where(eq(requests.id, sql.placeholder('requestId')));
+  const query = executor
+    .select()
+    .from(requests)
+    .where(eq(requests.id, sql.placeholder('requestId')));
   return isLocking ? query.for('no key update') : query;
 });
 
@@ -61,7 +64,12 @@ type Transition =
  * The only way to change a request's status. `request` must be locked by `transaction`, which also gets the
  * history entry, the event, and the job that settles the payment.
  */
-export async function transitionRequest(transaction: Transaction, request: RequestRow, transition: Transition, now: Date): Promise<void> {
+export async function transitionRequest(
+  transaction: Transaction,
+  request: RequestRow,
+  transition: Transition,
+  now: Date,
+): Promise<void> {
   const { status } = transition;
   if (!isValidTransition(request.status, status)) {
     throw new Error(`Invalid status transition: requestId=${request.id}, from=${request.status}, to=${status}`);

@@ -17,7 +17,10 @@ const getSummaryQuery = definePreparedQuery((executor, { role }: { role: Role })
   const isOwnRequest = eq(PARTY_COLUMNS[role], userId);
   const isStoredReply = and(isNull(replies.removedAt), gt(replies.deleteAt, now));
   const hasUnplayedReply = exists(
-    executor.select().from(replies).where(and(eq(replies.requestId, requests.id), isStoredReply, isNull(replies.playedAt))),
+    executor
+      .select()
+      .from(replies)
+      .where(and(eq(replies.requestId, requests.id), isStoredReply, isNull(replies.playedAt))),
   );
 
   return executor
@@ -28,7 +31,11 @@ const getSummaryQuery = definePreparedQuery((executor, { role }: { role: Role })
       scheduledCallCount: executor.$count(requests, and(isOwnRequest, isScheduledCall)),
       actionableRequestCount: executor.$count(
         requests,
-        and(eq(requests.seekerId, userId), isNull(requests.refundReason), or(isNotNull(requests.cardDeclinedAt), hasUnplayedReply)),
+        and(
+          eq(requests.seekerId, userId),
+          isNull(requests.refundReason),
+          or(isNotNull(requests.cardDeclinedAt), hasUnplayedReply),
+        ),
       ),
       expiringReplyCount: executor.$count(
         replies,
@@ -42,6 +49,8 @@ const getSummaryQuery = definePreparedQuery((executor, { role }: { role: Role })
 export async function getRequestSummary(context: ServerContext, user: User): Promise<RequestSummary> {
   const now = context.clock.getNow();
   const windowEnd = addDuration(now, EXPIRING_REPLY_WINDOW_MS);
-  const summary = getOnlyRow(await getSummaryQuery(context.database, { role: user.role }).execute({ userId: user.id, now, windowEnd }));
+  const summary = getOnlyRow(
+    await getSummaryQuery(context.database, { role: user.role }).execute({ userId: user.id, now, windowEnd }),
+  );
   return { ...summary, nextDmExpiresAt: summary.nextDmExpiresAt && summary.nextDmExpiresAt.toISOString() };
 }

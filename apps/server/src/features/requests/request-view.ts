@@ -48,7 +48,12 @@ const requestColumns = {
   creatorHandle: creatorProfiles.handle,
   creatorAvatarKey: creatorProfiles.avatarKey,
 };
-const replyColumns = { durationSec: replies.durationSec, deleteAt: replies.deleteAt, playedAt: replies.playedAt, removedAt: replies.removedAt };
+const replyColumns = {
+  durationSec: replies.durationSec,
+  deleteAt: replies.deleteAt,
+  playedAt: replies.playedAt,
+  removedAt: replies.removedAt,
+};
 const callColumns = { noShow: callSessions.noShow, startedAt: callSessions.startedAt };
 
 type RequestViewRow = InferColumnsDataTypes<typeof requestColumns> & {
@@ -75,7 +80,7 @@ export function buildRequestViewQuery(
     .limit(sql.placeholder('limit'));
 }
 
-function toReplyView(request: RequestViewRow, role: Role, now: Date): PaidRequest["reply"] {
+function toReplyView(request: RequestViewRow, role: Role, now: Date): PaidRequest['reply'] {
   const { reply } = request;
   if (!reply) return null;
   const availability = role === 'seeker' ? getSeekerReplyAvailability(request) : 'available';
@@ -116,7 +121,11 @@ export function toPaidRequest(row: RequestViewRow, viewer: Viewer, now: Date): P
     needsAnotherCard: row.cardDeclinedAt !== null,
     refundReason: isAwaitingExpiryJob ? 'expired' : row.refundReason,
     refundAmount: status === 'refunded' ? row.fee : null,
-    creator: { handle: row.creatorHandle, displayName: row.creatorName, avatarUrl: getAvatarUrl(viewer.baseUrl, row.creatorAvatarKey) },
+    creator: {
+      handle: row.creatorHandle,
+      displayName: row.creatorName,
+      avatarUrl: getAvatarUrl(viewer.baseUrl, row.creatorAvatarKey),
+    },
     seeker: { displayName: row.seekerName },
     reply: toReplyView(row, viewer.user.role, now),
     call: row.type === 'call' ? toCallView(row.call) : null,
@@ -124,7 +133,10 @@ export function toPaidRequest(row: RequestViewRow, viewer: Viewer, now: Date): P
 }
 
 const getRequestViewQuery = definePreparedQuery((executor, { role }: { role: Role }) =>
-  buildRequestViewQuery(executor, and(eq(requests.id, sql.placeholder('requestId')), eq(PARTY_COLUMNS[role], sql.placeholder('userId')))),
+  buildRequestViewQuery(
+    executor,
+    and(eq(requests.id, sql.placeholder('requestId')), eq(PARTY_COLUMNS[role], sql.placeholder('userId'))),
+  ),
 );
 
 export async function getRequestView(context: ServerContext, requestId: string, viewer: Viewer): Promise<PaidRequest> {

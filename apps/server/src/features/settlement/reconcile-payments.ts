@@ -12,8 +12,13 @@ import { requestRefund } from '../requests/request-actions';
 import { changeMatchingRequests, iterateRequests } from '../requests/request-batches';
 
 async function closeFailedPayments(database: Database, now: Date): Promise<void> {
-  const isPastGracePeriod = and(eq(requests.paymentStatus, 'failed'), lte(requests.cardDeclinedAt, addDuration(now, -FAILED_PAYMENT_GRACE_PERIOD_MS)));
-  await changeMatchingRequests(database, isPastGracePeriod, (transaction, request) => requestRefund(transaction, request, 'payment_failed', now));
+  const isPastGracePeriod = and(
+    eq(requests.paymentStatus, 'failed'),
+    lte(requests.cardDeclinedAt, addDuration(now, -FAILED_PAYMENT_GRACE_PERIOD_MS)),
+  );
+  await changeMatchingRequests(database, isPastGracePeriod, (transaction, request) =>
+    requestRefund(transaction, request, 'payment_failed', now),
+  );
 }
 
 function iterateReleasedAttempts(database: Database): AsyncGenerator<{ id: string }> {

@@ -21,14 +21,22 @@ async function renewExpiringHolds(context: ServerContext, now: Date): Promise<nu
   );
   let requestCount = 0;
   for await (const request of iterateRequests(context.database, isRenewalDue)) {
-    await replaceHold(context, { observedRequest: request, purpose: 'renewal', paymentMethodId: request.paymentMethodId });
+    await replaceHold(context, {
+      observedRequest: request,
+      purpose: 'renewal',
+      paymentMethodId: request.paymentMethodId,
+    });
     requestCount += 1;
   }
   return requestCount;
 }
 
 async function cancelUnpaidCalls(context: ServerContext, now: Date): Promise<number> {
-  const isUnpaid = and(isScheduledCall, isNotNull(requests.cardDeclinedAt), lte(requests.callStart, addDuration(now, CALL_CANCELLATION_NOTICE_MS)));
+  const isUnpaid = and(
+    isScheduledCall,
+    isNotNull(requests.cardDeclinedAt),
+    lte(requests.callStart, addDuration(now, CALL_CANCELLATION_NOTICE_MS)),
+  );
   return changeMatchingRequests(context.database, isUnpaid, async (transaction, request) => {
     if (await hasCallStarted(transaction, request.id)) return;
     await transitionRequest(transaction, request, { status: 'cancelled', refundReason: 'payment_failed' }, now);

@@ -5,7 +5,14 @@ import type { AttemptPurpose, PaymentAttemptRow } from '../../infrastructure/dat
 import type { RequestRow } from '../../infrastructure/database/schema/requests';
 import { enqueueJob } from '../../infrastructure/jobs/queue';
 import { authorizeHold, type Authorization } from '../payments/holds';
-import { acceptAttempt, createPaymentTimeoutError, failAttempt, findInFlightAttempt, insertAttempt, releaseReplacedAttempt } from '../payments/payment-attempts';
+import {
+  acceptAttempt,
+  createPaymentTimeoutError,
+  failAttempt,
+  findInFlightAttempt,
+  insertAttempt,
+  releaseReplacedAttempt,
+} from '../payments/payment-attempts';
 import { isDelivered } from '../requests/request-rules';
 import { lockRequest, updateRequest } from '../requests/request-store';
 
@@ -28,7 +35,10 @@ function isReplacementValid(request: RequestRow, { observedRequest, purpose }: R
 }
 
 /** A request has one attempt in flight: an equal one is resumed, and a different or lapsed one is failed first. */
-async function reserveReplacement(context: ServerContext, replacement: Replacement): Promise<PaymentAttemptRow | undefined> {
+async function reserveReplacement(
+  context: ServerContext,
+  replacement: Replacement,
+): Promise<PaymentAttemptRow | undefined> {
   const { observedRequest, purpose, paymentMethodId } = replacement;
   return runTransaction(context.database, async (transaction) => {
     const request = await lockRequest(transaction, observedRequest.id);
@@ -64,10 +74,15 @@ async function resolveReplacement(
     const request = await lockRequest(transaction, attempt.requestId);
     const now = context.clock.getNow();
     if (!isReplacementValid(request, replacement)) {
-      return failAttempt(transaction, attempt.id, new ApiError('request_closed', 'This request no longer needs a payment'));
+      return failAttempt(
+        transaction,
+        attempt.id,
+        new ApiError('request_closed', 'This request no longer needs a payment'),
+      );
     }
     if (failure) {
-      if (failure.code === 'payment_declined' && !request.cardDeclinedAt) await askForAnotherCard(transaction, request, now);
+      if (failure.code === 'payment_declined' && !request.cardDeclinedAt)
+        await askForAnotherCard(transaction, request, now);
       return failAttempt(transaction, attempt.id, failure);
     }
 
@@ -94,7 +109,10 @@ async function resolveReplacement(
  * Authorizes a new hold for an existing request and releases the old one. If the card is declined, the Seeker is
  * asked for another. Returns the resolved attempt, or undefined if the request changed before one was made.
  */
-export async function replaceHold(context: ServerContext, replacement: Replacement): Promise<PaymentAttemptRow | undefined> {
+export async function replaceHold(
+  context: ServerContext,
+  replacement: Replacement,
+): Promise<PaymentAttemptRow | undefined> {
   const attempt = await reserveReplacement(context, replacement);
   return attempt && resolveReplacement(context, replacement, attempt, await authorizeHold(context, attempt));
 }

@@ -27,8 +27,18 @@ async function capturePayment(context: ServerContext, observedRequest: RequestRo
     if (request.paymentStatus !== 'held') return;
     const now = context.clock.getNow();
     const isRefundDue = request.refundReason !== null;
-    await appendLedgerEntry(transaction, { requestId, attemptId, kind: 'capture', amount, gatewayRef: paymentRef, createdAt: now });
-    await updateRequest(transaction, request, { paymentStatus: 'captured', unsettledSince: isRefundDue ? request.unsettledSince : null });
+    await appendLedgerEntry(transaction, {
+      requestId,
+      attemptId,
+      kind: 'capture',
+      amount,
+      gatewayRef: paymentRef,
+      createdAt: now,
+    });
+    await updateRequest(transaction, request, {
+      paymentStatus: 'captured',
+      unsettledSince: isRefundDue ? request.unsettledSince : null,
+    });
     await issueInvoice(transaction, request, now);
     if (isRefundDue) await enqueueJob(transaction, 'settle-payment', { requestId });
   });
@@ -40,7 +50,12 @@ async function voidPayment(context: ServerContext, observedRequest: RequestRow):
     const request = await lockRequest(transaction, observedRequest.id);
     if (request.status === 'refunded') return;
     const paymentStatus = request.paymentStatus === 'failed' ? 'failed' : 'voided';
-    await transitionRequest(transaction, request, { status: 'refunded', paymentStatus, refundRef: null }, context.clock.getNow());
+    await transitionRequest(
+      transaction,
+      request,
+      { status: 'refunded', paymentStatus, refundRef: null },
+      context.clock.getNow(),
+    );
   });
 }
 
@@ -53,7 +68,14 @@ async function refundPayment(context: ServerContext, observedRequest: RequestRow
     const request = await lockRequest(transaction, requestId);
     if (request.status === 'refunded') return;
     const now = context.clock.getNow();
-    await appendLedgerEntry(transaction, { requestId, attemptId, kind: 'refund', amount, gatewayRef: refundRef, createdAt: now });
+    await appendLedgerEntry(transaction, {
+      requestId,
+      attemptId,
+      kind: 'refund',
+      amount,
+      gatewayRef: refundRef,
+      createdAt: now,
+    });
     await transitionRequest(transaction, request, { status: 'refunded', paymentStatus: 'refunded', refundRef }, now);
     await issueCreditNote(transaction, request, now);
   });

@@ -25,7 +25,10 @@ const getLockPartiesQuery = definePreparedQuery((executor) =>
  * Locks the Creator's row and then the Seeker's, which serializes checkout with other checkouts, blocks,
  * suspensions and deletions. Take these locks before any request's lock.
  */
-export async function lockParties(transaction: Transaction, { seekerId, creatorId }: Parties): Promise<{ areBothActive: boolean }> {
+export async function lockParties(
+  transaction: Transaction,
+  { seekerId, creatorId }: Parties,
+): Promise<{ areBothActive: boolean }> {
   const rows = await getLockPartiesQuery(transaction).execute({ seekerId, creatorId });
   return { areBothActive: rows.every((row) => row.isActive) };
 }
