@@ -18,6 +18,7 @@ function createProject(displayName, { watchPlugins: _watchPlugins, ...preset }) 
     ...preset,
     displayName,
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/test/jest-environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [

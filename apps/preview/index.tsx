@@ -9,7 +9,8 @@ import type { ReactElement } from 'react';
 import { browserDeviceServices } from './src/device/browser-device-services';
 import { PhoneFrame } from './src/phone-frame';
 
-const apiUrl = resolveApiUrl(window.location.hostname);
+// Browser tests share one export between several servers, and select theirs with `preview.apiUrl`.
+const apiUrl = sessionStorage.getItem('preview.apiUrl') ?? resolveApiUrl(window.location.hostname);
 
 function Root(): ReactElement {
   return (

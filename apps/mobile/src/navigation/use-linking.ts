@@ -1,5 +1,6 @@
 import { APP_SCHEME } from '@reach/contracts/brand';
 import { getStateFromPath, type LinkingOptions, type NavigationContainerRef } from '@react-navigation/native';
+import { getInitialURL } from 'expo-linking';
 import { useCallback, useMemo, useRef } from 'react';
 
 import { useApiClient } from '../api/hooks';
@@ -29,6 +30,8 @@ export function useLinking(navigation: NavigationContainerRef<RootStackParamList
     () => ({
       prefixes: [`${APP_SCHEME}://`, apiUrl],
       config: LINKING_CONFIG,
+      // The default implementation drops a launch URL that takes more than 150 ms to read.
+      getInitialURL,
       getStateFromPath(path: string): LinkState {
         if (isSignedIn) return parseLinkPath(path);
         deferredStateRef.current = parseLinkPath(path) ?? deferredStateRef.current;

@@ -1,0 +1,27 @@
+const { startDevServer } = require('@reach/test-support/dev-server');
+const { TestApi } = require('@reach/test-support/test-api');
+const { TestEnvironment } = require('jest-environment-node');
+const { WebSocket } = require('ws');
+
+/** React Native's environment, plus `global.host`: the parts of Node that the presets replace inside the sandbox. */
+module.exports = class AppEnvironment extends TestEnvironment {
+  customExportConditions = ['require', 'react-native'];
+
+  async setup() {
+    await super.setup();
+    this.global.host = {
+      fetch,
+      WebSocket,
+      startServer: async (options) => {
+        this.serverPromise = startDevServer(options);
+        return new TestApi((await this.serverPromise).apiUrl);
+      },
+    };
+  }
+
+  async teardown() {
+    await super.teardown();
+    const server = await this.serverPromise?.catch(() => undefined);
+    await server?.stop();
+  }
+};
