@@ -1,0 +1,40 @@
+import type { PaidRequest, RefundReason, RequestStatus, RequestType } from '@reach/contracts/requests';
+import type { LucideIcon } from 'lucide-react-native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import Play from 'lucide-react-native/icons/play';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+
+import type { Tone } from '../../ui/tokens';
+
+export const STATUS_APPEARANCES: Record<RequestStatus, { label: string; icon: LucideIcon; tone: Tone }> = {
+  pending: { label: 'Pending', icon: Clock, tone: 'warning' },
+  answered: { label: 'Answered', icon: Play, tone: 'success' },
+  scheduled: { label: 'Scheduled', icon: Calendar, tone: 'accent' },
+  completed: { label: 'Completed', icon: Check, tone: 'neutral' },
+  declined: { label: 'Declined', icon: X, tone: 'neutral' },
+  expired: { label: 'Expired', icon: Clock, tone: 'neutral' },
+  cancelled: { label: 'Cancelled', icon: X, tone: 'neutral' },
+  refunded: { label: 'Refunded', icon: Undo2, tone: 'neutral' },
+};
+
+export const REFUND_REASON_LABELS: Record<RefundReason, string> = {
+  declined: 'Declined',
+  expired: 'Expired',
+  cancelled: 'Cancelled',
+  creator_no_show: 'Missed call',
+  call_failed: 'Call failed',
+  payment_failed: 'Card declined',
+  creator_refund: 'Creator refund',
+  operator_refund: 'Support refund',
+};
+
+export const TYPE_LABELS: Record<RequestType, string> = { dm: 'Video reply', call: '15-minute video call' };
+
+/** Returns the body of `request`, or a substitute when it is empty or deleted. */
+export function getBodyPreview({ body, type }: PaidRequest): string {
+  if (body === null) return 'This message has been deleted';
+  return body || TYPE_LABELS[type];
+}

@@ -1,0 +1,72 @@
+import { formatPrice } from '@reach/contracts/money';
+import type { PaidRequest } from '@reach/contracts/requests';
+import type { Role } from '@reach/contracts/users';
+import { memo, type ReactNode } from 'react';
+
+import { useCurrentUser } from '../../api/session';
+import { formatDate, formatWeekdayDateTime } from '../../format/dates';
+import { formatTimer } from '../../format/durations';
+import { useStackNavigation } from '../../navigation/routes';
+import { Avatar } from '../../ui/avatar';
+import { Card } from '../../ui/card';
+import { Row } from '../../ui/row';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { Countdown } from './countdown';
+import { getBodyPreview, REFUND_REASON_LABELS } from './request-labels';
+import { getOtherParty } from './request-party';
+import { StatusBadge } from './status-badge';
+import { useEffectiveRequest } from './use-effective-request';
+
+function renderStatusDetail(request: PaidRequest, role: Role): ReactNode {
+  const { status, refundReason, reply, expiresAt, callStart } = request;
+  const price = formatPrice(request.fee);
+  if (request.needsAnotherCard) return role === 'seeker' ? 'Another card needed' : 'Waiting for payment';
+  if (refundReason && status !== 'refunded') return `${price} refund on its way`;
+  if (refundReason) {
+    const outcome = request.paymentStatus === 'refunded' ? 'refunded' : 'released';
+    return `${REFUND_REASON_LABELS[refundReason]} · ${price} ${outcome}`;
+  }
+  if (reply) {
+    const isNew = role === 'seeker' && reply.availability === 'available' && !reply.isPlayed;
+    return `${isNew ? 'New reply' : formatDate(request.createdAt)} · ${formatTimer(reply.durationSec)}`;
+  }
+  if (status === 'pending' && expiresAt) {
+    return (
+      <>
+        Expires in <Countdown deadline={expiresAt} /> · {price} held
+      </>
+    );
+  }
+  if (status === 'scheduled' && callStart) return formatWeekdayDateTime(callStart);
+  return formatDate(callStart ?? request.createdAt);
+}
+
+/** A DM or a call, as either role sees it in a list. Opens Request Detail. */
+export const RequestRow = memo(function RequestRow(props: { request: PaidRequest }): ReactNode {
+  const request = useEffectiveRequest(props.request);
+  const { role } = useCurrentUser();
+  const navigation = useStackNavigation();
+  const { displayName, avatarUrl } = getOtherParty(request, role);
+  return (
+    <Card gap={10} onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}>
+      <Row gap={12}>
+        <Avatar name={displayName} uri={avatarUrl} />
+        <Stack flex={1}>
+          <Text variant="label" numberOfLines={1}>
+            {displayName}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {getBodyPreview(request)}
+          </Text>
+        </Stack>
+      </Row>
+      <Row justify="space-between" isWrapping>
+        <StatusBadge status={request.status} />
+        <Text variant="caption" color={request.needsAnotherCard ? 'danger' : 'textSecondary'}>
+          {renderStatusDetail(request, role)}
+        </Text>
+      </Row>
+    </Card>
+  );
+});
