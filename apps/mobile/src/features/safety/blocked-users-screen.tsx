@@ -1,7 +1,32 @@
+import { listBlocksEndpoint } from '@reach/contracts/moderation';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
-import { LargeHeader } from '../../ui/large-header';
+import { useApiPagedQuery } from '../../api/hooks';
+import { CompactHeader } from '../../ui/compact-header';
+import { EmptyState } from '../../ui/empty-state';
+import { PagedList } from '../../ui/paged-list';
+import { Screen } from '../../ui/screen';
+import { BlockedUserRow } from './blocked-user-row';
 
 export function BlockedUsersScreen(): ReactNode {
-  return <LargeHeader title="Blocked Users" />;
+  const query = useApiPagedQuery(listBlocksEndpoint, { query: {} });
+  return (
+    <Screen layout="fixed" header={<CompactHeader title="Blocked users" />}>
+      <PagedList
+        query={query}
+        isGrouped
+        getKey={(block) => block.id}
+        // The key keeps a recycled cell from inheriting another row's mutation state.
+        renderItem={(block) => <BlockedUserRow key={block.id} block={block} />}
+        empty={
+          <EmptyState
+            icon={ShieldCheck}
+            title="You haven't blocked anyone"
+            message="To block someone, tap the flag on one of your requests or during a call."
+          />
+        }
+      />
+    </Screen>
+  );
 }
