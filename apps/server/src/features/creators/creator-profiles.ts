@@ -11,6 +11,7 @@ import { users } from '../../infrastructure/database/schema/users';
 import { creatorSummaryColumns, toCreatorSummary } from './creator-summary';
 import { claimHandle } from './handles';
 import { decryptPayoutDetails, encryptPayoutDetails } from './payout-details';
+import { normalizeSearchText } from './search-text';
 
 const NO_PROFILE_MESSAGE = 'Set up your creator profile first';
 const NO_VERIFICATION = { verifiedAt: null, verificationRequestedAt: null, verificationUrl: null };
@@ -56,7 +57,7 @@ export async function createCreatorProfile(
       .values({
         ...fields,
         userId: user.id,
-        searchName: user.displayName.toLowerCase(),
+        searchName: normalizeSearchText(user.displayName),
         bio: maskContactDetails(profile.bio),
         currency: CURRENCY,
         payoutRef: encryptPayoutDetails(context.keys, payout),
@@ -102,5 +103,8 @@ export async function updateCreatorProfile(
 
 /** Updates the search index and clears the verified badge. Does nothing for a user without a Creator profile. */
 export async function applyDisplayNameChange(executor: Executor, userId: string, displayName: string): Promise<void> {
-  await setCreatorProfileColumns(executor, userId, { searchName: displayName.toLowerCase(), ...NO_VERIFICATION });
+  await setCreatorProfileColumns(executor, userId, {
+    searchName: normalizeSearchText(displayName),
+    ...NO_VERIFICATION,
+  });
 }

@@ -8,6 +8,7 @@ import { creatorProfiles } from '../../infrastructure/database/schema/creators';
 import { users } from '../../infrastructure/database/schema/users';
 import { createPage, decodeCursor } from '../../infrastructure/http/pagination';
 import { creatorSummaryColumns, toCreatorSummary } from '../creators/creator-summary';
+import { normalizeSearchText } from '../creators/search-text';
 import { isActiveUser } from '../users/users';
 
 const MIN_SUBSTRING_LENGTH = 3;
@@ -38,7 +39,7 @@ export async function searchCreators(
     .where(
       and(
         isActiveUser,
-        search.query ? createMatchCondition(search.query) : undefined,
+        search.query ? createMatchCondition(normalizeSearchText(search.query)) : undefined,
         search.category && eq(creatorProfiles.category, search.category),
         cursor && sql`(${popularity}, ${userId}) < ${cursor}`,
       ),

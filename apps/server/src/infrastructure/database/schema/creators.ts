@@ -11,7 +11,7 @@ export const creatorProfiles = pgTable(
       .primaryKey()
       .references(() => users.id),
     handle: text('handle').notNull().unique(),
-    /** The lower-case display name, copied here so that one table's indexes serve a search. */
+    /** The normalized display name, copied here so that one table's indexes serve a search. */
     searchName: text('search_name').notNull(),
     category: text('category').$type<Category>().notNull(),
     bio: text('bio').notNull(),
