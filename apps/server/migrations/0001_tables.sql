@@ -72,6 +72,11 @@ CREATE TABLE "handles" (
 	"creator_id" uuid NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "creator_balances" (
+	"creator_id" uuid PRIMARY KEY NOT NULL,
+	"payable_amount" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "invoice_counters" (
 	"creator_id" uuid NOT NULL,
 	"kind" text NOT NULL,
@@ -81,6 +86,7 @@ CREATE TABLE "invoice_counters" (
 --> statement-breakpoint
 CREATE TABLE "invoices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "invoices_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"creator_id" uuid NOT NULL,
 	"request_id" uuid NOT NULL,
 	"kind" text NOT NULL,
@@ -93,15 +99,33 @@ CREATE TABLE "invoices" (
 	"gst_registered" boolean NOT NULL,
 	"gst_number" text,
 	"seller_name" text NOT NULL,
+	"seller_handle" text NOT NULL,
 	"buyer_name" text NOT NULL,
 	"customer_number" integer NOT NULL,
 	"original_invoice_id" uuid,
+	"original_invoice_number" text,
 	"credit_reason" text,
 	"issued_at" timestamp(3) with time zone NOT NULL,
-	"time_zone" text NOT NULL,
+	"issue_date" date NOT NULL,
 	CONSTRAINT "invoices_request_id_kind_unique" UNIQUE("request_id","kind"),
 	CONSTRAINT "invoices_creator_id_number_unique" UNIQUE("creator_id","number"),
 	CONSTRAINT "invoices_total_check" CHECK (net + gst = total)
+);
+--> statement-breakpoint
+CREATE TABLE "monthly_totals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"sales_count" integer NOT NULL,
+	"sales_gst" bigint NOT NULL,
+	"sales_total" bigint NOT NULL,
+	"credits_count" integer NOT NULL,
+	"credits_gst" bigint NOT NULL,
+	"credits_total" bigint NOT NULL,
+	"taxable_total" bigint NOT NULL,
+	"report_claimed_at" timestamp(3) with time zone,
+	"report_sent_at" timestamp(3) with time zone,
+	CONSTRAINT "monthly_totals_creator_id_month_unique" UNIQUE("creator_id","month")
 );
 --> statement-breakpoint
 CREATE TABLE "job_runs" (
@@ -168,6 +192,15 @@ CREATE TABLE "payment_methods" (
 	"removed_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"reference" text NOT NULL,
+	"paid_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "payouts_amount_check" CHECK (amount > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "replies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"request_id" uuid NOT NULL,
@@ -229,10 +262,12 @@ ALTER TABLE "availabilities" ADD CONSTRAINT "availabilities_creator_id_users_id_
 ALTER TABLE "call_sessions" ADD CONSTRAINT "call_sessions_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "creator_profiles" ADD CONSTRAINT "creator_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handles" ADD CONSTRAINT "handles_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "creator_balances" ADD CONSTRAINT "creator_balances_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_counters" ADD CONSTRAINT "invoice_counters_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_original_invoice_id_invoices_id_fk" FOREIGN KEY ("original_invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "monthly_totals" ADD CONSTRAINT "monthly_totals_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_setups" ADD CONSTRAINT "card_setups_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -240,6 +275,7 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_attempt_id_payment_a
 ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replies" ADD CONSTRAINT "replies_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replies" ADD CONSTRAINT "replies_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -254,7 +290,9 @@ CREATE INDEX "creator_profiles_category_popularity_user_id_index" ON "creator_pr
 CREATE INDEX "creator_profiles_search_index" ON "creator_profiles" USING gin ("handle" gin_trgm_ops,"search_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "creator_profiles_avatar_key_index" ON "creator_profiles" USING btree ("avatar_key");--> statement-breakpoint
 CREATE INDEX "creator_profiles_verification_requested_at_index" ON "creator_profiles" USING btree ("verification_requested_at") WHERE verification_requested_at is not null;--> statement-breakpoint
-CREATE INDEX "invoices_creator_id_issued_at_number_index" ON "invoices" USING btree ("creator_id","issued_at","number");--> statement-breakpoint
+CREATE INDEX "creator_balances_payable_index" ON "creator_balances" USING btree ("creator_id") WHERE payable_amount > 0;--> statement-breakpoint
+CREATE INDEX "invoices_creator_id_issue_date_sequence_index" ON "invoices" USING btree ("creator_id","issue_date","sequence");--> statement-breakpoint
+CREATE INDEX "monthly_totals_unreported_index" ON "monthly_totals" USING btree ("id","month") WHERE report_sent_at is null;--> statement-breakpoint
 CREATE INDEX "blocks_creator_id_index" ON "blocks" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "card_setups_seeker_id_index" ON "card_setups" USING btree ("seeker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_single_capture_index" ON "ledger_entries" USING btree ("request_id") WHERE kind = 'capture';--> statement-breakpoint
@@ -263,6 +301,7 @@ CREATE INDEX "payment_attempts_in_flight_creator_index" ON "payment_attempts" US
 CREATE INDEX "payment_attempts_released_index" ON "payment_attempts" USING btree ("id") WHERE status = 'released';--> statement-breakpoint
 CREATE INDEX "payment_attempts_declined_index" ON "payment_attempts" USING btree ("seeker_id","created_at") WHERE failure_code = 'payment_declined';--> statement-breakpoint
 CREATE INDEX "payment_methods_seeker_id_index" ON "payment_methods" USING btree ("seeker_id");--> statement-breakpoint
+CREATE INDEX "payouts_creator_id_paid_at_id_index" ON "payouts" USING btree ("creator_id","paid_at","id");--> statement-breakpoint
 CREATE INDEX "replies_creator_id_delete_at_id_index" ON "replies" USING btree ("creator_id","delete_at","id") WHERE removed_at is null;--> statement-breakpoint
 CREATE INDEX "replies_delete_at_index" ON "replies" USING btree ("delete_at") WHERE removed_at is null;--> statement-breakpoint
 CREATE INDEX "requests_seeker_id_created_at_id_index" ON "requests" USING btree ("seeker_id","created_at","id");--> statement-breakpoint

@@ -1,9 +1,15 @@
+import type { InvoiceKind } from '@reach/contracts/earnings';
 import { and, eq, sql } from 'drizzle-orm';
 import { getOnlyRow, type Transaction } from '../../infrastructure/database/database';
 import { creatorProfiles } from '../../infrastructure/database/schema/creators';
-import { invoiceCounters, invoices, type InvoiceKind } from '../../infrastructure/database/schema/invoices';
+import { invoiceCounters, invoices } from '../../infrastructure/database/schema/invoices';
 import type { RequestRow } from '../../infrastructure/database/schema/requests';
 import { users } from '../../infrastructure/database/schema/users';
+import { addDocumentToBalance } from './balances';
+import { getLocalDate } from './local-date';
+import { addDocumentToMonthlyTotals } from './monthly-totals';
+
+type DocumentContent = Omit<typeof invoices.$inferInsert, 'number' | 'issueDate' | 'sellerHandle'>;
 
 const NUMBER_PREFIXES: Record<InvoiceKind, string> = { invoice: 'INV', credit: 'CN' };
 
@@ -21,23 +27,31 @@ async function allocateNumber(transaction: Transaction, creatorId: string, kind:
   return `${NUMBER_PREFIXES[kind]}-${String(lastNumber).padStart(6, '0')}`;
 }
 
-async function getTimeZone(transaction: Transaction, creatorId: string): Promise<string> {
-  const rows = await transaction
-    .select({ timeZone: creatorProfiles.timeZone })
-    .from(creatorProfiles)
-    .where(eq(creatorProfiles.userId, creatorId));
-  return getOnlyRow(rows).timeZone;
+async function issueDocument(transaction: Transaction, content: DocumentContent): Promise<void> {
+  const { timeZone, handle } = getOnlyRow(
+    await transaction
+      .select({ timeZone: creatorProfiles.timeZone, handle: creatorProfiles.handle })
+      .from(creatorProfiles)
+      .where(eq(creatorProfiles.userId, content.creatorId)),
+  );
+  const document = {
+    ...content,
+    number: await allocateNumber(transaction, content.creatorId, content.kind),
+    issueDate: getLocalDate(content.issuedAt, timeZone),
+    sellerHandle: handle,
+  };
+  await transaction.insert(invoices).values(document);
+  await addDocumentToMonthlyTotals(transaction, document);
+  await addDocumentToBalance(transaction, document);
 }
 
 /** Call in the transaction that records the capture of `request`. */
 export async function issueInvoice(transaction: Transaction, request: RequestRow, now: Date): Promise<void> {
   const buyer = getOnlyRow(await transaction.select().from(users).where(eq(users.id, request.seekerId)));
-  await transaction.insert(invoices).values({
+  await issueDocument(transaction, {
     creatorId: request.creatorId,
     requestId: request.id,
     kind: 'invoice',
-    timeZone: await getTimeZone(transaction, request.creatorId),
-    number: await allocateNumber(transaction, request.creatorId, 'invoice'),
     requestType: request.type,
     net: request.fee - request.gstAmount,
     gst: request.gstAmount,
@@ -54,18 +68,21 @@ export async function issueInvoice(transaction: Transaction, request: RequestRow
 
 /** Call in the transaction that records the refund of `request`. The credit note mirrors its invoice. */
 export async function issueCreditNote(transaction: Transaction, request: RequestRow, now: Date): Promise<void> {
-  const { id: originalInvoiceId, ...invoice } = getOnlyRow(
+  const {
+    id: originalInvoiceId,
+    sequence: _sequence,
+    ...invoice
+  } = getOnlyRow(
     await transaction
       .select()
       .from(invoices)
       .where(and(eq(invoices.requestId, request.id), eq(invoices.kind, 'invoice'))),
   );
-  await transaction.insert(invoices).values({
+  await issueDocument(transaction, {
     ...invoice,
     kind: 'credit',
-    timeZone: await getTimeZone(transaction, request.creatorId),
-    number: await allocateNumber(transaction, request.creatorId, 'credit'),
     originalInvoiceId,
+    originalInvoiceNumber: invoice.number,
     creditReason: request.refundReason,
     issuedAt: now,
   });

@@ -1,8 +1,11 @@
+import type { InvoiceKind } from '@reach/contracts/earnings';
 import type { RefundReason, RequestType } from '@reach/contracts/requests';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
+  date,
   index,
   integer,
   pgTable,
@@ -16,13 +19,13 @@ import { instant } from './columns';
 import { requests } from './requests';
 import { users } from './users';
 
-export type InvoiceKind = 'invoice' | 'credit';
-
 /** Holds everything that the document prints. A trigger refuses updates and deletes. */
 export const invoices = pgTable(
   'invoices',
   {
     id: uuid('id').primaryKey().defaultRandom(),
+    /** Orders the documents of one date. */
+    sequence: bigint('sequence', { mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
     creatorId: uuid('creator_id')
       .notNull()
       .references(() => users.id),
@@ -39,18 +42,20 @@ export const invoices = pgTable(
     gstRegistered: boolean('gst_registered').notNull(),
     gstNumber: text('gst_number'),
     sellerName: text('seller_name').notNull(),
+    sellerHandle: text('seller_handle').notNull(),
     buyerName: text('buyer_name').notNull(),
     customerNumber: integer('customer_number').notNull(),
     originalInvoiceId: uuid('original_invoice_id').references((): AnyPgColumn => invoices.id),
+    originalInvoiceNumber: text('original_invoice_number'),
     creditReason: text('credit_reason').$type<RefundReason>(),
     issuedAt: instant('issued_at').notNull(),
-    /** The Creator's time zone at issue, which fixes the printed date. */
-    timeZone: text('time_zone').notNull(),
+    /** The date of `issuedAt` in the Creator's time zone at issue. It is printed, and decides the report period. */
+    issueDate: date('issue_date').notNull(),
   },
   (table) => [
     unique().on(table.requestId, table.kind),
     unique().on(table.creatorId, table.number),
-    index().on(table.creatorId, table.issuedAt, table.number),
+    index().on(table.creatorId, table.issueDate, table.sequence),
     check('invoices_total_check', sql`net + gst = total`),
   ],
 );
@@ -67,4 +72,50 @@ export const invoiceCounters = pgTable(
     lastNumber: integer('last_number').notNull(),
   },
   (table) => [primaryKey({ columns: [table.creatorId, table.kind] })],
+);
+
+/** Sums of the documents of each month, updated in the transaction that issues a document. */
+export const monthlyTotals = pgTable(
+  'monthly_totals',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    creatorId: uuid('creator_id')
+      .notNull()
+      .references(() => users.id),
+    month: text('month').notNull(),
+    salesCount: integer('sales_count').notNull(),
+    salesGst: bigint('sales_gst', { mode: 'number' }).notNull(),
+    salesTotal: bigint('sales_total', { mode: 'number' }).notNull(),
+    creditsCount: integer('credits_count').notNull(),
+    creditsGst: bigint('credits_gst', { mode: 'number' }).notNull(),
+    creditsTotal: bigint('credits_total', { mode: 'number' }).notNull(),
+    /** Sales made while registered for GST, less their credits. */
+    taxableTotal: bigint('taxable_total', { mode: 'number' }).notNull(),
+    /** Set while a job is sending the month's report. */
+    reportClaimedAt: instant('report_claimed_at'),
+    reportSentAt: instant('report_sent_at'),
+  },
+  (table) => [
+    unique().on(table.creatorId, table.month),
+    index('monthly_totals_unreported_index')
+      .on(table.id, table.month)
+      .where(sql`report_sent_at is null`),
+  ],
+);
+
+/** One row for each Creator who has a document. */
+export const creatorBalances = pgTable(
+  'creator_balances',
+  {
+    creatorId: uuid('creator_id')
+      .primaryKey()
+      .references(() => users.id),
+    /** Invoices less credits and payouts. Negative when a refund follows the payout of its sale. */
+    payableAmount: bigint('payable_amount', { mode: 'number' }).notNull(),
+  },
+  (table) => [
+    index('creator_balances_payable_index')
+      .on(table.creatorId)
+      .where(sql`payable_amount > 0`),
+  ],
 );
