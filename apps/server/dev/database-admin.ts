@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { StartupError } from '../src/settings';
+import { StartupError } from '../src/entry-point';
 
 const UNDEFINED_DATABASE_SQLSTATE = '3D000';
 

@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import cors from '@fastify/cors';
 import { RENEWED_TOKEN_HEADER, SERVER_TIME_HEADER } from '@reach/contracts/endpoint';
 import { createServer } from '../src/server';
-import { StartupError } from '../src/settings';
+import { StartupError } from '../src/entry-point';
 import { startWorker } from '../src/worker';
 import type { DevContext } from './dev-context';
 import { registerDevRoutes } from './dev-routes';

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { StartupError } from '../src/settings';
+import { runEntryPoint, waitForStopSignal } from '../src/entry-point';
 import { createDevContext } from './dev-context';
 import { startDevServer } from './dev-server';
 import { DEMO_EMAILS, readDevSettings } from './dev-settings';
@@ -15,14 +15,8 @@ async function main(): Promise<void> {
   );
   if (!flags['no-demo-data']) console.log(`Demo accounts: ${Object.values(DEMO_EMAILS).join(', ')}`);
 
-  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await waitForStopSignal();
   await server.stopServer();
 }
 
-try {
-  await main();
-  process.exit(0);
-} catch (error) {
-  console.error(error instanceof StartupError ? error.message : error);
-  process.exit(1);
-}
+await runEntryPoint(main);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { StartupError } from './entry-point';
 
 const commaSeparatedListSchema = z
   .string()
@@ -10,7 +11,15 @@ const commaSeparatedListSchema = z
       .filter(Boolean),
   );
 
-const secretSchema = z.string().min(32, 'must have at least 32 characters');
+const MIN_SECRET_LENGTH = 32;
+const MIN_DISTINCT_SECRET_CHARACTERS = 10;
+
+export const secretSchema = z
+  .string()
+  .refine(
+    (secret) => secret.length >= MIN_SECRET_LENGTH && new Set(secret).size >= MIN_DISTINCT_SECRET_CHARACTERS,
+    'is too weak; generate one with `openssl rand -base64 32`',
+  );
 
 /** The environment variables that every entry point reads. */
 export const settingsSchema = z.object({
@@ -37,9 +46,6 @@ export const settingsSchema = z.object({
   ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedListSchema,
 });
 export type Settings = z.output<typeof settingsSchema>;
-
-/** A problem that the person starting the server can fix. Entry points print its message without a stack trace. */
-export class StartupError extends Error {}
 
 /** Validates `environment`, and names each missing or invalid variable without printing its value. */
 export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: NodeJS.ProcessEnv): Output {
