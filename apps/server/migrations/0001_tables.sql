@@ -1,3 +1,7 @@
+CREATE TABLE "pending_erasures" (
+	"user_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "identities" (
 	"subject" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -144,6 +148,32 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_seeker_id_creator_id_blocked_by_unique" UNIQUE("seeker_id","creator_id","blocked_by")
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid,
+	"reporter_id" uuid NOT NULL,
+	"reported_user_id" uuid NOT NULL,
+	"reason" text,
+	"status" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"operator_email" text NOT NULL,
+	"action" text NOT NULL,
+	"user_id" uuid,
+	"report_id" uuid,
+	"detail" text,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operator_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"operator_email" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "card_setups" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seeker_id" uuid NOT NULL,
@@ -257,6 +287,7 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_auth_subject_unique" UNIQUE("auth_subject")
 );
 --> statement-breakpoint
+ALTER TABLE "pending_erasures" ADD CONSTRAINT "pending_erasures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_subject_identities_subject_fk" FOREIGN KEY ("subject") REFERENCES "public"."identities"("subject") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "availabilities" ADD CONSTRAINT "availabilities_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_sessions" ADD CONSTRAINT "call_sessions_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -270,6 +301,9 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoices_original_invoice_id_invoices_id_
 ALTER TABLE "monthly_totals" ADD CONSTRAINT "monthly_totals_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_user_id_users_id_fk" FOREIGN KEY ("reported_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_setups" ADD CONSTRAINT "card_setups_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_attempt_id_payment_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."payment_attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -294,6 +328,11 @@ CREATE INDEX "creator_balances_payable_index" ON "creator_balances" USING btree 
 CREATE INDEX "invoices_creator_id_issue_date_sequence_index" ON "invoices" USING btree ("creator_id","issue_date","sequence");--> statement-breakpoint
 CREATE INDEX "monthly_totals_unreported_index" ON "monthly_totals" USING btree ("id","month") WHERE report_sent_at is null;--> statement-breakpoint
 CREATE INDEX "blocks_creator_id_index" ON "blocks" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "reports_status_created_at_id_index" ON "reports" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_created_at_index" ON "reports" USING btree ("reporter_id","created_at");--> statement-breakpoint
+CREATE INDEX "reports_reported_user_id_index" ON "reports" USING btree ("reported_user_id");--> statement-breakpoint
+CREATE INDEX "reports_undeleted_reason_index" ON "reports" USING btree ("created_at") WHERE reason is not null;--> statement-breakpoint
+CREATE INDEX "audit_entries_report_id_index" ON "audit_entries" USING btree ("report_id");--> statement-breakpoint
 CREATE INDEX "card_setups_seeker_id_index" ON "card_setups" USING btree ("seeker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_single_capture_index" ON "ledger_entries" USING btree ("request_id") WHERE kind = 'capture';--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_attempts_in_flight_request_index" ON "payment_attempts" USING btree ("request_id") WHERE status = 'in_flight';--> statement-breakpoint

@@ -1,12 +1,12 @@
 import { deleteBlockEndpoint, listBlocksEndpoint, type Block } from '@reach/contracts/moderation';
 import { useQueryClient } from '@tanstack/react-query';
-import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 
 import { useIsOffline } from '../../api/connection';
 import { getErrorMessage } from '../../api/errors';
 import { getQueryKey, useApiMutation } from '../../api/hooks';
 import { useCurrentUser } from '../../api/session';
+import { formatDate } from '../../format/dates';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
@@ -43,7 +43,7 @@ export function BlockedUserRow({ block }: { block: Block }): ReactNode {
     <ListRow
       leading={<Avatar name={block.displayName} uri={block.avatarUrl} size={44} />}
       title={block.displayName}
-      subtitle={`Since ${format(block.createdAt, 'd MMM yyyy')}`}
+      subtitle={`Blocked ${formatDate(block.createdAt)}`}
       trailing={
         <Button
           label="Unblock"

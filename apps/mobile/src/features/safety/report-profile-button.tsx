@@ -3,27 +3,21 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 
 import { useApiClient } from '../../api/hooks';
-import { IconButton } from '../../ui/icon-button';
+import { Button } from '../../ui/button';
 import { PROFILE_REPORT_REASONS } from './report-reasons';
 import { ReportSheet } from './report-sheet';
 
 interface ReportProfileButtonProps {
   handle: string;
   displayName: string;
-  isOverMedia?: boolean;
 }
 
-export function ReportProfileButton({ handle, displayName, isOverMedia = true }: ReportProfileButtonProps): ReactNode {
+export function ReportProfileButton({ handle, displayName }: ReportProfileButtonProps): ReactNode {
   const apiClient = useApiClient();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <IconButton
-        icon={Flag}
-        label="Report profile"
-        variant={isOverMedia ? 'media' : 'surface'}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      <Button icon={Flag} label="Report profile" variant="text" isCompact onPress={() => setIsSheetOpen(true)} />
       <ReportSheet
         isOpen={isSheetOpen}
         title="Report this profile"

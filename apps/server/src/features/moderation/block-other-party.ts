@@ -1,0 +1,40 @@
+import type { User } from '@reach/contracts/users';
+import { and, eq } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { runTransaction, type Transaction } from '../../infrastructure/database/database';
+import { blocks } from '../../infrastructure/database/schema/moderation';
+import { requests, type RequestRow } from '../../infrastructure/database/schema/requests';
+import { cancelOpenRequests, isCancellableCall, lockOpenRequests } from '../requests/end-open-requests';
+import { getRequest, transitionRequest } from '../requests/request-store';
+import { lockParties } from '../users/users';
+
+/** A decline, rather than a status of its own, so that the request does not reveal the block to the Seeker. */
+async function endBlockedSeekerRequest(transaction: Transaction, request: RequestRow, now: Date): Promise<void> {
+  await transitionRequest(transaction, request, { status: 'declined', refundReason: 'declined' }, now);
+}
+
+/**
+ * Blocks the other party of a request. A Creator's block ends every open request between the two. A Seeker's
+ * block ends only the calls that the Seeker could cancel anyway. Repeating a block succeeds.
+ */
+export async function blockOtherParty(context: ServerContext, requestId: string, user: User): Promise<void> {
+  const { seekerId, creatorId } = await getRequest(context.database, requestId, user.id);
+  const isOfParties = and(eq(requests.seekerId, seekerId), eq(requests.creatorId, creatorId));
+
+  await runTransaction(context.database, async (transaction) => {
+    await lockParties(transaction, { seekerId, creatorId });
+    const now = context.clock.getNow();
+    await transaction
+      .insert(blocks)
+      .values({ seekerId, creatorId, blockedBy: user.role, createdAt: now })
+      .onConflictDoNothing();
+
+    if (user.role === 'seeker') {
+      await cancelOpenRequests(transaction, and(isOfParties, isCancellableCall(now)), now);
+      return;
+    }
+    for (const request of await lockOpenRequests(transaction, isOfParties, now)) {
+      await endBlockedSeekerRequest(transaction, request, now);
+    }
+  });
+}
