@@ -36,12 +36,31 @@ CREATE TABLE "availabilities" (
 	"excluded_dates" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "call_presences" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"joined_at" timestamp(3) with time zone NOT NULL,
+	"left_at" timestamp(3) with time zone,
+	"last_seen_at" timestamp(3) with time zone NOT NULL,
+	"heartbeat_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "call_sessions" (
 	"request_id" uuid PRIMARY KEY NOT NULL,
-	"room_id" text NOT NULL,
+	"room_id" text,
+	"is_relay_only" boolean DEFAULT true NOT NULL,
 	"started_at" timestamp(3) with time zone,
 	"ended_at" timestamp(3) with time zone,
-	"no_show" text DEFAULT 'none' NOT NULL
+	"no_show" text DEFAULT 'none' NOT NULL,
+	"has_media_connected" boolean DEFAULT false NOT NULL,
+	"has_media_failed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "call_signals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"signal" json NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "creator_profiles" (
@@ -290,6 +309,7 @@ CREATE TABLE "users" (
 ALTER TABLE "pending_erasures" ADD CONSTRAINT "pending_erasures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_subject_identities_subject_fk" FOREIGN KEY ("subject") REFERENCES "public"."identities"("subject") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "availabilities" ADD CONSTRAINT "availabilities_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_presences" ADD CONSTRAINT "call_presences_request_id_call_sessions_request_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."call_sessions"("request_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_sessions" ADD CONSTRAINT "call_sessions_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "creator_profiles" ADD CONSTRAINT "creator_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handles" ADD CONSTRAINT "handles_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -319,6 +339,7 @@ ALTER TABLE "users" ADD CONSTRAINT "users_auth_subject_identities_subject_fk" FO
 CREATE INDEX "sessions_subject_index" ON "sessions" USING btree ("subject");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_hash_created_at_index" ON "sign_in_codes" USING btree ("email_hash","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_ip_address_hash_created_at_index" ON "sign_in_codes" USING btree ("ip_address_hash","created_at");--> statement-breakpoint
+CREATE INDEX "call_presences_request_id_index" ON "call_presences" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "creator_profiles_popularity_user_id_index" ON "creator_profiles" USING btree ("popularity","user_id");--> statement-breakpoint
 CREATE INDEX "creator_profiles_category_popularity_user_id_index" ON "creator_profiles" USING btree ("category","popularity","user_id");--> statement-breakpoint
 CREATE INDEX "creator_profiles_search_index" ON "creator_profiles" USING gin ("handle" gin_trgm_ops,"search_name" gin_trgm_ops);--> statement-breakpoint

@@ -1,10 +1,16 @@
+import type { CallToken } from '@reach/contracts/calls';
+
 /** What one party needs to connect its media. */
-export interface CallRoomToken {
-  iceServers: { urls: string[]; username?: string; credential?: string }[];
-  iceTransportPolicy: 'relay' | 'all';
+export type CallRoomToken = Pick<CallToken, 'iceServers' | 'iceTransportPolicy'>;
+
+export interface CallRoomTokenOptions {
+  roomId: string;
+  participantId: string;
+  expiresAt: Date;
 }
 
 export interface CallRoom {
+  /** Idempotent: every call with the same `requestId` returns the same room. */
   createRoom(requestId: string): Promise<{ roomId: string }>;
-  issueToken(options: { roomId: string; participantId: string; expiresAt: Date }): Promise<CallRoomToken>;
+  issueToken(options: CallRoomTokenOptions): Promise<CallRoomToken>;
 }

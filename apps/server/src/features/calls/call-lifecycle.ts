@@ -1,0 +1,102 @@
+import { getRoomCloseTime } from '@reach/contracts/calls';
+import { and, eq, lte } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import type { Executor, Transaction } from '../../infrastructure/database/database';
+import { callSessions, type CallSessionRow } from '../../infrastructure/database/schema/calls';
+import { isScheduledCall, requests, type RequestRow } from '../../infrastructure/database/schema/requests';
+import { changeMatchingRequests } from '../requests/request-batches';
+import { publishRequestEvent } from '../requests/request-events';
+import { transitionRequest } from '../requests/request-store';
+import { decideOutcome, findStartTime, havePartiesMet, type CallRecord } from './call-rules';
+import { listCallPresences, type StoredPresence } from './presences';
+
+export type StoredCall = Omit<CallRecord, 'presences'> & { presences: StoredPresence[]; isRelayOnly: boolean };
+
+/** Returns null unless `request` is a scheduled call. */
+export async function findScheduledCall(executor: Executor, request: RequestRow): Promise<StoredCall | null> {
+  if (request.status !== 'scheduled' || !request.callStart) return null;
+  const [session] = await executor.select().from(callSessions).where(eq(callSessions.requestId, request.id));
+  return {
+    callStart: request.callStart,
+    startedAt: session?.startedAt ?? null,
+    hasMediaConnected: session?.hasMediaConnected ?? false,
+    hasMediaFailed: session?.hasMediaFailed ?? false,
+    isRelayOnly: session?.isRelayOnly ?? true,
+    presences: await listCallPresences(executor, request.id),
+  };
+}
+
+export async function saveCallSession(
+  executor: Executor,
+  requestId: string,
+  changes: Partial<CallSessionRow>,
+): Promise<void> {
+  await executor
+    .insert(callSessions)
+    .values({ ...changes, requestId })
+    .onConflictDoUpdate({ target: callSessions.requestId, set: changes });
+}
+
+async function closeCall(transaction: Transaction, request: RequestRow, call: CallRecord, now: Date): Promise<void> {
+  const { refundReason, noShow } = decideOutcome(call);
+  const closesAt = getRoomCloseTime(call.callStart, call.startedAt);
+  await saveCallSession(transaction, request.id, { noShow, endedAt: now < closesAt ? now : closesAt });
+  await transitionRequest(
+    transaction,
+    request,
+    refundReason ? { status: 'expired', refundReason } : { status: 'completed' },
+    now,
+  );
+}
+
+/**
+ * Stores the start and the outcome of a call once they are due at `now`. `request` must be locked by `transaction`.
+ * Returns the call, or null if it is no longer scheduled.
+ */
+export async function advanceCall(
+  transaction: Transaction,
+  request: RequestRow,
+  now: Date,
+): Promise<StoredCall | null> {
+  const call = await findScheduledCall(transaction, request);
+  if (!call) return null;
+
+  const startTime = findStartTime(call);
+  if (!call.startedAt && startTime && startTime <= now) {
+    call.startedAt = startTime;
+    await saveCallSession(transaction, request.id, { startedAt: startTime });
+    await publishRequestEvent(transaction, 'request.updated', request);
+  }
+
+  if (now < getRoomCloseTime(call.callStart, call.startedAt)) return call;
+  await closeCall(transaction, request, call, now);
+  return null;
+}
+
+/**
+ * Completes a call in which the parties have met, because its Creator blocks its Seeker. `request` must be locked by
+ * `transaction`. Returns whether it closed the request; if not, nothing has changed.
+ */
+export async function completeCallOnCreatorBlock(
+  transaction: Transaction,
+  request: RequestRow,
+  now: Date,
+): Promise<boolean> {
+  const call = await findScheduledCall(transaction, request);
+  if (!call || !havePartiesMet(call)) return false;
+  // A block after the end, before the outcome has been stored, must not turn a refund into a charge.
+  const isDuringCall = now < getRoomCloseTime(call.callStart, call.startedAt);
+  await closeCall(transaction, request, { ...call, isBlockedByCreator: isDuringCall }, now);
+  return true;
+}
+
+/** Closes the calls that are due and that no connected room has closed. Returns how many there were. */
+export async function finalizeCalls(context: ServerContext): Promise<number> {
+  const hasSlotBegun = lte(requests.callStart, context.clock.getNow());
+  let closedCallCount = 0;
+  await changeMatchingRequests(context.database, and(isScheduledCall, hasSlotBegun), async (transaction, request) => {
+    const openCall = await advanceCall(transaction, request, context.clock.getNow());
+    if (!openCall) closedCallCount += 1;
+  });
+  return closedCallCount;
+}

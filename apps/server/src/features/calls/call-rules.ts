@@ -1,0 +1,97 @@
+import { getRoomCloseTime } from '@reach/contracts/calls';
+import { addDuration, MINUTE_MS } from '@reach/contracts/durations';
+import { CALL_DURATION_MS } from '@reach/contracts/limits';
+import type { Role } from '@reach/contracts/users';
+import { findAccumulationTime, intersectIntervals, invertIntervals, type Interval } from './intervals';
+
+const MIN_SHARED_DURATION_MS = 5 * MINUTE_MS;
+const SEEKER_WAIT_DURATION_MS = 2 * MINUTE_MS;
+const SEEKER_WAIT_WINDOW_MS = 10 * MINUTE_MS;
+
+/** One party's stay in the room. `leftAt` is null while they are present. */
+export interface Presence {
+  role: Role;
+  joinedAt: Date;
+  leftAt: Date | null;
+}
+
+/** Everything that decides a call's outcome. `presences` is in order of `joinedAt`. */
+export interface CallRecord {
+  callStart: Date;
+  /** Null until the start has been stored. */
+  startedAt: Date | null;
+  presences: Presence[];
+  hasMediaConnected: boolean;
+  hasMediaFailed: boolean;
+  isBlockedByCreator?: boolean;
+}
+
+export interface CallOutcome {
+  /** Null when the call is completed and the fee is captured. */
+  refundReason: 'creator_no_show' | 'call_failed' | null;
+  noShow: 'none' | Role;
+}
+
+// Each rule assumes that nobody joins or leaves any more, so its result is a forecast until the room closes.
+
+function getPresenceIntervals({ presences }: CallRecord, role: Role): Interval[] {
+  return presences
+    .filter((presence) => presence.role === role)
+    .map(({ joinedAt, leftAt }) => ({ startMs: joinedAt.getTime(), endMs: leftAt?.getTime() ?? Infinity }));
+}
+
+function getSharedIntervals(call: CallRecord): Interval[] {
+  return intersectIntervals(getPresenceIntervals(call, 'creator'), getPresenceIntervals(call, 'seeker'));
+}
+
+export function havePartiesMet(call: CallRecord): boolean {
+  return getSharedIntervals(call).length > 0;
+}
+
+/** A call starts when both parties are present, or when the Creator is present at or after `callStart`. */
+export function findStartTime(call: CallRecord): Date | null {
+  if (call.startedAt) return call.startedAt;
+  const fromCallStart = { startMs: call.callStart.getTime(), endMs: Infinity };
+  const creatorIntervals = intersectIntervals(getPresenceIntervals(call, 'creator'), [fromCallStart]);
+  const startTimesMs = [...getSharedIntervals(call), ...creatorIntervals].map(({ startMs }) => startMs);
+  return startTimesMs.length > 0 ? new Date(Math.min(...startTimesMs)) : null;
+}
+
+function hasMinSharedDuration(call: CallRecord, startedAt: Date): boolean {
+  const reachedAtMs = findAccumulationTime(getSharedIntervals(call), MIN_SHARED_DURATION_MS);
+  return reachedAtMs <= startedAt.getTime() + CALL_DURATION_MS;
+}
+
+/** Returns when the Seeker has been alone for long enough for a refund. Time before the parties met is not counted. */
+function findSeekerWaitEnd(call: CallRecord, startedAt: Date): Date | null {
+  const firstMeetingMs = getSharedIntervals(call)[0]?.startMs ?? -Infinity;
+  const countedInterval = {
+    startMs: Math.max(call.callStart.getTime(), firstMeetingMs),
+    endMs: startedAt.getTime() + SEEKER_WAIT_WINDOW_MS,
+  };
+  const creatorAbsences = invertIntervals(getPresenceIntervals(call, 'creator'));
+  const waits = intersectIntervals(getPresenceIntervals(call, 'seeker'), creatorAbsences);
+  const waitEndMs = findAccumulationTime(intersectIntervals(waits, [countedInterval]), SEEKER_WAIT_DURATION_MS);
+  return waitEndMs === Infinity ? null : new Date(waitEndMs);
+}
+
+/** The outcome table of docs/calls.md. The first matching row applies. */
+export function decideOutcome(call: CallRecord): CallOutcome {
+  const startedAt = findStartTime(call);
+  if (!startedAt) return { refundReason: 'creator_no_show', noShow: 'creator' };
+  if (call.isBlockedByCreator && havePartiesMet(call)) return { refundReason: null, noShow: 'none' };
+  if (call.hasMediaFailed && !call.hasMediaConnected) return { refundReason: 'call_failed', noShow: 'none' };
+  if (!hasMinSharedDuration(call, startedAt) && findSeekerWaitEnd(call, startedAt)) {
+    return { refundReason: 'call_failed', noShow: 'none' };
+  }
+  return { refundReason: null, noShow: havePartiesMet(call) ? 'none' : 'seeker' };
+}
+
+/** Returns until when a party who is alone must stay to be refunded (Seeker) or paid (Creator), if staying can do that. */
+export function findStayDeadline(call: CallRecord, role: Role): Date | null {
+  const startedAt = findStartTime(call);
+  if (!startedAt) return getRoomCloseTime(call.callStart, null);
+  if (hasMinSharedDuration(call, startedAt)) return null;
+  if (role === 'seeker') return findSeekerWaitEnd(call, startedAt);
+  return decideOutcome(call).refundReason ? null : addDuration(startedAt, SEEKER_WAIT_WINDOW_MS);
+}

@@ -1,0 +1,24 @@
+import { getRoomCloseTime, type RoomState } from '@reach/contracts/calls';
+import type { Role } from '@reach/contracts/users';
+import type { StoredCall } from './call-lifecycle';
+import { decideOutcome, findStartTime, findStayDeadline, havePartiesMet } from './call-rules';
+
+/** Returns the room as the party with `role` sees it. */
+export function toRoomState(call: StoredCall, role: Role): RoomState {
+  const { callStart, startedAt, presences } = call;
+  return {
+    type: 'room-state',
+    startedAt: startedAt && startedAt.toISOString(),
+    endsAt: startedAt && getRoomCloseTime(callStart, startedAt).toISOString(),
+    peerPresenceId: presences.find((presence) => presence.role !== role && !presence.leftAt)?.id ?? null,
+    havePartiesMet: havePartiesMet(call),
+    isRefundExpected: decideOutcome(call).refundReason !== null,
+    stayUntil: findStayDeadline(call, role)?.toISOString() ?? null,
+  };
+}
+
+/** Returns the next instant at which time alone starts or closes the call. */
+export function getNextDeadline(call: StoredCall): Date {
+  const pendingStartTime = call.startedAt ? null : findStartTime(call);
+  return pendingStartTime ?? getRoomCloseTime(call.callStart, call.startedAt);
+}
