@@ -3,6 +3,8 @@ export interface PushMessage {
   title: string;
   body: string;
   data: Record<string, string>;
+  /** The number on the app's icon. */
+  badgeCount: number;
 }
 
 export interface PushSender {
