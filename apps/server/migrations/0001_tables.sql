@@ -177,6 +177,27 @@ CREATE TABLE "reports" (
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notification_opt_outs" (
+	"subject" uuid NOT NULL,
+	"topic" text NOT NULL,
+	"channel" text NOT NULL,
+	CONSTRAINT "notification_opt_outs_subject_topic_channel_pk" PRIMARY KEY("subject","topic","channel")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"event_at" timestamp(3) with time zone NOT NULL,
+	"request_id" uuid,
+	CONSTRAINT "notifications_event_unique" UNIQUE NULLS NOT DISTINCT("user_id","kind","event_at","request_id")
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"push_token" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"operator_email" text NOT NULL,
@@ -324,6 +345,10 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_creator_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "reports" ADD CONSTRAINT "reports_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_user_id_users_id_fk" FOREIGN KEY ("reported_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_opt_outs" ADD CONSTRAINT "notification_opt_outs_subject_identities_subject_fk" FOREIGN KEY ("subject") REFERENCES "public"."identities"("subject") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_setups" ADD CONSTRAINT "card_setups_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_attempt_id_payment_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."payment_attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -353,6 +378,8 @@ CREATE INDEX "reports_status_created_at_id_index" ON "reports" USING btree ("sta
 CREATE INDEX "reports_reporter_id_created_at_index" ON "reports" USING btree ("reporter_id","created_at");--> statement-breakpoint
 CREATE INDEX "reports_reported_user_id_index" ON "reports" USING btree ("reported_user_id");--> statement-breakpoint
 CREATE INDEX "reports_undeleted_reason_index" ON "reports" USING btree ("created_at") WHERE reason is not null;--> statement-breakpoint
+CREATE INDEX "notifications_event_at_index" ON "notifications" USING btree ("event_at");--> statement-breakpoint
+CREATE INDEX "push_tokens_push_token_index" ON "push_tokens" USING btree ("push_token");--> statement-breakpoint
 CREATE INDEX "audit_entries_report_id_index" ON "audit_entries" USING btree ("report_id");--> statement-breakpoint
 CREATE INDEX "card_setups_seeker_id_index" ON "card_setups" USING btree ("seeker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_single_capture_index" ON "ledger_entries" USING btree ("request_id") WHERE kind = 'capture';--> statement-breakpoint
