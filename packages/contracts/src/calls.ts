@@ -57,6 +57,7 @@ const signalSchema = z.discriminatedUnion('type', [
     sdpMLineIndex: z.int().nullable(),
   }),
   z.object({ type: z.literal('track-state'), isCameraEnabled: z.boolean(), isMicrophoneEnabled: z.boolean() }),
+  z.object({ type: z.literal('hang-up') }),
 ]);
 export type Signal = z.output<typeof signalSchema>;
 
@@ -70,7 +71,9 @@ const roomStateSchema = z.object({
   type: z.literal('room-state'),
   startedAt: timestampSchema.nullable(),
   endsAt: timestampSchema.nullable(),
-  /** Identifies the other party's socket, so it changes when they reconnect. Null while they are absent. */
+  /** Identifies the recipient's socket, so it changes with every reconnection. */
+  presenceId: z.string(),
+  /** Identifies the other party's socket. Null while they are absent. */
   peerPresenceId: z.string().nullable(),
   havePartiesMet: z.boolean(),
   /** Whether the call is refunded if nobody joins or leaves from now on. */

@@ -1,15 +1,16 @@
 import { getRoomCloseTime, type RoomState } from '@reach/contracts/calls';
-import type { Role } from '@reach/contracts/users';
 import type { StoredCall } from './call-lifecycle';
 import { decideOutcome, findStartTime, findStayDeadline, havePartiesMet } from './call-rules';
+import type { Participant } from './participation';
 
-/** Returns the room as the party with `role` sees it. */
-export function toRoomState(call: StoredCall, role: Role): RoomState {
+/** Returns the room as one participant sees it. */
+export function toRoomState(call: StoredCall, { role, presenceId }: Participant): RoomState {
   const { callStart, startedAt, presences } = call;
   return {
     type: 'room-state',
     startedAt: startedAt && startedAt.toISOString(),
     endsAt: startedAt && getRoomCloseTime(callStart, startedAt).toISOString(),
+    presenceId,
     peerPresenceId: presences.find((presence) => presence.role !== role && !presence.leftAt)?.id ?? null,
     havePartiesMet: havePartiesMet(call),
     isRefundExpected: decideOutcome(call).refundReason !== null,

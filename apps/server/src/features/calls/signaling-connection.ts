@@ -71,7 +71,7 @@ export class SignalingConnection {
       const latestPresence = call.presences.findLast((presence) => presence.role === role);
       if (latestPresence?.id !== presenceId) return this.closeSocket(CALL_REPLACED_CLOSE_CODE);
 
-      const roomState = toRoomState(call, role);
+      const roomState = toRoomState(call, this.participant);
       this.peerPresenceId = roomState.peerPresenceId;
       this.nextRefreshAt = min([getNextDeadline(call), addDuration(clock.getNow(), MAX_REFRESH_INTERVAL_MS)]);
       this.sendMessage(roomState);

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '../../ui/card';
+import { useTimeSelector } from '../requests/use-time-selector';
+import { formatCallTiming } from './call-phase';
+import { CallSummary } from './call-summary';
+import { useNextCall } from './use-next-call';
+
+/** The user's next call with Join. Renders nothing when there is none. */
+export function NextCallCard({ excludedRequestId }: { excludedRequestId?: string }): ReactNode {
+  const request = useNextCall(excludedRequestId);
+  const timing = useTimeSelector((now) => (request ? formatCallTiming(request, now) : ''));
+  if (!request) return null;
+  return (
+    <Card>
+      <CallSummary request={request} titlePrefix="Call with " subtitle={timing} />
+    </Card>
+  );
+}
