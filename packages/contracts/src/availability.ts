@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { handleParamsSchema } from './creators';
 import { defineEndpoint, timestampSchema } from './endpoint';
+import { createPageSchema } from './pagination';
 
 export const SLOT_MINUTES = 15;
 export const MINUTES_PER_DAY = 1440;
@@ -54,4 +55,20 @@ export const listSlotsEndpoint = defineEndpoint({
   access: 'user',
   params: handleParamsSchema,
   response: z.object({ slots: z.array(timestampSchema) }),
+});
+
+const timeZoneSchema = z.object({
+  /** An IANA name, such as "Australia/Sydney". */
+  name: z.string(),
+  /** Such as "Australian Eastern Time". */
+  description: z.string(),
+});
+export type TimeZone = z.output<typeof timeZoneSchema>;
+
+export const listTimeZonesEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/time-zones',
+  summary: 'List all time zones',
+  access: 'creator',
+  response: createPageSchema(timeZoneSchema),
 });
