@@ -1,0 +1,38 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconCircle } from '../../../ui/icon-circle';
+import { Stack } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+import type { Tone } from '../../../ui/tokens';
+
+interface PlayerMessageProps {
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  message: string;
+  children?: ReactNode;
+}
+
+/** Says why there is no video. */
+export function PlayerMessage({ icon, tone, title, message, children }: PlayerMessageProps): ReactNode {
+  return (
+    <Stack gap={16} align="center" justify="center" style={styles.container}>
+      <IconCircle icon={icon} tone={tone} size={64} />
+      <Stack gap={6}>
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </Stack>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingVertical: 24 },
+});

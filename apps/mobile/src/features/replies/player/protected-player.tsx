@@ -1,0 +1,114 @@
+import { createReplyPosterUrlEndpoint, REPLY_UNAVAILABLE_MESSAGE } from '@reach/contracts/replies';
+import type { PaidRequest } from '@reach/contracts/requests';
+import { useIsFocused } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Lock from 'lucide-react-native/icons/lock';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOffline } from '../../../api/connection';
+import { hasErrorCode } from '../../../api/errors';
+import { useApiQuery } from '../../../api/hooks';
+import { useDeviceServices } from '../../../device/device-services';
+import type { VideoHandle } from '../../../device/player';
+import { useCaptureProtection } from '../../../device/use-capture-protection';
+import { Avatar } from '../../../ui/avatar';
+import { Badge } from '../../../ui/badge';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Notice } from '../../../ui/notice';
+import { Stack } from '../../../ui/stack';
+import { createThemedStyles } from '../../../ui/theme';
+import { RADII } from '../../../ui/tokens';
+import { MediaGradient } from './media-gradient';
+import { PlaybackOverlay } from './playback-overlay';
+import { PlayerControls } from './player-controls';
+import { PlayerMessage } from './player-message';
+import { ReplyPoster } from './reply-poster';
+import { useReplyPlayback } from './use-reply-playback';
+import { Watermark } from './watermark';
+
+const CAPTURE_WARNING =
+  "This device can't block screenshots or screen recording. This reply is private, so please don't capture it.";
+
+export function UnavailableReply(): ReactNode {
+  return (
+    <Card>
+      <PlayerMessage
+        icon={VideoOff}
+        tone="neutral"
+        title={REPLY_UNAVAILABLE_MESSAGE}
+        message="A reply can be watched for 60 days, unless it's refunded or removed first."
+      />
+    </Card>
+  );
+}
+
+/** The reply's poster, or the Creator's photo if there is none. */
+function PlayerBackdrop({ request }: { request: PaidRequest }): ReactNode {
+  const posterQuery = useApiQuery(createReplyPosterUrlEndpoint, { params: { id: request.id } });
+  if (posterQuery.isLoading) return null;
+  if (posterQuery.data?.url) return <ReplyPoster requestId={request.id} url={posterQuery.data.url} />;
+  return <Avatar variant="fill" name={request.creator.displayName} uri={request.creator.avatarUrl} />;
+}
+
+export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest; durationSec: number }): ReactNode {
+  const styles = useStyles();
+  const { VideoView } = useDeviceServices().player;
+  const protectionStatus = useCaptureProtection(useIsFocused());
+  const videoRef = useRef<VideoHandle>(null);
+  const { videoProps, error, retryPlayback, ...playback } = useReplyPlayback(videoRef, request.id, durationSec);
+  const needsConnection = useIsOffline() && !videoProps;
+
+  if (hasErrorCode(error, 'reply_unavailable')) return <UnavailableReply />;
+  if (error) {
+    return (
+      <Card style={styles.frame}>
+        <PlayerMessage
+          icon={CircleAlert}
+          tone="danger"
+          title="This reply didn't load"
+          message="Check your connection and try again."
+        >
+          <Button label="Retry" isCompact onPress={retryPlayback} />
+        </PlayerMessage>
+      </Card>
+    );
+  }
+  if (protectionStatus === 'pending') return <View style={styles.frame} />;
+
+  return (
+    <Stack gap={12}>
+      {protectionStatus === 'unsupported' && <Notice icon={ShieldAlert} message={CAPTURE_WARNING} />}
+      <View style={styles.frame}>
+        <PlayerBackdrop request={request} />
+        {videoProps && <VideoView ref={videoRef} {...videoProps} contentFit="cover" style={StyleSheet.absoluteFill} />}
+        <MediaGradient edge="bottom" height={150} />
+        <Watermark positionSec={playback.positionSec} />
+        {!needsConnection && <PlaybackOverlay status={playback.status} onPress={playback.togglePlayback} />}
+        <Stack gap={6} style={styles.badges}>
+          <Badge tone="media" icon={Lock} label={protectionStatus === 'blocked' ? 'Protected' : 'Private'} />
+          {needsConnection && <Badge tone="media" icon={WifiOff} label="Go online to watch" />}
+        </Stack>
+        <View style={styles.controls}>
+          <PlayerControls playback={playback} isDisabled={needsConnection} />
+        </View>
+      </View>
+    </Stack>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    width: '100%',
+    aspectRatio: 7 / 9,
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
+  badges: { position: 'absolute', top: 12, left: 12, right: 12, pointerEvents: 'none' },
+  controls: { position: 'absolute', right: 10, bottom: 6, left: 10 },
+}));

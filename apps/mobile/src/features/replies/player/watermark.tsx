@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useCurrentUser } from '../../../api/session';
+import { Text } from '../../../ui/text';
+
+const MOVE_INTERVAL_SEC = 4;
+const SHORT_ID_LENGTH = 4;
+
+/** Spread over the picture, so that no crop of a filmed screen removes them all. */
+const POSITIONS: ViewStyle[] = [
+  { top: '17%', right: '4%' },
+  { top: '66%', left: '6%' },
+  { top: '40%', right: '8%' },
+  { top: '22%', left: '10%' },
+  { top: '72%', right: '18%' },
+  { top: '52%', left: '20%' },
+];
+
+/** Identifies the viewer on the picture. It moves as `positionSec` advances. */
+export function Watermark({ positionSec }: { positionSec: number }): ReactNode {
+  const { id, displayName } = useCurrentUser();
+  const position = POSITIONS[Math.floor(positionSec / MOVE_INTERVAL_SEC) % POSITIONS.length];
+  return (
+    <View aria-hidden testID="watermark" style={[styles.watermark, position]}>
+      <Text variant="badge" color="onMedia" allowFontScaling={false} style={styles.text}>
+        {`${displayName} · ${id.slice(0, SHORT_ID_LENGTH).toUpperCase()}`}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  watermark: { position: 'absolute', maxWidth: '70%', opacity: 0.8, pointerEvents: 'none' },
+  text: { textShadowColor: 'black', textShadowOffset: { width: 0, height: 1 }, textShadowRadius: 3 },
+});

@@ -1,0 +1,31 @@
+import type { PaidRequest } from '@reach/contracts/requests';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+
+import { getRemainingMs } from '../../format/durations';
+import { Card } from '../../ui/card';
+import { useTimeSelector } from '../requests/use-time-selector';
+import { PlayerMessage } from './player/player-message';
+import { ProtectedPlayer, UnavailableReply } from './player/protected-player';
+
+/** The request's reply, or the reason that it cannot be watched. Renders nothing if the request has no reply. */
+export function ReplyPlayer({ request }: { request: PaidRequest }): ReactNode {
+  const { reply } = request;
+  const isPastDeletion = useTimeSelector((now) => reply !== null && getRemainingMs(reply.deleteAt, now) === 0);
+
+  if (reply === null) return null;
+  if (reply.availability === 'unavailable' || isPastDeletion) return <UnavailableReply />;
+  if (reply.availability === 'locked') {
+    return (
+      <Card>
+        <PlayerMessage
+          icon={Lock}
+          tone="warning"
+          title="Your reply is waiting"
+          message="It unlocks as soon as your payment goes through."
+        />
+      </Card>
+    );
+  }
+  return <ProtectedPlayer key={request.id} request={request} durationSec={reply.durationSec} />;
+}

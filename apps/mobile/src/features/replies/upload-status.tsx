@@ -1,0 +1,136 @@
+import X from 'lucide-react-native/icons/x';
+import Save from 'lucide-react-native/icons/save';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsOffline } from '../../api/connection';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { InfoLine } from '../../ui/info-line';
+import { Notice } from '../../ui/notice';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Row } from '../../ui/row';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { useConfirmation } from '../../ui/use-confirmation';
+import { useStackNavigation } from '../../navigation/routes';
+import { MAX_RETRY_COUNT } from './upload-state';
+import { DISCARD_RECORDING_CONFIRMATION } from './use-recording-guard';
+import { useReplyUpload, useUploadManager } from './use-reply-upload';
+
+interface UploadStatusProps {
+  requestId: string;
+  /** Names the recipient, where the surrounding content does not. */
+  seekerName?: string;
+}
+
+/** The state of the request's recorded reply, without a card of its own. Renders nothing when there is no draft. */
+export function UploadStatus({ requestId, seekerName }: UploadStatusProps): ReactNode {
+  const upload = useReplyUpload(requestId);
+  const sendingLabel = seekerName ? `Sending to ${seekerName}…` : 'Sending your reply…';
+  const failureTitle = seekerName ? `Your reply to ${seekerName} wasn't sent` : "Your reply wasn't sent";
+
+  switch (upload?.status) {
+    case undefined:
+      return null;
+    case 'recorded':
+      return <InfoLine icon={Save}>Your recording is saved on this phone, but not sent yet.</InfoLine>;
+    case 'uploading':
+      return <UploadProgress requestId={requestId} label={sendingLabel} percentage={upload.percentage} />;
+    case 'retrying':
+      return (
+        <UploadProgress
+          requestId={requestId}
+          label={`Trying again (${upload.retryNumber} of ${MAX_RETRY_COUNT})…`}
+          percentage={0}
+        />
+      );
+    case 'failed':
+      return <UploadFailure requestId={requestId} title={failureTitle} />;
+    case 'rejected':
+      return <UploadRejection requestId={requestId} title={failureTitle} message={upload.message} />;
+  }
+}
+
+function UploadProgress({
+  requestId,
+  label,
+  percentage,
+}: {
+  requestId: string;
+  label: string;
+  percentage: number;
+}): ReactNode {
+  const uploadManager = useUploadManager();
+  return (
+    <Row gap={4} style={styles.progress}>
+      <Stack flex={1} gap={10}>
+        <Row justify="space-between">
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {label}
+          </Text>
+          <Text variant="caption" color="textSecondary" isTabular style={styles.percentage}>{`${percentage}%`}</Text>
+        </Row>
+        <ProgressBar label="Reply upload" progress={percentage / 100} />
+      </Stack>
+      <IconButton icon={X} label="Stop sending" variant="plain" onPress={() => uploadManager.cancelUpload(requestId)} />
+    </Row>
+  );
+}
+
+function UploadFailure({ requestId, title }: { requestId: string; title: string }): ReactNode {
+  const uploadManager = useUploadManager();
+  const requestConfirmation = useConfirmation();
+  const isOffline = useIsOffline();
+
+  async function confirmDiscard(): Promise<void> {
+    if (await requestConfirmation(DISCARD_RECORDING_CONFIRMATION)) await uploadManager.discardDraft(requestId);
+  }
+
+  return (
+    <Stack gap={12}>
+      <Notice tone="danger" title={title} message="Check your connection. Your recording is saved on this phone." />
+      <Row>
+        <Button label="Discard" variant="secondary" isCompact flex={1} onPress={() => void confirmDiscard()} />
+        <Button
+          label="Retry"
+          isCompact
+          flex={1.8}
+          isDisabled={isOffline}
+          onPress={() => uploadManager.sendDraft(requestId)}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+function UploadRejection({
+  requestId,
+  title,
+  message,
+}: {
+  requestId: string;
+  title: string;
+  message: string;
+}): ReactNode {
+  const uploadManager = useUploadManager();
+  const navigation = useStackNavigation();
+
+  function restartRecording(): void {
+    navigation.navigate('RecordReply', { requestId });
+    void uploadManager.discardDraft(requestId);
+  }
+
+  return (
+    <Stack gap={12}>
+      <Notice tone="danger" title={title} message={message} />
+      <Button label="Record again" isCompact onPress={restartRecording} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Aligns the button's icon, rather than its touch target, with the parent's edge.
+  progress: { marginRight: -12 },
+  percentage: { flexShrink: 0 },
+});
