@@ -16,13 +16,28 @@ const DETECTORS = [
   { category: 'address', findSpans: findAddresses },
 ] as const;
 
-/** Returns the contact details in `text`, sorted by `start` and non-overlapping. */
-export function findContactDetails(text: string): ContactDetail[] {
-  const normalizedText = normalizeText(text);
-  const details = DETECTORS.flatMap(({ category, findSpans }) =>
+/**
+ * Masking one detail can expose an adjacent one, such as a second number after the first. Repeating the search on
+ * the masked text makes masking idempotent, and the limit keeps it linear.
+ */
+const MAX_PASS_COUNT = 4;
+
+function findUnmaskedDetails(text: string, maskedDetails: ContactDetail[]): ContactDetail[] {
+  const normalizedText = normalizeText(text, maskedDetails);
+  return DETECTORS.flatMap(({ category, findSpans }) =>
     findSpans(normalizedText).map((span) => ({ category, ...getOriginalSpan(normalizedText, span) })),
   );
-  return mergeOverlappingSpans(details);
+}
+
+/** Returns the contact details in `text`, sorted by `start` and non-overlapping. */
+export function findContactDetails(text: string): ContactDetail[] {
+  let details: ContactDetail[] = [];
+  for (let passCount = 0; passCount < MAX_PASS_COUNT; passCount++) {
+    const newDetails = findUnmaskedDetails(text, details);
+    if (newDetails.length === 0) break;
+    details = mergeOverlappingSpans([...details, ...newDetails]);
+  }
+  return details;
 }
 
 /** Returns `text` with each contact detail replaced by `MASK_TEXT`. */

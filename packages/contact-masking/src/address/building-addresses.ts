@@ -10,7 +10,7 @@ const DWELLING_LABEL = createAlternation(
 );
 const INDIAN_AREA_TYPE = createAlternation(`
   [a-z]{0,15}nagar colony vihar enclave layout bagh puram kunj chowk gali mohalla chawl chs niwas nivas bhavan bhawan
-  sadan residency marg peth
+  sadan residency marg salai peth bazaa?r ganj [a-z]{3,15}(?:halli|palya|puram|wadi)
 `);
 const BUILDING_TYPE = createAlternation(`
   apartments? apts? society towers? complex heights building bldg house court mansions lodge hall villas? estate

@@ -5,9 +5,17 @@ import { findIntersections } from './intersections';
 import { findIrregularStreets } from './irregular-streets';
 import { findPostBoxes } from './post-boxes';
 import { findPostcodes, measureLocality } from './postcodes';
+import { findReversedAddresses } from './reversed-addresses';
 import { findStreetAddresses } from './street-addresses';
 
-const DETECTORS = [findStreetAddresses, findIrregularStreets, findBuildingAddresses, findIntersections, findPostBoxes];
+const DETECTORS = [
+  findStreetAddresses,
+  findIrregularStreets,
+  findReversedAddresses,
+  findBuildingAddresses,
+  findIntersections,
+  findPostBoxes,
+];
 
 /** Finds postal addresses. Each includes its town when a postcode follows. The spans can overlap. */
 export function findAddresses(normalizedText: NormalizedText): Span[] {

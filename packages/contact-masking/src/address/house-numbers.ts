@@ -8,15 +8,16 @@ const NUMERAL = String.raw`(?:(?:\d ){1,3}\d|[li]?\d[\dol]{0,4}[a-h]?)`;
 
 /** "14", "14b", "2o5", "1 1 7" or "twenty-five". */
 export const HOUSE_NUMBER = `(?:${SPELLED_NUMBER}|${NUMERAL})`;
+export const LABELLED_HOUSE_NUMBER = String.raw`(?:\b(?:house number|house no|house|number|num|no)(?: is |\.? ?)|#)${HOUSE_NUMBER}`;
 
 const UNIT_LABEL = createAlternation(
-  'unit apartment appt apt flat suite ste shop level lvl floor lot villa townhouse room bldg',
+  'unit apartment appt apt flat suite ste studio shop level lvl floor lot villa townhouse room bldg',
 );
 const UNIT_NUMBER = String.raw`(?:[a-z]?-?\d{1,5}[a-z]?(?:/\d)?|${SPELLED_NUMBER}|\b[a-h])`;
 const UNIT = String.raw`(?:(?:\b${UNIT_LABEL}\.? ?(?:no\.? ?|#)?|#)${UNIT_NUMBER}|\b(?:\d{1,2}(?:st|nd|rd|th)|ground|first|top) floor(?: flat)?)`;
 
 const UNIT_BEFORE = new RegExp(
-  String.raw`(?:${UNIT}(?:[\s,/-]{1,3}| (?:at|of) )|\bu ?\d{1,4}[ ,/]{1,2}|\b[a-z]?${HOUSE_NUMBER}(?: ?[/-] ?| slash )){1,3}$`,
+  String.raw`(?:${UNIT}(?:[\s,/-]{1,3}|,? (?:at|of|no\.?|number) )|\blot |\bu ?\d{1,4}[ ,/]{1,2}|\b[a-z]?${HOUSE_NUMBER}(?: ?[/-] ?| slash )){1,3}$`,
 );
 const UNIT_AFTER = new RegExp(String.raw`(?:[\s,]{1,3}${UNIT}\b){1,2}`, 'y');
 const LABELLED_UNIT = new RegExp(UNIT);

@@ -2,34 +2,37 @@ import type { NormalizedText } from '../text/normalize-text';
 import { findMatches } from '../text/patterns';
 import { getMatchSpan, type Span } from '../text/span';
 import { scoreContext } from './address-context';
-import { HOUSE_NUMBER, includeUnits } from './house-numbers';
+import { includeUnits, LABELLED_HOUSE_NUMBER } from './house-numbers';
 import { NAME_WORD } from './name-words';
 import { measureLocality } from './postcodes';
-import { STREET_TYPE } from './street-types';
+import { NAMED_STREET } from './street-types';
 
 const NUMBER = String.raw`\b(?<![$]|\d[.,:])\d{1,5}[a-h]?`;
-const NUMBER_LABEL = String.raw`(?:\b(?:house number|house no|house|number|num|no)(?: is |\.? ?)|#)`;
-const NAME = `${NAME_WORD}(?: ${NAME_WORD})?`;
-const STREET = String.raw`${NAME} ${STREET_TYPE}\b`;
 const DIRECTION = String.raw`(?:north|south|east|west|[ns][ew]?|[ew])\b\.?`;
 
 /** Each form is an address if a postcode follows it, or if its context scores at least `minContextScore`. */
 const FORMS = [
-  // dunstaple road, number 66
+  // number 66 on dunstaple road
   {
-    source: String.raw`\b(?=(?:[a-z']{2,24} ){1,2}${STREET_TYPE}\b)${STREET}(?: in ${NAME})?[ ,.(-]{1,3}(?:(?:and|at|its|it's|im|i'm|we're|were|the) ){0,3}${NUMBER_LABEL}${HOUSE_NUMBER}\b`,
+    source: `${LABELLED_HOUSE_NUMBER},? (?:on|in|at|down|(?:and )?(?:the )?street is) ${NAMED_STREET}`,
     minContextScore: 0,
   },
-  // number 66 on dunstaple road
-  { source: `${NUMBER_LABEL}${HOUSE_NUMBER},? (?:on|in|at|down) ${STREET}`, minContextScore: 0 },
   // 66 on dunstaple road
-  { source: `${NUMBER} on ${STREET}`, minContextScore: 2 },
+  { source: `${NUMBER} on ${NAMED_STREET}`, minContextScore: 2 },
   // 128merrindalestreet
-  { source: `${NUMBER} ?(?!jump)[a-z]{3,24}(?:street|road|avenue|crescent|terrace|parade)\\b`, minContextScore: 0 },
+  {
+    source: `${NUMBER} ?[a-z]{3,24}(?:street|road|avenue|crescent|terrace|parade|blvd|(?<![aeiou])rd|(?<![aeiourg]|again|whil)st|(?<!wheel|hour|hard|over)drive)\\b`,
+    minContextScore: 0,
+  },
   // 128merrindaleave
   {
     source: `${NUMBER}[a-z]{4,24}(?:st|rd|ave|dr|drive|lane|ln|court|ct|place|cres|close|way|blvd)\\b`,
     minContextScore: 1,
+  },
+  // 5 the avenue
+  {
+    source: `${NUMBER} the (?:avenue|crescent|esplanade|boulevarde?|terrace|grove|mews|strand)\\b`,
+    minContextScore: 0,
   },
   // 4500 County Road 12
   {
@@ -47,7 +50,7 @@ const FORMS = [
     minContextScore: 1,
   },
   // 350 W 42nd, 450 S 300 E
-  { source: String.raw`${NUMBER} ${DIRECTION} \d{1,5}(?:(?:st|nd|rd|th)\b| ${DIRECTION})`, minContextScore: 1 },
+  { source: String.raw`${NUMBER} ${DIRECTION} \d{1,5}(?:(?:st|nd|rd|th)\b| ${DIRECTION})`, minContextScore: 0 },
   // 1420 Broadway, 12 Kingsway
   { source: String.raw`${NUMBER} (?:${DIRECTION} )?[a-z]{4,20}(?:way|gate|side)\b`, minContextScore: 1 },
   // my address is 14 Larkfield

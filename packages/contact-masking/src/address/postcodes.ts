@@ -2,7 +2,9 @@ import { getTextBefore } from '../text/context';
 import type { NormalizedText } from '../text/normalize-text';
 import { createAlternation, findMatches, matchAtOffset } from '../text/patterns';
 import { getMatchSpan, type Span } from '../text/span';
-import { extractWords, isNameWord } from './name-words';
+import { LABELLED_HOUSE_NUMBER } from './house-numbers';
+import { extractWords, isNameWord, NAME_WORD } from './name-words';
+import { NAMED_STREET } from './street-types';
 
 const AUSTRALIAN_STATE = createAlternation('nsw vic qld sa wa tas nt act victoria queensland tasmania');
 const US_STATE =
@@ -19,8 +21,12 @@ const STREET_LEVEL_POSTCODE = new RegExp(String.raw`\b(?:${UK_POSTCODE}|${CANADI
 /** Text in postcode format that is usually a product, an episode or a handle: "m2 1tb", "s3 2nd", "n00bz". */
 const AMBIGUOUS_POSTCODE = /\d(?:st|nd|rd|th|[gt]b|hr|lb|ft|yr|ep|pt|up|hz)$|^\S+$/;
 const POSTCODE_CUE = /\b(?:post ?code|postal|zip|sat ?nav|address)\b/;
-const HOUSE_NUMBER_BEFORE = /\b(?:house number|house|number|no\.?|flat) \d{1,4}[a-z]?,? (?:at |in |postcode )?$/;
-const HOUSE_NUMBER_AFTER = /,? (?:house number|house no\.?|house|number|no\.?|flat) \d{1,4}[a-z]?\b/y;
+
+/** "Number 12, " or "Rose Cottage, Mill Lane, Thirsk, ". */
+const HOUSE_BEFORE = new RegExp(
+  String.raw`(?:${LABELLED_HOUSE_NUMBER},? (?:at |in |postcode )?|\b(?:${NAME_WORD}(?: ${NAME_WORD})?,\s)?${NAMED_STREET}(?:,?\s${NAME_WORD}){0,3},?\s)$`,
+);
+const HOUSE_NUMBER_AFTER = new RegExp(String.raw`,? ${LABELLED_HOUSE_NUMBER}\b`, 'y');
 
 /** Returns the length of the town, state and postcode at `offset`, or 0 if no postcode follows. */
 export function measureLocality(text: string, offset: number): number {
@@ -34,7 +40,7 @@ export function findPostcodes({ text }: NormalizedText): Span[] {
     const { start, end } = getMatchSpan(match);
     const textBefore = getTextBefore(text, start);
     if (AMBIGUOUS_POSTCODE.test(match[0]) && !POSTCODE_CUE.test(textBefore)) return [];
-    const prefix = HOUSE_NUMBER_BEFORE.exec(textBefore)?.[0] ?? '';
+    const prefix = HOUSE_BEFORE.exec(textBefore)?.[0] ?? '';
     const suffix = matchAtOffset(HOUSE_NUMBER_AFTER, text, end)?.[0] ?? '';
     return [{ start: start - prefix.length, end: end + suffix.length }];
   });

@@ -6,41 +6,54 @@ import { scoreContext } from './address-context';
 import { hasUnitLabel, HOUSE_NUMBER, includeUnits } from './house-numbers';
 import { isDescriptiveWord, isDistinctiveName, isMeasurementUnit, isNameWord, isTitleCase } from './name-words';
 import { measureLocality } from './postcodes';
-import { COMPOUND_NOUN, getStreetTypeWeight } from './street-types';
+import { COMPOUND_NOUN, getStreetTypeWeight, PRIMARY_TYPE_WEIGHT } from './street-types';
 
 /** A street name and its type, such as "Tarcoola Vale" and "Close". */
 type Street = Span & { nameWords: string[]; typeStart: number; typeWeight: number };
 
 const MAX_STREET_WORD_COUNT = 6;
 const MIN_ADDRESS_SCORE = 2;
+/** The weight of an unlisted last word in a capitalized name, as in "Holloway Head". */
+const UNKNOWN_TYPE_WEIGHT = -2;
 
 const NUMBER = new RegExp(String.raw`(?<![a-z\d$]|\d[.,:])(?:${HOUSE_NUMBER}(?![a-z\d])|\d{1,5}(?=[a-z]{4}))`, 'g');
-const FIRST_WORD = /(?:,?\s{1,3}| ?[-_.~*/] ?)?(\d{1,3}(?:st|nd|rd|th)?\b|[a-z][a-z\d'@$]{0,24})/y;
-const NEXT_WORD = /(?: {1,3}|[-_.*/]| ?~ ?|(?<=\b[a-z]{1,2})\. )([a-z\d$][a-z\d'@$]{0,24})/y;
+const FIRST_WORD =
+  /(?:,?\s{1,3}| ?[-_.~*/] ?)?(\d{1,3}(?:st|nd|rd|th)?\b|(?:[a-z] ){3,20}[a-z]\b|[a-z][a-z\d'@$]{0,24})/y;
+const NEXT_WORD = /(?: {1,3}|[-_.*/]| ?~ ?|(?<=\b[a-z]{1,2})\. )((?:[a-z] ){3,20}[a-z]\b|[a-z\d$][a-z\d'@$]{0,24})/y;
 const ABBREVIATION_PERIOD = /(?<=\b(?:st|rd|dr|ave|blvd|ln|ct|pl|cres|tce|pde|hwy))\.(?=,| \S)/y;
 const DIRECTION_SUFFIX = /,? (?:[ns]\.?[ew]\b|(?:[nsew]|north|south|east|west)(?=[,.\n]|$| (?!of\b)[a-z]{4}))/y;
+const PROPER_NAME = /^(?: [A-Z][a-z'][A-Za-z]+){2}(?<!s)$/;
+/** What can precede the number in a street name such as "104 St" or "NW 12 Ave". */
+const NUMBERED_STREET_PREFIX = /^(?:north|south|east|west|[ns]?[ew]?)$/;
+const TOWN_NAME = /, [A-Z][a-z]{2}/y;
 const PLURAL_NOUN = / ([a-z]{2,20}[^\Wsu]s)\b/y;
 
 /** Titles and landmarks, without spaces or the street type. People mention them far more often than they live there. */
 const WELL_KNOWN_ADDRESSES = createWordSet(`
-  21jump 22jump 10cloverfield 10downing 11downing 221bbaker 4privet 12grimmauld 123sesame 742evergreen
+  10cloverfield 10downing 11downing 221bbaker 4privet 12grimmauld 742evergreen
   1600pennsylvania 84charingcross 10rillington 30rockefeller 24sussex
+  jump wall sesame fury oldtown yellowbrick diagon
 `);
+const DESCRIPTIVE_STREET_NAMES = createWordSet(
+  'new old long front centre center mountain first second third fourth fifth',
+);
 
 /** Returns each way to read the words at `offset` as a street: "Oak Grove Court" also contains "Oak Grove". */
-function listStreets(text: string, offset: number): Street[] {
+function listStreets({ text, casedText }: NormalizedText, offset: number): Street[] {
   const streets: Street[] = [];
   const nameWords: string[] = [];
   let match = matchAtOffset(FIRST_WORD, text, offset);
   while (match && nameWords.length < MAX_STREET_WORD_COUNT) {
-    const [, word = ''] = match;
+    const [, spelling = ''] = match;
+    const word = spelling.replaceAll(' ', '');
     const { end } = getMatchSpan(match);
     if (!isNameWord(word) && !(word === 'the' && nameWords.length === 0)) break;
-    const typeWeight = getStreetTypeWeight(word);
+    const typeWeight =
+      getStreetTypeWeight(word) ?? (PROPER_NAME.test(casedText.slice(offset, end)) ? UNKNOWN_TYPE_WEIGHT : undefined);
     if (typeWeight !== undefined && nameWords.length > 0) {
-      streets.push({ start: offset, end, nameWords: [...nameWords], typeStart: end - word.length, typeWeight });
+      streets.push({ start: offset, end, nameWords: [...nameWords], typeStart: end - spelling.length, typeWeight });
     }
-    if (nameWords.length > 1 && /^\d+$/.test(word)) break;
+    if (/^\d+$/.test(word) && !NUMBERED_STREET_PREFIX.test(nameWords.join(' '))) break;
     nameWords.push(word);
     match = matchAtOffset(NEXT_WORD, text, end);
   }
@@ -60,21 +73,29 @@ function selectStreet({ text, casedText }: NormalizedText, shorter: Street, long
   return isAdjacent && isSameName ? longer : shorter;
 }
 
-function scoreName({ nameWords }: Street, isCapitalized: boolean): number {
+/** "One" and years are common in prose. A large number that is not round is rarely a count. */
+function scoreHouseNumber(numberText: string): number {
+  if (/^(?:one|19[5-9]\d|20[0-3]\d)$/.test(numberText)) return -1;
+  return /^\d{2,4}[1-9]$/.test(numberText) ? 1 : 0;
+}
+
+function scoreName({ nameWords, typeWeight }: Street, isCapitalized: boolean): number {
   const [firstWord = ''] = nameWords;
-  if (isMeasurementUnit(firstWord)) return isCapitalized ? -1 : -4;
+  if (typeWeight === PRIMARY_TYPE_WEIGHT && DESCRIPTIVE_STREET_NAMES.has(nameWords.join(' ')))
+    return Number(isCapitalized);
+  if (isMeasurementUnit(firstWord)) return isCapitalized ? typeWeight - PRIMARY_TYPE_WEIGHT : -4;
   if (isCapitalized) return nameWords.some(isDistinctiveName) ? 2 : 1;
   if (nameWords.every(isDescriptiveWord) || nameWords.some(isMeasurementUnit)) return -2;
-  if (nameWords.length > 2 || /^(?:the|\d+)$/.test(firstWord) || isDescriptiveWord(nameWords.at(-1) ?? '')) return -1;
+  if (nameWords.length > 3 || /^(?:the|\d+)$/.test(firstWord) || isDescriptiveWord(nameWords.at(-1) ?? '')) return -1;
   return nameWords.some(isDistinctiveName) && !isDescriptiveWord(firstWord) ? 1 : 0;
 }
 
-/** Scores the word after the street. In "3 Abbey Road posters", the number counts that word. */
-function scoreNextWord({ text, casedText }: NormalizedText, street: Street, isCapitalized: boolean): number {
+/** Scores the word after the street. In "3 theme park rides", the number counts that word. */
+function scoreNextWord({ text, casedText }: NormalizedText, street: Street): number {
   if (startsCompoundNoun(text, street)) return -2;
   const pluralNoun = matchAtOffset(PLURAL_NOUN, casedText, street.end)?.[1];
   if (!pluralNoun || !isNameWord(pluralNoun)) return 0;
-  return isCapitalized ? -3 : -1;
+  return street.typeWeight > 0 ? -1 : -3;
 }
 
 function includeStreetSuffix(text: string, streetEnd: number): number {
@@ -84,18 +105,22 @@ function includeStreetSuffix(text: string, streetEnd: number): number {
 
 function readAddress(normalizedText: NormalizedText, houseNumber: Span): Span | undefined {
   const { text, casedText } = normalizedText;
-  const streets = listStreets(text, houseNumber.end);
+  const streets = listStreets(normalizedText, houseNumber.end);
   if (streets.length === 0) return undefined;
 
   const street = streets.reduce((shorter, longer) => selectStreet(normalizedText, shorter, longer));
   const span = includeUnits(text, { start: houseNumber.start, end: includeStreetSuffix(text, street.end) });
   const numberText = text.slice(houseNumber.start, houseNumber.end);
   const isCapitalized = isTitleCase(casedText.slice(street.start, street.end));
-  const isWellKnown = WELL_KNOWN_ADDRESSES.has(numberText + street.nameWords.join(''));
+  const streetName = street.nameWords.join('');
+  const isWellKnown =
+    !matchAtOffset(TOWN_NAME, casedText, street.end) &&
+    [streetName, numberText + streetName].some((name) => WELL_KNOWN_ADDRESSES.has(name));
 
-  let score = street.typeWeight + scoreContext(text, span) + scoreNextWord(normalizedText, street, isCapitalized);
+  let score = street.typeWeight + scoreContext(text, span) + scoreNextWord(normalizedText, street);
   score += isWellKnown ? -street.typeWeight : scoreName(street, isCapitalized);
-  if (numberText === 'one') score -= 1;
+  score += scoreHouseNumber(numberText);
+  if (text[houseNumber.end] === ',' && !isCapitalized) score -= 1;
   if (hasUnitLabel(text, span)) score += 2;
   if (measureLocality(text, span.end) > 0) score += 4;
   return score >= MIN_ADDRESS_SCORE ? span : undefined;

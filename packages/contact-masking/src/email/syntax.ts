@@ -20,15 +20,20 @@ export const MAIL_PROVIDER = `(?:${createObfuscatedAlternation(
 )}|${createAlternation('proton rediff bigpond optusnet iinet xtra btinternet fastmail zoho aol gmx tutanota sbcglobal')})`;
 
 /** Top-level domains that are not also English words, so that they are recognizable after a loose separator. */
-export const COMMON_TLD = `(?:${createObfuscatedAlternation('com net org edu gov co au nz uk')}|ca|io|ac|biz)`;
+const COMMON_TLD = `(?:${createObfuscatedAlternation('com net org edu gov co au nz uk')}|ca|io|ac|biz)`;
 export const KNOWN_TLD = `(?:${COMMON_TLD}|${createAlternation(`
   in us me ai tv fm gg de ie info app dev xyz kiwi club studio events email online shop store agency media music
   live art design photo photography fit fitness tech school team band social example test
 `)})`;
 
-export const WRITTEN_DOT = String.raw`(?:${createBracketedPattern(String.raw`d[o0]t|\.`)}|\s{1,3}(?:d ?[o0] ?t|period|point|full ?stop)\s{1,3})`;
+export const WRITTEN_DOT = String.raw`(?:${createBracketedPattern(String.raw`d[o0]t|\.`)}|\s{1,3}(?:d ?[o0] ?t|fullstop)\s{1,3})`;
+
+/** The end of a domain: ".com.au", " dot com", ",com" or " com". */
+export const LOOSE_TLDS = String.raw`(?:(?:${WRITTEN_DOT}| ?\.| \. |dot)${KNOWN_TLD}|${WRITTEN_DOT}[a-z]{2}|(?: ?[.,~]{1,3} ?| dot| (?:period|point|full stop) | {1,3}|_)${COMMON_TLD}){1,5}(?![a-z\d])`;
+
+export const PLAIN_AT = String.raw`\s{1,3}(?:at|a t)\s{1,3}`;
 
 /** Spellings of "@" that do not occur in prose. */
-export const EXPLICIT_AT = String.raw`(?:${createBracketedPattern('at|@')}|\s{0,3}@{1,2}\s{0,3}| at[ -]?(?:the[ -]?rate(?: of)?|sign|symbol) |\.at\.)`;
+export const EXPLICIT_AT = String.raw`(?:${createBracketedPattern('at|@')}|\s{0,3}@{1,2}\s{0,3}| at[ -]?(?:(?:the|d)[ -]?rate(?: of)?|sign|symbol) |\.at\.)`;
 
 export const EMAIL_CUE = String.raw`\b(?:e-?mails?|e mail|g?mail|inbox|addy|contact|reach|write|send|shoot|flick|hmu|hit me up|msg|message|cc|paypal)\b`;

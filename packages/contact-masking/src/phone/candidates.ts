@@ -14,11 +14,11 @@ export type PhoneCandidate = Span & {
 };
 
 const MIN_DIGIT_COUNT = 6;
-const MAX_DIGIT_COUNT = 15;
+const MAX_DIGIT_COUNT = 16;
 
 const SEPARATOR_WORD = createAlternation(`
   dash hyphen minus dot point space slash comma underscore star gap break x
-  and then followed by next last rest ends? ending with in the is its number middle second half bit part digits finally
+  and then(?:.a)? followed by next last rest ends? ending with in the is its number middle second half bit part digits finally
 `);
 const SEPARATOR = new RegExp(String.raw`^[^a-z$=%]{0,7}$|^[^a-z]{0,3}(?:${SEPARATOR_WORD}(?![a-z])[^a-z$]{0,3}){1,5}$`);
 
@@ -41,7 +41,8 @@ function listPrefixCandidates(linkedTokens: LinkedToken[], first: LinkedToken): 
   let numberWordCount = 0;
   for (const { token, separator } of linkedTokens) {
     if (token !== first.token) {
-      if (separator === undefined) break;
+      const startsInsideGroup = separator === '' && first.separator === '';
+      if (separator === undefined || startsInsideGroup) break;
       innerSeparators.push(separator);
       if (separator !== '') groupedDigits += ' ';
     }

@@ -11,7 +11,7 @@ const SMALL_NUMBER_WORDS = [
   'two',
   'three',
   'four chaar char',
-  'five fiv paanch panch',
+  'five fiv fife paanch panch',
   'six chhe cheh che',
   'seven sevn saat',
   'eight aath',
@@ -31,7 +31,7 @@ const NUMBER_WORD_DIGITS = new Map([
 const HOMOPHONE_DIGITS = new Map(
   Object.entries({ won: '1', to: '2', too: '2', do: '2', tree: '3', teen: '3', for: '4', fore: '4', ate: '8' }),
 );
-const LOOKALIKE_DIGITS = new Map(Object.entries({ o: '0', i: '1', l: '1', z: '2', s: '5', b: '8' }));
+const LOOKALIKE_DIGITS = new Map(Object.entries({ o: '0', i: '1', l: '1', z: '2', s: '5', b: '8', g: '9' }));
 const REPEAT_COUNTS = new Map(Object.entries({ double: 2, dbl: 2, triple: 3, treble: 3 }));
 
 const LONGEST_WORDS_FIRST = [...NUMBER_WORD_DIGITS.keys(), ...REPEAT_COUNTS.keys()].sort(
@@ -59,7 +59,7 @@ function splitLexemes(text: string): Lexeme[] {
 
 /** Letters stand for digits when they touch a numeral ("57o"), or when they cannot be a word ("o", "ool"). */
 function isLookalike(text: string, { start, end, value }: Lexeme): boolean {
-  if (!/^[oilzsb]{1,5}$/.test(value)) return false;
+  if (!/^[oilzsbg]{1,5}$/.test(value)) return false;
   return /\d/.test(text.charAt(start - 1) + text.charAt(end)) || /^(?!lol)(?:[ol]+|sss+o?)$/.test(value);
 }
 

@@ -1,12 +1,18 @@
 import type { NormalizedText } from '../text/normalize-text';
+import { matchAtOffset } from '../text/patterns';
 import type { Span } from '../text/span';
 import { findPhoneCandidates, type PhoneCandidate } from './candidates';
 import { getNumberContext } from './number-context';
 import { hasConventionalFormat, matchesNumberingPlan } from './numbering-plans';
 import { isNumberSeries } from './quantities';
+import { findSplitNumbers } from './split-numbers';
 
-const PLUS_PREFIX = /(?:\(?\+ ?\(?|\bplus[ -]?)$/;
-const MAX_PLUS_PREFIX_LENGTH = 6;
+const PLUS_PREFIX = /(?:(?<!\d)\(?\+\(?|(?<!\d ?)(?:\+ |\bplus[ -]?))$/;
+/** Excludes ranges, which end in a round number or just above 1000: "800-2500", "978-1016". */
+const LOCAL_FORMAT = /^(?:[2-9]\d\d-(?!\d\d[05]0|10)\d{4}|[2-9]\d\d[ .]0\d{3}|[3-9]\d{3}[ -](?!\d\d[05]0)\d{4})$/;
+const UNAMBIGUOUS_FORMAT = /^(?:(?:04\d\d|1[38]00) \d{3} \d{3}|\d{3}\) ?\d{3}-\d{4})$/;
+const EXTENSION = / ?(?:x|ext\.? ?|extension )\d{1,5}\b/y;
+const MAX_PLUS_PREFIX_LENGTH = 8;
 
 function getPlusPrefix(text: string, { start }: Span): string {
   return PLUS_PREFIX.exec(text.slice(Math.max(0, start - MAX_PLUS_PREFIX_LENGTH), start))?.[0] ?? '';
@@ -19,19 +25,26 @@ function isSeries({ groupedDigits }: PhoneCandidate): boolean {
 /** "0491 570 006", "(312) 555-0147", "+44 7700 900461". */
 function isConventionalNumber(text: string, candidate: PhoneCandidate): boolean {
   if (!hasConventionalFormat(candidate.digits, candidate.groupedDigits)) return false;
-  if (getPlusPrefix(text, candidate)) return true;
-  if (text.startsWith('one ', candidate.start)) return false;
+  const numberText = text.slice(candidate.start, candidate.end);
+  if (UNAMBIGUOUS_FORMAT.test(numberText) || getPlusPrefix(text, candidate).endsWith('+')) return true;
+  // In "my new one 312 555 0147", "one" is not the country code.
+  if (/^one \d/.test(numberText)) return false;
   const context = getNumberContext(text, candidate);
   if (context === 'phone') return true;
-  if (context === 'labelled') return /^04\d\d \d{3} \d{3}$/.test(candidate.groupedDigits);
-  const hasDistinctiveFormat = /^0|^1[38]00 |^(?:1 )?\d{3} \d{3} \d{4}$/.test(candidate.groupedDigits);
-  return !isSeries(candidate) && (hasDistinctiveFormat || (context === 'unknown' && candidate.isDelimited));
+  if (context === 'identifier') return false;
+  const hasDistinctiveFormat = /\b0|^1[38]00 /.test(candidate.groupedDigits) || /\d{3}[-.)]/.test(numberText);
+  const isArithmetic = /\d ?[+*x] ?[1-9]/.test(numberText);
+  return (
+    !isSeries(candidate) && (hasDistinctiveFormat || (context === 'unknown' && candidate.isDelimited && !isArithmetic))
+  );
 }
 
 /** "+33 1 99 00 12 34": any country. */
 function isInternationalNumber(text: string, candidate: PhoneCandidate): boolean {
   if (!candidate.isDelimited || candidate.digits.length < 10 || !getPlusPrefix(text, candidate)) return false;
-  return !text.slice(candidate.start, candidate.end).includes('+') && getNumberContext(text, candidate) !== 'labelled';
+  return (
+    !text.slice(candidate.start, candidate.end).includes('+') && getNumberContext(text, candidate) !== 'identifier'
+  );
 }
 
 /** "04 91 57 00 06", "3 1 2 5 5 5 0 1 4 7": a complete number with unusual grouping. */
@@ -48,33 +61,33 @@ function isRegroupedNumber(text: string, candidate: PhoneCandidate): boolean {
 function isSpelledNumber(text: string, candidate: PhoneCandidate): boolean {
   if (!candidate.isDelimited || candidate.numberWordCount < 5 || candidate.digits.length < 7) return false;
   const isCounting = /1 2 3 4|5 6 7 8|4 3 2 1/.test(candidate.groupedDigits) && !candidate.digits.startsWith('0');
-  if (isCounting || isSeries(candidate)) return false;
+  const isSentence = / (?:is|a|the|in|with) /.test(text.slice(candidate.start, candidate.end));
+  if (isCounting || isSentence || isSeries(candidate)) return false;
   return (
     matchesNumberingPlan(candidate.digits) ||
     (candidate.numberWordCount >= 7 && getNumberContext(text, candidate) === 'unknown')
   );
 }
 
-/** "ring 5550 1234", "555-0164": an incomplete number needs a cue, or the North American local format. */
+/** "ring 5550 1234", "555-0164": an incomplete number needs a cue, or the format of a local number. */
 function isLocalNumber(text: string, candidate: PhoneCandidate): boolean {
   if (!candidate.isDelimited || !/^\d{7,13}$|^13\d{4}$/.test(candidate.digits) || isSeries(candidate)) return false;
   const context = getNumberContext(text, candidate);
   if (context !== 'unknown') return context === 'phone';
-  return /^[2-9]\d\d-(?!\d\d[05]0|1)\d{4}$|^[2-9]\d{2,3}[ .]0\d\d[1-9]$/.test(
-    text.slice(candidate.start, candidate.end),
-  );
+  return LOCAL_FORMAT.test(text.slice(candidate.start, candidate.end));
 }
 
 /** In order of precedence: of two overlapping candidates, the one that an earlier rule accepts is the number. */
 const RULES = [isConventionalNumber, isInternationalNumber, isRegroupedNumber, isSpelledNumber, isLocalNumber];
 
-/** Extends `span` over a leading plus sign, and over brackets that are closed or opened inside it. */
+/** Extends `span` over a leading plus sign, an extension, and brackets that are closed or opened inside it. */
 function includePunctuation(text: string, span: Span): Span {
   const numberText = text.slice(span.start, span.end);
   const hasOpeningBracket = /[([]/.test(text.charAt(span.start - 1)) && /^[^([]*[)\]]/.test(numberText);
   const hasClosingBracket = /[)\]]/.test(text.charAt(span.end)) && /[([][^)\]]*$/.test(numberText);
   const prefixLength = getPlusPrefix(text, span).length || Number(hasOpeningBracket);
-  return { start: span.start - prefixLength, end: span.end + Number(hasClosingBracket) };
+  const suffixLength = matchAtOffset(EXTENSION, text, span.end)?.[0].length ?? Number(hasClosingBracket);
+  return { start: span.start - prefixLength, end: span.end + suffixLength };
 }
 
 export function findPhoneNumbers({ text }: NormalizedText): Span[] {
@@ -84,10 +97,10 @@ export function findPhoneNumbers({ text }: NormalizedText): Span[] {
   for (const isPhoneNumber of RULES) {
     for (const candidate of longestFirst) {
       const { start, end } = candidate;
-      if (matchedOffsets.subarray(start, end).includes(1) || !isPhoneNumber(text, candidate)) continue;
+      if (!isPhoneNumber(text, candidate) || matchedOffsets.subarray(start, end).includes(1)) continue;
       matchedOffsets.fill(1, start, end);
       spans.push(includePunctuation(text, candidate));
     }
   }
-  return spans;
+  return [...spans, ...findSplitNumbers(text)];
 }

@@ -1,13 +1,13 @@
 import { getTextAfter, getTextBefore } from '../text/context';
-import { createAlternation, findMatches } from '../text/patterns';
+import { createAlternation } from '../text/patterns';
 import type { Span } from '../text/span';
 import { MEASUREMENT_UNIT } from '../text/vocabulary';
 
 /**
- * What the surrounding words say a number is. `labelled` is a direct label or unit ("order no. 123", "123 views"),
- * and `statistic` is a nearby word about scores or measurements.
+ * What the surrounding words say a number is. An `identifier` has a label ("order no. 123"),
+ * and a `statistic` has a unit ("123 views") or follows a word about scores or measurements.
  */
-type NumberContext = 'phone' | 'labelled' | 'statistic' | 'unknown';
+type NumberContext = 'phone' | 'identifier' | 'statistic' | 'unknown';
 
 const PHONE_CUE = createAlternation(String.raw`
   call ring te?xt sms dial (?:tele)?phone fone ph tel mob(?:ile)? cell landline hotline fax whats\s?app wh?atsap+ wa
@@ -20,16 +20,19 @@ const IDENTIFIER_LABEL = createAlternation(`
   passport registration roll student customer patent model batch seed score (?<!area.|country.)code
 `);
 const STATISTIC_CUE = createAlternation(`
-  scores? scored scorecard shot innings splits? laps? reps? sets? stats figures averages? ratings? rated marks grades
+  scores? scored bowled lifted rank(?:ed|ing)? elo pop watts prize jackpot scorecard shot innings splits? laps? reps? sets? stats figures averages? ratings? rated marks grades
   riff tabs? frets? chords? tuning pattern sequence lotto lottery powerball odds population pi ages aged sizes?
   measurements weights macros shifts? dates timestamp salary revenue worth owe costs? sold prices? total views streams
 `);
 
-const CUE = new RegExp(String.raw`(?<![a-z])(?:(${PHONE_CUE})|${STATISTIC_CUE}|${IDENTIFIER_LABEL})(?![a-z])`, 'g');
+const STATISTIC_CUE_BEFORE = new RegExp(
+  String.raw`\b(?:${STATISTIC_CUE}|${IDENTIFIER_LABEL})(?: [a-z']+){0,3}[^a-z!?]+$`,
+);
 const LABEL_BEFORE = new RegExp(
   String.raw`(?:\b${IDENTIFIER_LABEL}(?: (?:number|num|no|id))?(?: is| was)?[ .:#-]{0,4}|\$ ?|\b(?:rs|inr)\.? ?|\b(?:1|one) in )$`,
 );
 const UNIT_AFTER = new RegExp(String.raw`^ ?(?!(?:am|pm|day|days|night|nights|yo)\b)${MEASUREMENT_UNIT}\b`);
+const RESULT_AFTER = /^ ?(?:= ?[\d?]|equals|to (?:1|one)\b)/;
 const PHONE_CUE_AFTER = new RegExp(
   String.raw`^\W{1,4}(?:(?:is|that'?s) (?:me\b|(?:my |the |our )?${PHONE_CUE}\b)|(?:call|te?xt|ring|whatsapp) (?:me|us)\b|on whatsapp)`,
 );
@@ -37,13 +40,12 @@ const PHONE_CUE_BEFORE = new RegExp(
   String.raw`(?<![a-z])${PHONE_CUE}(?:[^a-z\d]{1,3}(?:me|us|him|her|them|back|on|at|is|its|it's|number|no|(?:the|my|our) [a-z]+|[a-z]+ on)){0,3}[^a-z\d]{0,5}$`,
 );
 
-/** Classifies the number at `span`. Of several cues before it, the nearest decides. */
+/** Classifies the number at `span`. */
 export function getNumberContext(text: string, span: Span): NumberContext {
   const textBefore = getTextBefore(text, span.start);
   const textAfter = getTextAfter(text, span.end);
-  if (LABEL_BEFORE.test(textBefore)) return 'labelled';
+  if (LABEL_BEFORE.test(textBefore)) return 'identifier';
   if (PHONE_CUE_BEFORE.test(textBefore) || PHONE_CUE_AFTER.test(textAfter)) return 'phone';
-  if (UNIT_AFTER.test(textAfter)) return 'labelled';
-  const nearestCue = findMatches(CUE, textBefore).at(-1);
-  return nearestCue && !nearestCue[1] ? 'statistic' : 'unknown';
+  if (UNIT_AFTER.test(textAfter) || RESULT_AFTER.test(textAfter)) return 'statistic';
+  return STATISTIC_CUE_BEFORE.test(textBefore) ? 'statistic' : 'unknown';
 }

@@ -2,7 +2,7 @@
 const TRUNK_PREFIX_PLANS = [
   { region: 'Australia', countryCode: '61', nationalNumber: String.raw`[23478]\d{8}` },
   { region: 'New Zealand', countryCode: '64', nationalNumber: String.raw`2\d{7,9}|[34679]\d{7}|(?:800|508)\d{6}` },
-  { region: 'United Kingdom', countryCode: '44', nationalNumber: String.raw`[123578]\d{9}` },
+  { region: 'United Kingdom', countryCode: '44', nationalNumber: String.raw`[123578]\d{9}|[158]\d{8}` },
   { region: 'India', countryCode: '91', nationalNumber: String.raw`[1-9]\d{9}` },
 ];
 
@@ -17,8 +17,8 @@ const PREFIXED_NUMBER = new RegExp(
 const UNPREFIXED_NUMBER = new RegExp(`^(?:${NORTH_AMERICAN_NUMBER}|${INDIAN_MOBILE_NUMBER}|${SERVICE_NUMBER})$`);
 
 const PREFIXED_GROUPING = /^(?:00\d{0,2} )?(?:\d\d (?:0 )?(?:\d{1,2} )?)?(?:\d{3,} ){0,3}\d{3,}$/;
-const UNPREFIXED_GROUPING = /^(?:\d{10,}|\d{5} \d{5}|\d{4} \d{3} ?\d{3,4}|(?:(?:00)?1 )?\d{3} ?\d{3} ?\d{4})$/;
-const NORTH_AMERICAN_GROUPING = /^\d{3} \d{3} \d{4}$/;
+const UNPREFIXED_GROUPING = /^(?:\d{10,}|\d{5} \d{5}|\d{4} \d{2,3} ?\d{3,4}|(?:(?:00)?1 )?\d{3} ?\d{3} ?\d{4})$/;
+const NORTH_AMERICAN_GROUPING = /^(?:1 )?\d{3} \d{3} \d{4}$/;
 
 /** Returns whether `digits` is a complete number in a supported country. */
 export function matchesNumberingPlan(digits: string): boolean {

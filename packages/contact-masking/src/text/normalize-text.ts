@@ -1,3 +1,4 @@
+import { MASK_TEXT } from './context';
 import type { Span } from './span';
 
 /** An ASCII rendering of a message. `text`, `casedText` and `originalOffsets` share their indexes. */
@@ -64,19 +65,33 @@ function convertToAscii(character: string): string {
   return PRINTABLE_ASCII.test(decomposed) ? decomposed : SYMBOL_PLACEHOLDER;
 }
 
-/** Converts `originalText` to ASCII, so that no rule needs to handle Unicode. */
-export function normalizeText(originalText: string): NormalizedText {
-  const characters: string[] = [];
+/**
+ * Converts `originalText` to ASCII, so that no rule needs to handle Unicode.
+ * Each of `maskedSpans`, which must be sorted and non-overlapping, becomes `MASK_TEXT`.
+ */
+export function normalizeText(originalText: string, maskedSpans: Span[]): NormalizedText {
+  const segments: string[] = [];
   const originalOffsets: number[] = [];
   let offset = 0;
-  for (const character of originalText) {
-    const ascii = convertToAscii(character);
-    characters.push(ascii);
+
+  function appendSegment(ascii: string, originalLength: number): void {
+    segments.push(ascii);
     for (let index = 0; index < ascii.length; index++) originalOffsets.push(offset);
-    offset += character.length;
+    offset += originalLength;
   }
+
+  function appendCharacters(end: number): void {
+    for (const character of originalText.slice(offset, end)) appendSegment(convertToAscii(character), character.length);
+  }
+
+  for (const { start, end } of maskedSpans) {
+    appendCharacters(start);
+    appendSegment(MASK_TEXT, end - start);
+  }
+  appendCharacters(originalText.length);
   originalOffsets.push(offset);
-  const casedText = characters.join('');
+
+  const casedText = segments.join('');
   return { text: casedText.toLowerCase(), casedText, originalOffsets };
 }
 
