@@ -43,6 +43,16 @@ test('code entry', async ({ openApp }) => {
   await captureScreen(page, 'sign-in-code-too-many-attempts');
 });
 
+test('suspended account', async ({ api, openApp }) => {
+  const page = await openApp();
+  const error = { code: 'account_suspended', message: 'This account is suspended.' };
+  await page.route('**/auth/sessions', (route) => route.fulfill({ status: 403, json: { error } }));
+  await requestCode(page, api.createEmail());
+  await page.getByLabel('Sign-in code').fill('482910');
+  await expect(page.getByText('Your account is suspended')).toBeVisible();
+  await captureScreen(page, 'account-suspended');
+});
+
 test('role choice', async ({ api, openApp }) => {
   const page = await openApp({ account: { email: api.createEmail(), user: null } });
   await expect(page.getByLabel('Display name')).toBeVisible();

@@ -8,6 +8,7 @@ import { monitorConnection, useIsOffline } from './connection';
 import { startLiveUpdates } from './live-updates';
 import { SessionContext } from './session';
 import { createSessionManager } from './session-manager';
+import { retryTokenRevocation } from './token-revocation';
 
 interface ApiProviderProps {
   apiUrl: string;
@@ -35,6 +36,9 @@ export function ApiProvider({ apiUrl, children }: ApiProviderProps): ReactNode {
   useEffect(() => void sessionManager.restoreSession(), [sessionManager]);
   useEffect(() => monitorConnection(apiClient), [apiClient]);
   useEffect(() => (activeUserId ? startLiveUpdates(sessionManager) : undefined), [activeUserId, sessionManager]);
+  useEffect(() => {
+    if (!isOffline) void retryTokenRevocation(apiClient, deviceServices.secureStorage);
+  }, [apiClient, deviceServices, isOffline]);
 
   if (!isRestored) return null;
   return (

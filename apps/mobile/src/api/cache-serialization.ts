@@ -1,4 +1,4 @@
-import { CONTENT_LIFETIME_MS } from '@reach/contracts/limits';
+import { CONTENT_LIFETIME_MS, DM_LIFETIME_MS } from '@reach/contracts/limits';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 // Android cannot read an AsyncStorage value over 2 MB, so the stored cache is bounded.
@@ -17,7 +17,12 @@ function replaceUnstorableValue(key: string, value: unknown): unknown {
 export function serializeCache(cache: PersistedClient): string {
   const queries = [...cache.clientState.queries]
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .slice(0, MAX_QUERY_COUNT);
+    .slice(0, MAX_QUERY_COUNT)
+    // The data of a query whose last refetch failed is kept, but an `Error` does not survive JSON.
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    }));
   return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } }, replaceUnstorableValue);
 }
 
@@ -25,10 +30,15 @@ function isMessage(value: unknown): value is { body: unknown; createdAt: string 
   return typeof value === 'object' && value !== null && 'body' in value && 'createdAt' in value;
 }
 
+function getBodyDeletionMs(message: { createdAt: string }): number {
+  // A sent reply quotes a message that can be up to `DM_LIFETIME_MS` older than the reply.
+  const isSentReply = 'deleteAt' in message;
+  return Date.parse(message.createdAt) + CONTENT_LIFETIME_MS - (isSentReply ? DM_LIFETIME_MS : 0);
+}
+
 /** Parses a stored cache, with null in place of every message text that the server has deleted by `now`. */
 export function deserializeCache(json: string, now: Date): PersistedClient {
-  const cutoffMs = now.getTime() - CONTENT_LIFETIME_MS;
   return JSON.parse(json, (_key, value: unknown) =>
-    isMessage(value) && Date.parse(value.createdAt) <= cutoffMs ? { ...value, body: null } : value,
+    isMessage(value) && getBodyDeletionMs(value) <= now.getTime() ? { ...value, body: null } : value,
   );
 }

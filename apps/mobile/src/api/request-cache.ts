@@ -1,4 +1,7 @@
+import { getEarningsEndpoint, getEarningsReportEndpoint, listInvoicesEndpoint } from '@reach/contracts/earnings';
+import type { Endpoint } from '@reach/contracts/endpoint';
 import type { Page } from '@reach/contracts/pagination';
+import { listSentRepliesEndpoint } from '@reach/contracts/replies';
 import {
   getRequestEndpoint,
   getRequestSummaryEndpoint,
@@ -10,13 +13,13 @@ import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react
 
 import { getQueryKey } from './hooks';
 
-/** Path prefixes of the endpoints whose results the server derives from requests. */
-const DERIVED_PATH_PREFIXES = [
-  getRequestSummaryEndpoint.path,
-  '/v1/earnings',
-  '/v1/invoices',
-  '/v1/replies',
-  '/v1/requests/:id/receipt',
+/** The endpoints whose results the server derives from requests. */
+const DERIVED_ENDPOINTS = [
+  getRequestSummaryEndpoint,
+  getEarningsEndpoint,
+  getEarningsReportEndpoint,
+  listInvoicesEndpoint,
+  listSentRepliesEndpoint,
 ];
 
 export type RequestFilter = Partial<Omit<RequestListQuery, 'cursor'>>;
@@ -26,8 +29,8 @@ function getRequestKey(requestId: string): QueryKey {
   return getQueryKey(getRequestEndpoint, { params: { id: requestId } });
 }
 
-function findListQueries(queryClient: QueryClient): Query[] {
-  return queryClient.getQueryCache().findAll({ queryKey: getQueryKey(listRequestsEndpoint) });
+function findQueries(queryClient: QueryClient, endpoint: Endpoint): Query[] {
+  return queryClient.getQueryCache().findAll({ queryKey: getQueryKey(endpoint) });
 }
 
 function findListItem(listQuery: Query, requestId: string): PaidRequest | undefined {
@@ -49,6 +52,18 @@ function matchesFilter(request: PaidRequest, { status, type, phase }: RequestFil
   );
 }
 
+/** Marks `query` as stale and, if a screen shows it, starts a fetch that is newer than this call. */
+async function refetchQuery(queryClient: QueryClient, query: Query): Promise<void> {
+  // Invalidation restarts a refetch, but joins a first fetch, whose response can predate the change.
+  if (query.state.data === undefined && query.state.fetchStatus === 'fetching') await query.promise?.catch(() => null);
+  await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+}
+
+function refetchEndpoints(queryClient: QueryClient, endpoints: Endpoint[]): void {
+  const queries = endpoints.flatMap((endpoint) => findQueries(queryClient, endpoint));
+  for (const query of queries) void refetchQuery(queryClient, query);
+}
+
 function updateList(queryClient: QueryClient, listQuery: Query, request: PaidRequest): void {
   const { queryKey } = listQuery;
   const wasMember = findListItem(listQuery, request.id) !== undefined;
@@ -56,7 +71,6 @@ function updateList(queryClient: QueryClient, listQuery: Query, request: PaidReq
   // A response in flight can predate `request`, and would overwrite it.
   const wasFetching = listQuery.state.fetchStatus === 'fetching';
 
-  if (wasFetching) void queryClient.cancelQueries({ queryKey, exact: true });
   if (wasMember) {
     const replacement = isMember ? [request] : [];
     const list = mapListItems(listQuery.state.data as RequestList, (items) =>
@@ -64,18 +78,12 @@ function updateList(queryClient: QueryClient, listQuery: Query, request: PaidReq
     );
     queryClient.setQueryData(queryKey, list);
   }
-  if (wasFetching || wasMember !== isMember) void queryClient.invalidateQueries({ queryKey, exact: true });
-}
-
-function refetchDerivedQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => DERIVED_PATH_PREFIXES.some((prefix) => String(queryKey[0]).startsWith(prefix)),
-  });
+  if (wasFetching || wasMember !== isMember) void refetchQuery(queryClient, listQuery);
 }
 
 /** Returns the request from the most recently updated list that contains it. */
 export function findListedRequest(queryClient: QueryClient, requestId: string): PaidRequest | undefined {
-  return findListQueries(queryClient)
+  return findQueries(queryClient, listRequestsEndpoint)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .map((listQuery) => findListItem(listQuery, requestId))
     .find((request) => request !== undefined);
@@ -90,13 +98,11 @@ export function storeRequest(queryClient: QueryClient, request: PaidRequest): vo
 
   void queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, request);
-  for (const listQuery of findListQueries(queryClient)) updateList(queryClient, listQuery, request);
-  refetchDerivedQueries(queryClient);
+  for (const listQuery of findQueries(queryClient, listRequestsEndpoint)) updateList(queryClient, listQuery, request);
+  refetchEndpoints(queryClient, DERIVED_ENDPOINTS);
 }
 
 /** Refetches everything that a lost event can have changed. */
 export function refetchRequestQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: getQueryKey(listRequestsEndpoint) });
-  void queryClient.invalidateQueries({ queryKey: getQueryKey(getRequestEndpoint) });
-  refetchDerivedQueries(queryClient);
+  refetchEndpoints(queryClient, [listRequestsEndpoint, getRequestEndpoint, ...DERIVED_ENDPOINTS]);
 }

@@ -8,13 +8,13 @@ export function useRequestListQuery(filter: RequestFilter): ApiPagedQuery<typeof
   return useApiPagedQuery(listRequestsEndpoint, { query: filter });
 }
 
-/** Has data on the first render when a cached list contains the request. */
+/** Has data on the first render, also offline, when a cached list contains the request. */
 export function useRequestQuery(requestId: string): ApiQuery<typeof getRequestEndpoint> {
   const queryClient = useQueryClient();
   return useApiQuery(
     getRequestEndpoint,
     { params: { id: requestId } },
-    { initialData: () => findListedRequest(queryClient, requestId), initialDataUpdatedAt: 0 },
+    { initialData: () => findListedRequest(queryClient, requestId), initialDataUpdatedAt: 0, isPersisted: false },
   );
 }
 

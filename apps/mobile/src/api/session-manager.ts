@@ -1,6 +1,6 @@
-import { deleteSessionEndpoint } from '@reach/contracts/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DeviceServices } from '../device/device-services';
@@ -9,6 +9,7 @@ import { createApiClient, type ApiClient } from './api-client';
 import { createQueryClient, startCachePersistence } from './query-client';
 import { restoreServerTime } from './server-time';
 import { readStoredSession, SESSION_STORAGE_KEY, type Session } from './stored-session';
+import { revokeToken } from './token-revocation';
 
 export interface SessionState {
   isRestored: boolean;
@@ -25,7 +26,7 @@ export interface SessionManager {
   restoreSession: () => Promise<void>;
   startSession: (session: Session) => Promise<void>;
   updateSession: (changes: Partial<Session>) => Promise<void>;
-  /** Revokes the token if the server is reachable, and erases the account's data from this device. */
+  /** Revokes the token, and erases the account's data from this device. */
   signOut: () => Promise<void>;
   /** Erases the account's data after the server rejected its token. */
   expireSession: () => void;
@@ -37,6 +38,7 @@ async function eraseDeviceData({ files, notifications, secureStorage }: DeviceSe
     AsyncStorage.clear(),
     files.listDrafts().then((drafts) => Promise.all(drafts.map((draft) => files.deleteFile(draft.uri)))),
     notifications.setBadgeCount(0),
+    Image.clearDiskCache(),
   ]);
 }
 
@@ -93,7 +95,8 @@ export function createSessionManager(apiUrl: string, deviceServices: DeviceServi
   }
 
   async function signOut(): Promise<void> {
-    if (getToken()) apiClient.callEndpoint(deleteSessionEndpoint, {}).catch(() => undefined);
+    const token = getToken();
+    if (token) void revokeToken(apiClient, secureStorage, token);
     await endSession();
   }
 

@@ -38,9 +38,9 @@ const CONSEQUENCES: Record<Role, { icon: LucideIcon; title: string; subtitle: st
     {
       icon: Trash,
       title: 'Your data is erased',
-      subtitle: 'You lose your profile and video replies. Nobody can take your handle, including you.',
+      subtitle: "You lose your profile and video replies. Your handle can't be used again.",
     },
-    { icon: Undo2, title: 'Open requests are refunded', subtitle: "So are replies that haven't been watched yet." },
+    { icon: Undo2, title: 'Open requests are refunded', subtitle: 'So are replies nobody has watched.' },
     {
       icon: Wallet,
       title: "You're still paid",

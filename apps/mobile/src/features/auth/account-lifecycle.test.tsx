@@ -96,6 +96,17 @@ describe('sign-in', () => {
     expect(await screen.findByText('How will you use Reach?')).toBeVisible();
   });
 
+  test('explains a suspension', async () => {
+    await renderApp();
+    await requestCode(api.createEmail());
+    const body = JSON.stringify({ error: { code: 'account_suspended', message: 'This account is suspended.' } });
+    jest.mocked(fetch).mockResolvedValueOnce(new Response(body, { status: 403 }));
+
+    await fillField('Sign-in code', '123456');
+
+    expect(await screen.findByText('Your account is suspended')).toBeVisible();
+  });
+
   test('stays signed in after a restart', async () => {
     const seeker = await api.createSeeker();
     const { restartApp } = await renderApp();

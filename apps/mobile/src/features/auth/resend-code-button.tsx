@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { useApiMutation } from '../../api/hooks';
 import { getServerTime, useServerTime } from '../../api/server-time';
+import { formatTimer } from '../../format/durations';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
@@ -33,7 +34,7 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): Reac
   if (elapsedSec < RESEND_DELAY_SEC) {
     return (
       <Text color="textSecondary" align="center" isTabular style={{ paddingVertical: 11 }}>
-        {`Send a new code in 0:${String(RESEND_DELAY_SEC - elapsedSec).padStart(2, '0')}`}
+        {`Send a new code in ${formatTimer(RESEND_DELAY_SEC - elapsedSec)}`}
       </Text>
     );
   }

@@ -5,6 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import type { ApiClient, EndpointInput } from '../../api/api-client';
 import { hasErrorCode } from '../../api/errors';
@@ -39,6 +40,11 @@ async function signUp(apiClient: ApiClient, input: EndpointInput<typeof signUpEn
   }
 }
 
+/** The keyboard can cover the checkbox's error. */
+function dismissKeyboard(): void {
+  Keyboard.dismiss();
+}
+
 export function SignUpScreen(): ReactNode {
   const { apiClient, updateSession } = useSession();
   const confirmSignOut = useConfirmedSignOut();
@@ -57,7 +63,7 @@ export function SignUpScreen(): ReactNode {
     } catch (error) {
       setFormErrors(form, error);
     }
-  });
+  }, dismissKeyboard);
 
   return (
     <Screen
@@ -69,14 +75,12 @@ export function SignUpScreen(): ReactNode {
       }
       footer={
         <>
-          <SubmitError message={errors.root?.message ?? errors.hasAcceptedTerms?.message} />
+          <SubmitError message={errors.root?.message} />
           <Button label="Create account" isLoading={isSubmitting} onPress={() => void submitForm()} />
         </>
       }
     >
-      <FormHeading title={`How will you use ${APP_NAME}?`}>
-        {"An account has one role, and you can't change it later."}
-      </FormHeading>
+      <FormHeading title={`How will you use ${APP_NAME}?`}>{"You can't change your role later."}</FormHeading>
       <Stack role="radiogroup" aria-label="Role" gap={10}>
         {ROLE_OPTIONS.map(({ value, ...option }) => (
           <OptionCard
@@ -101,6 +105,7 @@ export function SignUpScreen(): ReactNode {
           label="I'm 18 or older and accept the terms and the privacy policy"
           value={termsField.value}
           onChange={termsField.onChange}
+          error={errors.hasAcceptedTerms?.message}
         />
         <Row justify="center" isWrapping>
           <Button label="Terms" variant="text" isCompact onPress={() => openWebPage('/terms')} />

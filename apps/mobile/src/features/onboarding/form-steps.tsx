@@ -24,7 +24,7 @@ const STEPS: Record<StepName, Step> = {
   profile: {
     stepNumber: 1,
     title: 'Set up your profile',
-    description: 'This is how people find you. You can change it later.',
+    description: 'You can change all of this later.',
   },
   gst: {
     stepNumber: 2,
@@ -35,7 +35,7 @@ const STEPS: Record<StepName, Step> = {
   payout: {
     stepNumber: 3,
     title: 'Get paid',
-    description: 'We pay your earnings into this Australian bank account.',
+    description: 'Add an Australian bank account.',
     previousStepName: 'gst',
   },
 };

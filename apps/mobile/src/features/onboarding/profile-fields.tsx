@@ -74,7 +74,7 @@ function HandleField({ form: { control } }: ProfileFieldsProps): ReactNode {
       name="handle"
       label="Handle"
       prefix="@"
-      hint="3 to 30 letters, digits or underscores. It's part of your profile link."
+      hint="3 to 30 letters, digits or underscores"
       error={isAvailable === false ? HANDLE_TAKEN_MESSAGE : undefined}
       trailing={
         isAvailable && (
