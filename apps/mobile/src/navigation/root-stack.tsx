@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Fragment, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 
 import { useIsSignedIn, useSessionStage } from '../api/session';
 import { AccountScreen } from '../features/account/account-screen';
@@ -42,12 +42,22 @@ function renderSignedInLayout({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+/** A link to the current screen only changes its params. The key discards the previous request's or Creator's state. */
+function renderScreenLayout({ route, children }: PropsWithChildren<{ route: { params?: object } }>): ReactElement {
+  const { requestId, handle }: { requestId?: string; handle?: string } = route.params ?? {};
+  return <Fragment key={requestId ?? handle}>{children}</Fragment>;
+}
+
 /** No screen is presented as a modal, because iOS draws modals outside the capture protection. */
 export function RootStack(): ReactNode {
   const stage = useSessionStage();
   const isSignedIn = useIsSignedIn();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} layout={isSignedIn ? renderSignedInLayout : undefined}>
+    <Stack.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+      layout={isSignedIn ? renderSignedInLayout : undefined}
+    >
       {stage === 'signedOut' && (
         <>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
