@@ -91,7 +91,7 @@ export function CallsScreen(): ReactNode {
       layout="fixed"
       header={
         <LargeHeader title="Calls">
-          <SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} />
+          <SegmentedControl label="Show calls" options={SEGMENTS} value={segment} onChange={setSegment} />
         </LargeHeader>
       }
     >
