@@ -9,8 +9,8 @@ import {
   createSeeker,
   markDelivered,
 } from '../../../test/factories';
+import { createAnsweredDm, playReply } from '../../../test/reply-factories';
 import { createTestContext } from '../../../test/test-context';
-import { replies } from '../../infrastructure/database/schema/replies';
 import { requests } from '../../infrastructure/database/schema/requests';
 import { enqueueJob } from '../../infrastructure/jobs/queue';
 import { updateUser } from '../users/users';
@@ -70,20 +70,6 @@ async function copyDm(request, offsetsMs) {
   await context.database.insert(requests).values(copies);
 }
 
-async function createAnsweredDm(options = {}) {
-  const request = await createPendingDm(context, options);
-  await context.database.insert(replies).values({
-    requestId: request.id,
-    creatorId: request.creator.id,
-    videoKey: `replies/${request.id}`,
-    durationSec: 30,
-    createdAt: new Date('2027-01-11T00:00:00Z'),
-    deleteAt: new Date('2027-03-12T00:00:00Z'),
-  });
-  await markDelivered(context, request);
-  return request;
-}
-
 describe('request changes', () => {
   test('pushes a new DM to the Creator, with its path and the badge count', async () => {
     const request = await createPendingDm(context, { creator: await createCreatorWithDevice() });
@@ -122,7 +108,7 @@ describe('request changes', () => {
   });
 
   test('pushes a reply to the Seeker', async () => {
-    const request = await createAnsweredDm();
+    const request = await createAnsweredDm(context);
     await registerDevice(request.seeker);
 
     await runQueuedJobs(context);
@@ -180,11 +166,8 @@ describe('request changes', () => {
   });
 
   test('skips a reply that was played before delivery', async () => {
-    const request = await createAnsweredDm();
-    await context.database
-      .update(replies)
-      .set({ playedAt: context.clock.getNow() })
-      .where(eq(replies.requestId, request.id));
+    const request = await createAnsweredDm(context);
+    await playReply(context, request);
 
     await runQueuedJobs(context);
 
@@ -285,8 +268,8 @@ describe('reminders', () => {
   });
 
   test('sends one reminder for replies that are 3 days from deletion', async () => {
-    const { creator } = await createAnsweredDm();
-    await createAnsweredDm({ creator });
+    const { creator } = await createAnsweredDm(context);
+    await createAnsweredDm(context, { creator });
     await runQueuedJobs(context);
 
     await runReminderJob('2027-03-09T00:00:00Z');

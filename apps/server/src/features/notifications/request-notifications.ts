@@ -2,7 +2,7 @@ import { tz } from '@date-fns/tz';
 import { formatAmount, formatPrice } from '@reach/contracts/money';
 import type { RefundReason } from '@reach/contracts/requests';
 import { format, formatDistanceStrict } from 'date-fns';
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, ne, or } from 'drizzle-orm';
 import { getOnlyRow, type Executor } from '../../infrastructure/database/database';
 import { creatorProfiles } from '../../infrastructure/database/schema/creators';
 import { notifications, type RequestNotificationKind } from '../../infrastructure/database/schema/notifications';
@@ -129,7 +129,7 @@ export async function composeRequestNotification(
   now: Date,
 ): Promise<NotificationContent | undefined> {
   const isOtherParty = and(
-    inArray(users.id, [requests.seekerId, requests.creatorId]),
+    or(eq(users.id, requests.seekerId), eq(users.id, requests.creatorId)),
     ne(users.id, notifications.userId),
   );
   const request = getOnlyRow(
