@@ -1,7 +1,121 @@
-import type { ReactNode } from 'react';
+import { listSlotsEndpoint } from '@reach/contracts/availability';
+import type { CreatorProfile } from '@reach/contracts/discovery';
+import { timestampSchema } from '@reach/contracts/endpoint';
+import { formatAmount, formatPrice } from '@reach/contracts/money';
+import { callNoteSchema, SLOT_CONFLICT_MESSAGE } from '@reach/contracts/requests';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useCallback, type ReactNode } from 'react';
 
-import { LargeHeader } from '../../ui/large-header';
+import { hasErrorCode } from '../../api/errors';
+import { useApiQuery } from '../../api/hooks';
+import { formatWeekdayDateTime } from '../../format/dates';
+import { useScreenParams, useStackNavigation } from '../../navigation/routes';
+import { CompactHeader } from '../../ui/compact-header';
+import { EmptyState } from '../../ui/empty-state';
+import { InfoLine } from '../../ui/info-line';
+import { ListCard } from '../../ui/list-card';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { getCallClosedReason, getDmClosedReason } from '../discovery/closed-mode-reasons';
+import type { CheckoutDraft } from './checkout-draft';
+import { CheckoutFooter } from './checkout-footer';
+import { CheckoutLoader } from './checkout-loader';
+import { MessageField } from './message-field';
+import { PaymentCardRow } from './payment-card-row';
+import { RecipientRow } from './recipient-row';
+import { SlotPicker, SlotPickerSkeleton } from './slot-picker';
+import { useCheckout, type CheckoutInput } from './use-checkout';
+
+const HEADER = <CompactHeader title="Book a call" leading="close" />;
 
 export function BookCallScreen(): ReactNode {
-  return <LargeHeader title="Book Call" />;
+  const params = useScreenParams<'BookCall'>();
+  // A link can supply any text as `callStart`.
+  const callStart = timestampSchema.safeParse(params.callStart).data;
+  return (
+    <CheckoutLoader key={params.handle} type="call" handle={params.handle} callStart={callStart} header={HEADER}>
+      {(input) => <BookCallForm {...input} />}
+    </CheckoutLoader>
+  );
+}
+
+/** An unconfirmed booking keeps its slot, because that booking can be what removed it from `openSlots`. */
+function getSelectedSlot({ callStart, isUnconfirmed }: CheckoutDraft, openSlots: string[] = []): string | undefined {
+  return isUnconfirmed ? callStart : openSlots.find((slot) => slot === callStart);
+}
+
+function BookCallForm({ creator, draftStore }: CheckoutInput): ReactNode {
+  const checkout = useCheckout({ creator, draftStore });
+  const { draft, editDraft } = checkout;
+  const slotsQuery = useApiQuery(listSlotsEndpoint, { params: { handle: creator.handle } }, { isPersisted: false });
+  const selectSlot = useCallback((slot: string) => editDraft({ callStart: slot }), [editDraft]);
+  const callStart = getSelectedSlot(draft, slotsQuery.data?.slots);
+  const closedReason = getCallClosedReason(creator, slotsQuery.data?.slots);
+  const noteError = callNoteSchema.safeParse(draft.body).error?.issues[0]?.message;
+  const price = formatPrice(creator.callFee);
+
+  if (closedReason && !draft.isUnconfirmed) {
+    return <BookingClosedScreen creator={creator} reason={closedReason} error={checkout.error} />;
+  }
+  return (
+    <Screen
+      header={HEADER}
+      footer={
+        <CheckoutFooter
+          checkout={checkout}
+          purchase={callStart && !noteError ? { type: 'call', callStart } : undefined}
+          payLabel={callStart ? `Pay ${price} · ${formatWeekdayDateTime(callStart)}` : 'Choose a time'}
+        />
+      }
+    >
+      <RecipientRow
+        creator={creator}
+        subtitle="15-minute video call"
+        trailing={<Text variant="heading">{price}</Text>}
+      />
+      <QueryView query={slotsQuery} skeleton={<SlotPickerSkeleton />}>
+        {({ slots }) => <SlotPicker slots={slots} selectedSlot={callStart} onSelect={selectSlot} />}
+      </QueryView>
+      <MessageField
+        checkout={checkout}
+        recipientName={creator.displayName}
+        label="Note"
+        placeholder="What would you like to talk about?"
+        minLineCount={2}
+        error={noteError}
+      />
+      <ListCard>
+        <PaymentCardRow checkout={checkout} />
+      </ListCard>
+      <InfoLine>
+        {`We hold ${formatAmount(creator.callFee)} ${creator.currency} and charge it after the call. `}
+        {`Cancel free until 24 hours before. Full refund if ${creator.displayName} doesn't join; if you miss it, you pay.`}
+      </InfoLine>
+    </Screen>
+  );
+}
+
+interface BookingClosedScreenProps {
+  creator: CreatorProfile;
+  reason: string;
+  /** The refusal that revealed that booking is closed, if any. */
+  error: Error | null;
+}
+
+function BookingClosedScreen({ creator, reason, error }: BookingClosedScreenProps): ReactNode {
+  const navigation = useStackNavigation();
+  const action = getDmClosedReason(creator)
+    ? { label: 'Go back', onPress: () => navigation.goBack() }
+    : { label: 'Send a DM instead', onPress: () => navigation.replace('ComposeDm', { handle: creator.handle }) };
+  return (
+    <Screen header={HEADER}>
+      <EmptyState
+        icon={CalendarX}
+        title={hasErrorCode(error, 'slot_conflict') ? SLOT_CONFLICT_MESSAGE : 'No times to book'}
+        message={error ? `${reason} You haven't been charged.` : reason}
+        action={action}
+      />
+    </Screen>
+  );
 }

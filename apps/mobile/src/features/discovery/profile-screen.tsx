@@ -1,7 +1,76 @@
+import type { CreatorProfile } from '@reach/contracts/discovery';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
-import { LargeHeader } from '../../ui/large-header';
+import { hasErrorCode } from '../../api/errors';
+import { useOwnProfileQuery } from '../../api/own-profile-query';
+import { useCurrentUser } from '../../api/session';
+import { useDeviceServices } from '../../device/device-services';
+import { useScreenParams } from '../../navigation/routes';
+import { Avatar } from '../../ui/avatar';
+import { CompactHeader } from '../../ui/compact-header';
+import { IconButton } from '../../ui/icon-button';
+import { InfoLine } from '../../ui/info-line';
+import { QueryFallback } from '../../ui/query-fallback';
+import { Screen } from '../../ui/screen';
+import { ReportProfileButton } from '../safety/report-profile-button';
+import { CreatorNotFound } from './creator-not-found';
+import { useCreatorProfileQuery } from './creator-queries';
+import { ProfileActions, ProfilePreviewNotice } from './profile-actions';
+import { ProfileIntroduction } from './profile-introduction';
+import { ProfileLayout, ProfileSkeleton } from './profile-layout';
+import { ProfileOffers } from './profile-offers';
 
 export function ProfileScreen(): ReactNode {
-  return <LargeHeader title="Profile" />;
+  const { handle } = useScreenParams<'Profile'>();
+  const isSeeker = useCurrentUser().role === 'seeker';
+  const query = useCreatorProfileQuery(handle);
+  const creator = query.data;
+
+  if (hasErrorCode(query.error, 'not_found')) {
+    return (
+      <Screen header={<CompactHeader />}>
+        <CreatorNotFound />
+      </Screen>
+    );
+  }
+  if (creator === undefined) {
+    return (
+      <Screen isEdgeToEdge={query.isLoading} header={<CompactHeader isOverMedia={query.isLoading} />}>
+        <QueryFallback query={query} skeleton={<ProfileSkeleton />} />
+      </Screen>
+    );
+  }
+
+  const nextSlots = query.isPlaceholderData ? undefined : creator.nextSlots;
+  return (
+    <Screen
+      isEdgeToEdge
+      header={<CompactHeader isOverMedia trailing={<HeaderActions creator={creator} />} />}
+      footer={isSeeker ? <ProfileActions creator={creator} nextSlots={nextSlots} /> : <ProfilePreviewNotice />}
+      onRefresh={query.refetch}
+    >
+      <ProfileLayout portrait={<Avatar name={creator.displayName} uri={creator.avatarUrl} variant="fill" />}>
+        <ProfileIntroduction creator={creator} />
+        <ProfileOffers creator={creator} nextSlots={nextSlots} canBook={isSeeker} />
+        <InfoLine>Your contact details are never shared.</InfoLine>
+      </ProfileLayout>
+    </Screen>
+  );
+}
+
+function HeaderActions({ creator }: { creator: CreatorProfile }): ReactNode {
+  const { sharing } = useDeviceServices();
+  const isOwnProfile = useOwnProfileQuery().data?.handle === creator.handle;
+  return (
+    <>
+      {!isOwnProfile && <ReportProfileButton handle={creator.handle} displayName={creator.displayName} />}
+      <IconButton
+        icon={Share}
+        label="Share profile"
+        variant="media"
+        onPress={() => void sharing.shareText(creator.profileUrl)}
+      />
+    </>
+  );
 }

@@ -1,0 +1,94 @@
+import { ApiError, type ErrorCode } from '@reach/contracts/errors';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+
+import { useIsOffline } from '../../api/connection';
+import { getErrorMessage, hasErrorCode } from '../../api/errors';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { AddCardButton } from '../cards/add-card-button';
+import type { Checkout, Purchase } from './use-checkout';
+
+const SAVED_DRAFT_MESSAGE = "You haven't been charged, and your draft is saved for later.";
+
+const NEXT_STEPS: Partial<Record<ErrorCode, string>> = {
+  payment_declined: 'Nothing was sent. Try another card.',
+  slot_conflict: "Choose another time. You haven't been charged.",
+  slot_unavailable: "Choose another time. You haven't been charged.",
+  inbox_full: SAVED_DRAFT_MESSAGE,
+  too_many_open_requests: SAVED_DRAFT_MESSAGE,
+};
+
+interface CheckoutNoticeProps {
+  checkout: Checkout;
+  /** Why the Creator accepts no new request of this type. */
+  closedReason?: string;
+}
+
+interface CheckoutFooterProps extends CheckoutNoticeProps {
+  /** Undefined while the form is incomplete or invalid. */
+  purchase: Purchase | undefined;
+  payLabel: string;
+  payIcon?: LucideIcon;
+}
+
+export function CheckoutFooter({
+  checkout,
+  closedReason,
+  purchase,
+  payLabel,
+  payIcon,
+}: CheckoutFooterProps): ReactNode {
+  const isOffline = useIsOffline();
+  const { card, cardsQuery, draft, isPaying } = checkout;
+  // An unconfirmed request can itself be what filled the inbox, so it can always be submitted again.
+  const isClosed = closedReason !== undefined && !draft.isUnconfirmed;
+  const needsCard = cardsQuery.data?.items.length === 0 && !isClosed;
+
+  function submitPayment(): void {
+    if (purchase && card) checkout.submitPayment(purchase, card);
+  }
+
+  return (
+    <>
+      {!isPaying && <CheckoutNotice checkout={checkout} closedReason={closedReason} />}
+      {needsCard ? (
+        <AddCardButton label="Add a card to pay" onAdded={checkout.selectCard} />
+      ) : (
+        <Button
+          label={isPaying ? 'Paying…' : payLabel}
+          icon={payIcon}
+          hasHaptic
+          isLoading={isPaying}
+          isDisabled={isOffline || isClosed || !purchase || !card}
+          onPress={submitPayment}
+          style={{ paddingHorizontal: 12 }}
+        />
+      )}
+    </>
+  );
+}
+
+function CheckoutNotice({ checkout: { draft, error }, closedReason }: CheckoutNoticeProps): ReactNode {
+  const isOffline = useIsOffline();
+
+  if (draft.isUnconfirmed && !hasErrorCode(error, 'idempotency_conflict', 'rate_limited', 'not_found')) {
+    return (
+      <Notice title="We couldn't confirm your payment" message="Pay again to check. You won't be charged twice." />
+    );
+  }
+  if (closedReason) return <Notice title={closedReason} message={SAVED_DRAFT_MESSAGE} />;
+  if (error) {
+    const tone = hasErrorCode(error, 'fee_changed') ? 'warning' : 'danger';
+    const nextStep = error instanceof ApiError ? NEXT_STEPS[error.code] : undefined;
+    if (nextStep) return <Notice tone={tone} title={error.message} message={nextStep} />;
+    return <Notice tone={tone} message={getErrorMessage(error)} />;
+  }
+  if (!isOffline) return null;
+  return (
+    <Text variant="caption" color="textSecondary" align="center">
+      {"Your draft is saved. Pay when you're back online."}
+    </Text>
+  );
+}

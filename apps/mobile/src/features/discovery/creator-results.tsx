@@ -1,0 +1,63 @@
+import { CATEGORY_LABELS } from '@reach/contracts/creators';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+
+import { EmptyState } from '../../ui/empty-state';
+import { PagedList } from '../../ui/paged-list';
+import { Row } from '../../ui/row';
+import { useCreatorSearchQuery, type CreatorFilter } from './creator-queries';
+import { CreatorTile, CreatorTileSkeleton } from './creator-tile';
+
+const SKELETON_ROW_COUNT = 3;
+
+interface CreatorResultsProps extends CreatorFilter {
+  onClearCategory: () => void;
+}
+
+export function CreatorResults(props: CreatorResultsProps): ReactNode {
+  const query = useCreatorSearchQuery(props);
+
+  // The key resets the scroll position. It changes when the new filter's results arrive, not while they load.
+  const filterKey = `${props.category}:${props.searchText}`;
+  const [listKey, setListKey] = useState(filterKey);
+  if (listKey !== filterKey && !query.isPlaceholderData) setListKey(filterKey);
+
+  return (
+    <PagedList
+      key={listKey}
+      query={query}
+      numColumns={2}
+      rowGap={18}
+      getKey={(creator) => creator.handle}
+      renderItem={(creator) => <CreatorTile creator={creator} />}
+      skeleton={<ResultsSkeleton />}
+      empty={<NoResults {...props} />}
+    />
+  );
+}
+
+function ResultsSkeleton(): ReactNode {
+  return Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+    <Row key={index} gap={12}>
+      <CreatorTileSkeleton />
+      <CreatorTileSkeleton />
+    </Row>
+  ));
+}
+
+function getNoResultsMessage({ searchText, category }: CreatorFilter): string {
+  if (category) return `There's no match in ${CATEGORY_LABELS[category].plural}. They may be in another category.`;
+  if (searchText) return 'Check the spelling, or try their @handle.';
+  return 'Creators appear here as soon as they join. Pull down to check again.';
+}
+
+function NoResults({ onClearCategory, ...filter }: CreatorResultsProps): ReactNode {
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="No creators found"
+      message={getNoResultsMessage(filter)}
+      action={filter.category && { label: 'Search all categories', onPress: onClearCategory }}
+    />
+  );
+}

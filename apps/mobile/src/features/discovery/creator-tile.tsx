@@ -1,0 +1,105 @@
+import { CATEGORY_LABELS, type CreatorSummary } from '@reach/contracts/creators';
+import { formatReplyTime } from '@reach/contracts/discovery';
+import { formatPrice } from '@reach/contracts/money';
+import type { LucideIcon } from 'lucide-react-native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import Video from 'lucide-react-native/icons/video';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import Zap from 'lucide-react-native/icons/zap';
+import { memo, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useStackNavigation } from '../../navigation/routes';
+import { Avatar } from '../../ui/avatar';
+import { Badge } from '../../ui/badge';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/row';
+import { Skeleton } from '../../ui/skeleton';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+import { VerifiedBadge } from '../../ui/verified-badge';
+
+function getAccessibleName(creator: CreatorSummary): string {
+  return [
+    creator.isVerified ? `${creator.displayName}, verified` : creator.displayName,
+    CATEGORY_LABELS[creator.category].singular,
+    creator.dmEnabled ? `DM ${formatPrice(creator.dmFee)}` : 'DMs off',
+    creator.callEnabled ? `call ${formatPrice(creator.callFee)}` : 'calls off',
+  ].join(', ');
+}
+
+export const CreatorTile = memo(function CreatorTile({ creator }: { creator: CreatorSummary }): ReactNode {
+  const navigation = useStackNavigation();
+
+  function openProfile(): void {
+    Keyboard.dismiss();
+    navigation.navigate('Profile', { handle: creator.handle });
+  }
+
+  return (
+    <Touchable aria-label={getAccessibleName(creator)} onPress={openProfile}>
+      <View style={styles.portrait}>
+        <Avatar name={creator.displayName} uri={creator.avatarUrl} variant="tile" />
+        <Stack gap={4} style={styles.badges}>
+          <TileBadges creator={creator} />
+        </Stack>
+      </View>
+      <Row gap={4}>
+        <Text variant="label" numberOfLines={1}>
+          {creator.displayName}
+        </Text>
+        {creator.isVerified && <VerifiedBadge />}
+      </Row>
+      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        {CATEGORY_LABELS[creator.category].singular}
+      </Text>
+      <Row gap={12} isWrapping style={styles.fees}>
+        <ModeFee icon={MessageCircle} fee={creator.dmFee} isEnabled={creator.dmEnabled} />
+        <ModeFee icon={Video} fee={creator.callFee} isEnabled={creator.callEnabled} />
+      </Row>
+    </Touchable>
+  );
+});
+
+function TileBadges({ creator }: { creator: CreatorSummary }): ReactNode {
+  const { dmEnabled, callEnabled, typicalReplyMinutes } = creator;
+  if (dmEnabled && callEnabled && typicalReplyMinutes !== null) {
+    return <Badge label={`Replies in ${formatReplyTime(typicalReplyMinutes)}`} tone="media" icon={Zap} />;
+  }
+  return (
+    <>
+      {!dmEnabled && <Badge label="DMs off" tone="media" icon={MessageCircleOff} />}
+      {!callEnabled && <Badge label="Calls off" tone="media" icon={VideoOff} />}
+    </>
+  );
+}
+
+function ModeFee({ icon, fee, isEnabled }: { icon: LucideIcon; fee: number; isEnabled: boolean }): ReactNode {
+  return (
+    <Row gap={5}>
+      <Icon icon={icon} size={15} color="textSecondary" />
+      <Text variant="control" color={isEnabled ? 'text' : 'textSecondary'}>
+        {formatPrice(fee)}
+      </Text>
+    </Row>
+  );
+}
+
+export function CreatorTileSkeleton(): ReactNode {
+  return (
+    <Stack flex={1} gap={9}>
+      <Skeleton aspectRatio={0.92} />
+      <Skeleton width="70%" />
+      <Skeleton width="45%" />
+      <Skeleton width="60%" />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  portrait: { marginBottom: 9 },
+  badges: { position: 'absolute', right: 8, bottom: 8, left: 8 },
+  fees: { marginTop: 3, rowGap: 0 },
+});

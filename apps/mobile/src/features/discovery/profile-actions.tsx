@@ -1,0 +1,72 @@
+import type { CreatorProfile } from '@reach/contracts/discovery';
+import { formatPrice } from '@reach/contracts/money';
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactNode } from 'react';
+
+import { useStackNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Row } from '../../ui/row';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { getCallClosedReason, getDmClosedReason } from './closed-mode-reasons';
+
+interface ProfileActionsProps {
+  creator: CreatorProfile;
+  /** Undefined until it is loaded. */
+  nextSlots: string[] | undefined;
+}
+
+export function ProfileActions({ creator, nextSlots }: ProfileActionsProps): ReactNode {
+  const navigation = useStackNavigation();
+  const { handle } = creator;
+  const dmClosedReason = getDmClosedReason(creator);
+  const callClosedReason = getCallClosedReason(creator, nextSlots);
+  const isDmOpen = dmClosedReason === undefined;
+  const isCallOpen = callClosedReason === undefined;
+  const closedReasons =
+    creator.dmEnabled || creator.callEnabled
+      ? [callClosedReason, dmClosedReason].filter((reason) => reason !== undefined)
+      : [`${creator.displayName} isn't taking DMs or calls right now.`];
+
+  return (
+    <>
+      {closedReasons.length > 0 && (
+        <Stack gap={2}>
+          {closedReasons.map((reason) => (
+            <Text key={reason} variant="caption" color="textSecondary" align="center">
+              {reason}
+            </Text>
+          ))}
+        </Stack>
+      )}
+      <Row gap={10} align="stretch">
+        <Button
+          label={isCallOpen ? `Book call · ${formatPrice(creator.callFee)}` : 'Book call'}
+          variant={isCallOpen && !isDmOpen ? 'primary' : 'secondary'}
+          flex={1}
+          isDisabled={!isCallOpen}
+          onPress={() => navigation.navigate('BookCall', { handle })}
+        />
+        <Button
+          label={isDmOpen ? `Send DM · ${formatPrice(creator.dmFee)}` : 'Send DM'}
+          variant={isDmOpen ? 'primary' : 'secondary'}
+          flex={1}
+          isDisabled={!isDmOpen}
+          onPress={() => navigation.navigate('ComposeDm', { handle })}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function ProfilePreviewNotice(): ReactNode {
+  return (
+    <Notice
+      tone="accent"
+      icon={Eye}
+      title="Preview"
+      message="This is what Seekers see. Only they can send a DM or book a call."
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Skeleton } from '../../ui/skeleton';
+import { createThemedStyles } from '../../ui/theme';
+import { RADII, SCREEN_MARGIN } from '../../ui/tokens';
+
+/** A full-width portrait under a rounded panel. */
+export function ProfileLayout({ portrait, children }: PropsWithChildren<{ portrait: ReactNode }>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View>
+      <View style={styles.portraitViewport}>
+        <View style={styles.portrait}>{portrait}</View>
+      </View>
+      <View style={styles.panel}>{children}</View>
+    </View>
+  );
+}
+
+export function ProfileSkeleton(): ReactNode {
+  return (
+    <ProfileLayout portrait={<Skeleton aspectRatio={1} radius={0} />}>
+      <Skeleton width="55%" height={32} />
+      <Skeleton width="40%" />
+      <Skeleton />
+      <Skeleton width="80%" />
+      <Skeleton height={190} />
+    </ProfileLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The panel covers the bottom of the square photo, so that the face stays below the status bar.
+  portraitViewport: { width: '100%', aspectRatio: 1.32 },
+  portrait: { position: 'absolute', width: '100%', aspectRatio: 1 },
+  panel: {
+    gap: 14,
+    paddingTop: 20,
+    paddingHorizontal: SCREEN_MARGIN,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
+  },
+}));
