@@ -26,6 +26,12 @@ import { ReplyUploadsProvider } from '../features/replies/reply-uploads-provider
 import { ReceiptScreen } from '../features/requests/receipt-screen';
 import { RequestDetailScreen } from '../features/requests/request-detail-screen';
 import { BlockedUsersScreen } from '../features/safety/blocked-users-screen';
+import { DaysOffScreen } from '../features/settings/days-off-screen';
+import { EditProfileScreen } from '../features/settings/edit-profile-screen';
+import { GstDetailsScreen } from '../features/settings/gst-details-screen';
+import { PayoutDetailsScreen } from '../features/settings/payout-details-screen';
+import { TimeZoneScreen } from '../features/settings/time-zone-screen';
+import { VerificationScreen } from '../features/settings/verification-screen';
 import { CreatorTabs, SeekerTabs } from './role-tabs';
 import type { RootStackParamList } from './routes';
 
@@ -82,7 +88,7 @@ export function RootStack(): ReactNode {
       {stage === 'seeker' && (
         <>
           <Stack.Screen name="ComposeDm" component={ComposeDmScreen} options={SLIDE_UP_OPTIONS} />
-          <Stack.Screen name="BookCall" component={BookCallScreen} />
+          <Stack.Screen name="BookCall" component={BookCallScreen} options={SLIDE_UP_OPTIONS} />
           <Stack.Screen name="Cards" component={CardsScreen} />
           <Stack.Screen name="Receipt" component={ReceiptScreen} />
         </>
@@ -95,6 +101,12 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Invoice" component={InvoiceScreen} />
           <Stack.Screen name="ConnectTools" component={ConnectToolsScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="Verification" component={VerificationScreen} />
+          <Stack.Screen name="GstDetails" component={GstDetailsScreen} />
+          <Stack.Screen name="PayoutDetails" component={PayoutDetailsScreen} />
+          <Stack.Screen name="TimeZone" component={TimeZoneScreen} />
+          <Stack.Screen name="DaysOff" component={DaysOffScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -46,6 +46,12 @@ export type RootStackParamList = {
   Invoice: { invoiceId: string; number: string };
   ConnectTools: undefined;
   Account: undefined;
+  EditProfile: undefined;
+  Verification: undefined;
+  GstDetails: undefined;
+  PayoutDetails: undefined;
+  TimeZone: undefined;
+  DaysOff: undefined;
 };
 
 declare global {

@@ -1,7 +1,7 @@
 import { findContactDetails, MASK_TEXT, type ContactDetail } from '@reach/contact-masking';
 import { MAX_MESSAGE_LENGTH } from '@reach/contracts/limits';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 
 import { Notice } from '../../ui/notice';
 import { TextField, type TextFieldProps } from '../../ui/text-field';
@@ -26,7 +26,8 @@ function describeContactDetails([firstDetail, ...otherDetails]: ContactDetail[])
 /** The draft's text, with a highlight on each contact detail that the server will mask. */
 export function MessageField({ checkout, recipientName, ...fieldProps }: MessageFieldProps): ReactNode {
   const { body } = checkout.draft;
-  const contactDetails = useMemo(() => findContactDetails(body), [body]);
+  const deferredBody = useDeferredValue(body);
+  const contactDetails = useMemo(() => findContactDetails(deferredBody), [deferredBody]);
   const description = describeContactDetails(contactDetails);
   return (
     <>

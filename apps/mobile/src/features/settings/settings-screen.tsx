@@ -1,7 +1,45 @@
 import type { ReactNode } from 'react';
 
+import { useOwnProfileQuery } from '../../api/own-profile-query';
 import { LargeHeader } from '../../ui/large-header';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { Skeleton } from '../../ui/skeleton';
+import { useAvailabilityQuery } from './availability-queries';
+import { AvailabilitySection } from './availability-section';
+import { CallModeCard, DmModeCard } from './mode-cards';
+import { AccountLink, ProfileLinks } from './settings-links';
 
 export function SettingsScreen(): ReactNode {
-  return <LargeHeader title="Settings" />;
+  const profileQuery = useOwnProfileQuery();
+  const availabilityQuery = useAvailabilityQuery();
+  return (
+    <Screen
+      header={<LargeHeader title="Settings & Modes" />}
+      onRefresh={() => Promise.all([profileQuery.refetch(), availabilityQuery.refetch()])}
+    >
+      <QueryView query={profileQuery} skeleton={<SettingsSkeleton />}>
+        {(profile) => (
+          <>
+            <DmModeCard profile={profile} />
+            <CallModeCard profile={profile} />
+            <AvailabilitySection profile={profile} query={availabilityQuery} />
+            <ProfileLinks profile={profile} />
+          </>
+        )}
+      </QueryView>
+      <AccountLink />
+    </Screen>
+  );
+}
+
+function SettingsSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={180} />
+      <Skeleton height={128} />
+      <Skeleton width="50%" height={24} />
+      <Skeleton height={370} />
+    </>
+  );
 }

@@ -1,0 +1,74 @@
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { ChoiceTile } from '../../ui/choice-tile';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { createThemedStyles } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, RADII } from '../../ui/tokens';
+import { formatMinuteOfDay } from './weekly-hours';
+
+const ROW_HEIGHT = MIN_TOUCH_SIZE;
+const LIST_PADDING = 6;
+/** Not a multiple of `ROW_HEIGHT`, so that the clipped rows show that the list scrolls. */
+const LIST_HEIGHT = 184;
+
+interface TimeListProps {
+  label: string;
+  minutes: number[];
+  value: number;
+  onChange: (minuteOfDay: number) => void;
+}
+
+/** A scrolling list of times. It centers `value` when it opens and when `minutes` changes length. */
+export function TimeList({ label, minutes, value, onChange }: TimeListProps): ReactNode {
+  const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function scrollToValue(): void {
+    const rowCenter = LIST_PADDING + (minutes.indexOf(value) + 0.5) * ROW_HEIGHT;
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, rowCenter - LIST_HEIGHT / 2), animated: false });
+  }
+
+  return (
+    <Stack flex={1} gap={8}>
+      <Text aria-hidden variant="control">
+        {label}
+      </Text>
+      <View style={styles.frame}>
+        <ScrollView
+          ref={scrollViewRef}
+          nestedScrollEnabled
+          showsVerticalScrollIndicator={false}
+          onContentSizeChange={scrollToValue}
+        >
+          <View role="radiogroup" aria-label={label} style={styles.options}>
+            {minutes.map((minute) => (
+              <ChoiceTile
+                key={minute}
+                label={formatMinuteOfDay(minute)}
+                aria-label={`${label} ${formatMinuteOfDay(minute)}`}
+                isSelected={minute === value}
+                onPress={() => onChange(minute)}
+                style={minute !== value && styles.unselectedOption}
+              />
+            ))}
+          </View>
+        </ScrollView>
+      </View>
+    </Stack>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    height: LIST_HEIGHT,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: RADII.card,
+    borderColor: colors.surfaceBorder,
+    backgroundColor: colors.surface,
+  },
+  options: { padding: LIST_PADDING },
+  unselectedOption: { borderColor: colors.surface },
+}));

@@ -1,0 +1,118 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { requestVerificationEndpoint, type OwnCreatorProfile } from '@reach/contracts/creators';
+import { setStringAsync } from 'expo-clipboard';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Copy from 'lucide-react-native/icons/copy';
+import Link from 'lucide-react-native/icons/link';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { setFormErrors } from '../../api/form-errors';
+import { useApiClient } from '../../api/hooks';
+import { CompactHeader } from '../../ui/compact-header';
+import { EmptyState } from '../../ui/empty-state';
+import { FormTextField } from '../../ui/form-text-field';
+import { IconButton } from '../../ui/icon-button';
+import { ListCard } from '../../ui/list-card';
+import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { showToast } from '../../ui/toast';
+import { FormHeading } from '../auth/form-heading';
+import { OwnProfileLoader } from './own-profile-loader';
+import { SubmitFooter } from './submit-footer';
+import { useFinishEditing } from './use-finish-editing';
+
+const HEADER = <CompactHeader title="Verification" />;
+
+export function VerificationScreen(): ReactNode {
+  return (
+    <OwnProfileLoader header={HEADER}>
+      {(profile) => (profile.isVerified ? <VerifiedState /> : <VerificationForm profile={profile} />)}
+    </OwnProfileLoader>
+  );
+}
+
+function VerifiedState(): ReactNode {
+  return (
+    <Screen header={HEADER}>
+      <EmptyState
+        icon={BadgeCheck}
+        title="You're verified"
+        message="Your badge shows in Discover and on your profile. Changing your name or handle removes it."
+      />
+    </Screen>
+  );
+}
+
+function VerificationForm({ profile }: { profile: OwnCreatorProfile }): ReactNode {
+  const apiClient = useApiClient();
+  const form = useForm({ resolver: zodResolver(requestVerificationEndpoint.body), defaultValues: { url: '' } });
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const finishEditing = useFinishEditing(isDirty);
+
+  const requestVerification = form.handleSubmit(async (body) => {
+    try {
+      finishEditing(await apiClient.callEndpoint(requestVerificationEndpoint, { body }), 'Sent for review');
+    } catch (error) {
+      setFormErrors(form, error);
+    }
+  });
+
+  async function copyProfileUrl(): Promise<void> {
+    await setStringAsync(profile.profileUrl);
+    showToast('Link copied');
+  }
+
+  return (
+    <Screen
+      header={HEADER}
+      footer={
+        <SubmitFooter
+          label={profile.isVerificationPending ? 'Send a different link' : 'Ask for verification'}
+          errorMessage={errors.root?.message}
+          isDirty={isDirty}
+          isSubmitting={isSubmitting}
+          onSubmit={requestVerification}
+        />
+      }
+    >
+      <FormHeading title="Show it's really you">
+        The verified badge appears beside your name in Discover and on your profile.
+      </FormHeading>
+      {profile.isVerificationPending && (
+        <Notice
+          tone="accent"
+          icon={Clock}
+          title="Your request is in review"
+          message="Keep your profile link on that account until the badge appears."
+        />
+      )}
+      <Stack gap={8}>
+        <Text variant="control">1. Put your profile link on a public account</Text>
+        <ListCard>
+          <ListRow
+            title={profile.profileUrl.replace(/^https?:\/\//, '')}
+            trailing={<IconButton icon={Copy} label="Copy profile link" onPress={() => void copyProfileUrl()} />}
+          />
+        </ListCard>
+      </Stack>
+      <FormTextField
+        control={form.control}
+        name="url"
+        label="2. Paste the link to that account"
+        icon={Link}
+        placeholder="instagram.com/yourname"
+        hint="Use an account or website that people already know is yours."
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => void requestVerification()}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Availability, AvailabilityRange } from '@reach/contracts/availability';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Chip } from '../../ui/chip';
+import { IconButton } from '../../ui/icon-button';
+import { ListCard } from '../../ui/list-card';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { HoursSheet, type HoursSelection } from './hours-sheet';
+import { formatHours, suggestHours, WEEKDAYS } from './weekly-hours';
+
+export function WeeklyHoursEditor({ availability }: { availability: Availability }): ReactNode {
+  const [selection, setSelection] = useState<HoursSelection>();
+  return (
+    <>
+      <ListCard>
+        {WEEKDAYS.map((day) => (
+          <WeekdayRow
+            key={day.weekday}
+            {...day}
+            ranges={availability.ranges.filter((range) => range.weekday === day.weekday)}
+            onSelect={setSelection}
+          />
+        ))}
+      </ListCard>
+      {selection && <HoursSheet {...selection} availability={availability} onClose={() => setSelection(undefined)} />}
+    </>
+  );
+}
+
+interface WeekdayRowProps {
+  weekday: number;
+  name: string;
+  shortName: string;
+  ranges: AvailabilityRange[];
+  onSelect: (selection: HoursSelection) => void;
+}
+
+function WeekdayRow({ weekday, name, shortName, ranges, onSelect }: WeekdayRowProps): ReactNode {
+  return (
+    <Row style={styles.row}>
+      <Text aria-label={name} variant="bodyStrong" style={styles.dayName}>
+        {shortName}
+      </Text>
+      <Row flex={1} isWrapping style={styles.ranges}>
+        {ranges.length === 0 && <Text color="textSecondary">Unavailable</Text>}
+        {ranges.map((range, index) => (
+          <Chip
+            key={index}
+            label={formatHours(range)}
+            aria-label={`Edit ${name}, ${formatHours(range)}`}
+            tone="accent"
+            onPress={() => onSelect({ range, isNew: false })}
+          />
+        ))}
+      </Row>
+      <IconButton
+        icon={Plus}
+        label={`Add hours on ${name}`}
+        variant="plain"
+        onPress={() => onSelect({ range: { weekday, ...suggestHours(ranges) }, isNew: true })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginRight: -12, paddingVertical: 4 },
+  dayName: { minWidth: 46 },
+  ranges: { rowGap: 0 },
+});
