@@ -23,11 +23,10 @@ export const notificationTargetSchema = z.object({
 const optOutSchema = z.object({ topic: notificationTopicSchema, channel: z.enum(NOTIFICATION_CHANNELS) });
 
 /** Every topic is delivered on every channel, except for `optOuts`. */
-const notificationPreferencesSchema = z.object({ optOuts: z.array(optOutSchema) });
+const notificationPreferencesSchema = z.object({
+  optOuts: z.array(optOutSchema).max(notificationTopicSchema.options.length * NOTIFICATION_CHANNELS.length),
+});
 export type NotificationPreferences = z.output<typeof notificationPreferencesSchema>;
-
-const preferenceChangeSchema = optOutSchema.extend({ isEnabled: z.boolean() });
-export type PreferenceChange = z.output<typeof preferenceChangeSchema>;
 
 export const getNotificationPreferencesEndpoint = defineEndpoint({
   method: 'GET',
@@ -37,12 +36,12 @@ export const getNotificationPreferencesEndpoint = defineEndpoint({
   response: notificationPreferencesSchema,
 });
 
-export const updateNotificationPreferenceEndpoint = defineEndpoint({
-  method: 'PATCH',
+export const setNotificationPreferencesEndpoint = defineEndpoint({
+  method: 'PUT',
   path: '/v1/me/notification-preferences',
-  summary: 'Switch one topic on or off for one channel',
+  summary: 'Replace the list of notifications that the caller has switched off',
   access: 'user',
-  body: preferenceChangeSchema,
+  body: notificationPreferencesSchema,
   response: notificationPreferencesSchema,
 });
 

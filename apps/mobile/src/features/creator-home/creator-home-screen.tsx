@@ -1,7 +1,97 @@
+import { useQueryClient } from '@tanstack/react-query';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 
+import { useOwnProfileQuery } from '../../api/own-profile-query';
+import { useRequestSummaryQuery } from '../../api/request-queries';
+import { useCurrentUser } from '../../api/session';
+import { formatLongWeekdayDate } from '../../format/dates';
+import { useStackNavigation } from '../../navigation/routes';
+import { Avatar } from '../../ui/avatar';
 import { LargeHeader } from '../../ui/large-header';
+import { ListCard } from '../../ui/list-card';
+import { ListRow } from '../../ui/list-row';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { Skeleton } from '../../ui/skeleton';
+import { Touchable } from '../../ui/touchable';
+import { NextCallCard } from '../calls/next-call-card';
+import { PushPermissionPrompt } from '../notifications/push-permission-prompt';
+import { useTimeSelector } from '../requests/use-time-selector';
+import { ModeCards } from './mode-cards';
+import { PendingDmsCard } from './pending-dms-card';
+
+function HomeHeader({ avatarUrl }: { avatarUrl?: string | null }): ReactNode {
+  const { displayName } = useCurrentUser();
+  const navigation = useStackNavigation();
+  const currentDate = useTimeSelector(formatLongWeekdayDate);
+  return (
+    <LargeHeader
+      caption={currentDate}
+      title={`Hi, ${displayName}`}
+      trailing={
+        <Touchable aria-label="Your account" onPress={() => navigation.navigate('Account')}>
+          <Avatar name={displayName} uri={avatarUrl} />
+        </Touchable>
+      }
+    />
+  );
+}
+
+function HomeSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={196} />
+      <Skeleton height={72} />
+      <Skeleton height={144} />
+    </>
+  );
+}
 
 export function CreatorHomeScreen(): ReactNode {
-  return <LargeHeader title="Creator Home" />;
+  const queryClient = useQueryClient();
+  const navigation = useStackNavigation();
+  const summaryQuery = useRequestSummaryQuery();
+  const profileQuery = useOwnProfileQuery();
+
+  return (
+    <Screen
+      header={<HomeHeader avatarUrl={profileQuery.data?.avatarUrl} />}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <QueryView query={summaryQuery} skeleton={<HomeSkeleton />}>
+        {(summary) => (
+          <>
+            <PendingDmsCard summary={summary} />
+            <NextCallCard />
+            <QueryView query={profileQuery} skeleton={<Skeleton height={72} />}>
+              {(profile) => <ModeCards profile={profile} />}
+            </QueryView>
+            {summary.pendingDmCount + summary.scheduledCallCount > 0 && (
+              <PushPermissionPrompt purpose="Never miss a DM or a call" />
+            )}
+            <ListCard>
+              <ListRow
+                icon={QrCode}
+                title="Connect Tools"
+                subtitle="Your link, QR code and banners"
+                onPress={() => navigation.navigate('ConnectTools')}
+              />
+              <ListRow
+                icon={Clapperboard}
+                title="My Replies"
+                subtitle={
+                  summary.expiringReplyCount > 0
+                    ? `${summary.expiringReplyCount} will be deleted this week`
+                    : 'Watch, download and share'
+                }
+                onPress={() => navigation.navigate('MyReplies')}
+              />
+            </ListCard>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

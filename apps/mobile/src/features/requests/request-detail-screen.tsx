@@ -1,7 +1,35 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
-import { LargeHeader } from '../../ui/large-header';
+import { hasErrorCode } from '../../api/errors';
+import { useRequestQuery } from '../../api/request-queries';
+import { useScreenParams, useStackNavigation } from '../../navigation/routes';
+import { CompactHeader } from '../../ui/compact-header';
+import { EmptyState } from '../../ui/empty-state';
+import { QueryFallback } from '../../ui/query-fallback';
+import { Screen } from '../../ui/screen';
+import { RequestDetail } from './request-detail';
+import { RequestSkeleton } from './request-skeleton';
 
 export function RequestDetailScreen(): ReactNode {
-  return <LargeHeader title="Request Detail" />;
+  const { requestId } = useScreenParams<'RequestDetail'>();
+  const navigation = useStackNavigation();
+  const query = useRequestQuery(requestId);
+
+  // A notification can change `requestId` on this screen. The key discards the previous request's player and dialogs.
+  if (query.data) return <RequestDetail key={requestId} request={query.data} onRefresh={query.refetch} />;
+  return (
+    <Screen header={<CompactHeader />}>
+      {hasErrorCode(query.error, 'not_found', 'validation_failed') ? (
+        <EmptyState
+          icon={SearchX}
+          title="We couldn't find this request"
+          message="It may belong to another account."
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      ) : (
+        <QueryFallback query={query} skeleton={<RequestSkeleton />} />
+      )}
+    </Screen>
+  );
 }

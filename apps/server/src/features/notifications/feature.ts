@@ -1,22 +1,22 @@
 import {
   getNotificationPreferencesEndpoint,
   registerPushTokenEndpoint,
-  updateNotificationPreferenceEndpoint,
+  setNotificationPreferencesEndpoint,
 } from '@reach/contracts/notifications';
 import type { Feature } from '../../context';
 import { addRoute } from '../../infrastructure/http/add-route';
 import { registerAppLinkPage } from './app-link-page';
 import { deliverNotification } from './deliver-notification';
 import { notifyRequestChange } from './notify-request-change';
-import { getPreferences, updatePreference } from './preferences';
+import { getPreferences, setPreferences } from './preferences';
 import { registerPushToken } from './push-tokens';
 import { sendReminders } from './send-reminders';
 
 export const notificationsFeature: Feature = {
   registerRoutes(app, { database }) {
     addRoute(app, getNotificationPreferencesEndpoint, ({ session }) => getPreferences(database, session.subject));
-    addRoute(app, updateNotificationPreferenceEndpoint, ({ session, body }) =>
-      updatePreference(database, session.subject, body),
+    addRoute(app, setNotificationPreferencesEndpoint, ({ session, body }) =>
+      setPreferences(database, session.subject, body),
     );
     addRoute(app, registerPushTokenEndpoint, ({ session, body }) =>
       registerPushToken(database, session.id, body.pushToken),

@@ -344,14 +344,15 @@ describe('push tokens', () => {
 });
 
 describe('preferences', () => {
-  function setNewRequestEmails(account, isEnabled) {
-    const change = { topic: 'new_requests', channel: 'email', isEnabled };
-    return fetchResult(context, account, 'PATCH /v1/me/notification-preferences', change);
+  const EMAIL_OPT_OUT = { topic: 'new_requests', channel: 'email' };
+
+  function setOptOuts(account, optOuts) {
+    return fetchResult(context, account, 'PUT /v1/me/notification-preferences', { optOuts });
   }
 
   test('switching off emails for a topic keeps its push messages', async () => {
     const creator = await createCreatorWithDevice();
-    await setNewRequestEmails(creator, false);
+    await setOptOuts(creator, [EMAIL_OPT_OUT]);
 
     await createPendingDm(context, { creator });
     await runQueuedJobs(context);
@@ -362,9 +363,9 @@ describe('preferences', () => {
 
   test('switching a topic back on removes the opt-out', async () => {
     const creator = await createCreator(context);
-    await setNewRequestEmails(creator, false);
+    await setOptOuts(creator, [EMAIL_OPT_OUT]);
 
-    const preferences = await setNewRequestEmails(creator, true);
+    const preferences = await setOptOuts(creator, []);
 
     expect(preferences).toEqual({ optOuts: [] });
   });

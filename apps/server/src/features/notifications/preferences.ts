@@ -1,6 +1,6 @@
-import type { NotificationPreferences, PreferenceChange } from '@reach/contracts/notifications';
-import { and, eq } from 'drizzle-orm';
-import type { Executor } from '../../infrastructure/database/database';
+import type { NotificationPreferences } from '@reach/contracts/notifications';
+import { eq } from 'drizzle-orm';
+import { runTransaction, type Database, type Executor } from '../../infrastructure/database/database';
 import { notificationOptOuts } from '../../infrastructure/database/schema/notifications';
 
 export async function getPreferences(executor: Executor, subject: string): Promise<NotificationPreferences> {
@@ -11,23 +11,17 @@ export async function getPreferences(executor: Executor, subject: string): Promi
   return { optOuts };
 }
 
-export async function updatePreference(
-  executor: Executor,
+export async function setPreferences(
+  database: Database,
   subject: string,
-  { topic, channel, isEnabled }: PreferenceChange,
+  { optOuts }: NotificationPreferences,
 ): Promise<NotificationPreferences> {
-  if (isEnabled) {
-    await executor
-      .delete(notificationOptOuts)
-      .where(
-        and(
-          eq(notificationOptOuts.subject, subject),
-          eq(notificationOptOuts.topic, topic),
-          eq(notificationOptOuts.channel, channel),
-        ),
-      );
-  } else {
-    await executor.insert(notificationOptOuts).values({ subject, topic, channel }).onConflictDoNothing();
-  }
-  return getPreferences(executor, subject);
+  return runTransaction(database, async (transaction) => {
+    await transaction.delete(notificationOptOuts).where(eq(notificationOptOuts.subject, subject));
+    if (optOuts.length > 0) {
+      const rows = optOuts.map((optOut) => ({ ...optOut, subject }));
+      await transaction.insert(notificationOptOuts).values(rows).onConflictDoNothing();
+    }
+    return getPreferences(transaction, subject);
+  });
 }

@@ -1,0 +1,53 @@
+import { formatPrice } from '@reach/contracts/money';
+import type { PaidRequest } from '@reach/contracts/requests';
+import { memo, type ReactNode } from 'react';
+
+import { useStackNavigation } from '../../navigation/routes';
+import { Avatar } from '../../ui/avatar';
+import { Card } from '../../ui/card';
+import { MessageText } from '../../ui/message-text';
+import { Row } from '../../ui/row';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+import { UploadStatus } from '../replies/upload-status';
+import { ExpiryBadge } from '../requests/expiry-badge';
+import { PendingDmActions } from '../requests/pending-dm-actions';
+import { getBodyPreview } from '../requests/request-labels';
+import { StatusBadge } from '../requests/status-badge';
+import { useEffectiveRequest } from '../requests/use-effective-request';
+
+interface InboxRowProps {
+  request: PaidRequest;
+  /** Shows more of the message, and the buttons that answer or decline it. */
+  isExpanded: boolean;
+}
+
+export const InboxRow = memo(function InboxRow({ request: cachedRequest, isExpanded }: InboxRowProps): ReactNode {
+  const request = useEffectiveRequest(cachedRequest);
+  const navigation = useStackNavigation();
+  const { id, status, seeker, expiresAt } = request;
+  const isPending = status === 'pending';
+  return (
+    <Card gap={10}>
+      <Touchable onPress={() => navigation.navigate('RequestDetail', { requestId: id })} style={{ gap: 10 }}>
+        <Row gap={12}>
+          <Avatar name={seeker.displayName} size={44} />
+          <Stack flex={1}>
+            <Text variant="label" numberOfLines={1}>
+              {seeker.displayName}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {formatPrice(request.fee)} video reply
+            </Text>
+          </Stack>
+          {isPending && expiresAt ? <ExpiryBadge expiresAt={expiresAt} /> : <StatusBadge status={status} />}
+        </Row>
+        <MessageText text={getBodyPreview(request)} numberOfLines={isExpanded ? 6 : 2} />
+      </Touchable>
+      <UploadStatus requestId={id} />
+      {/* The list recycles rows. The key keeps one DM's pending decline from showing on another. */}
+      {isPending && isExpanded && <PendingDmActions key={id} request={request} isCompact />}
+    </Card>
+  );
+});

@@ -1,0 +1,49 @@
+import type { PaidRequest } from '@reach/contracts/requests';
+import type { ReactNode } from 'react';
+
+import { useCurrentUser } from '../../api/session';
+import { useStackNavigation } from '../../navigation/routes';
+import { Avatar } from '../../ui/avatar';
+import { Row } from '../../ui/row';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+import { ExpiryBadge } from './expiry-badge';
+import { describeOutcome } from './request-outcome';
+import { getOtherParty } from './request-party';
+import { StatusBadge } from './status-badge';
+
+export function OutcomeSummary({ request }: { request: PaidRequest }): ReactNode {
+  const { role } = useCurrentUser();
+  const navigation = useStackNavigation();
+  const { displayName, avatarUrl } = getOtherParty(request, role);
+  const { title, message } = describeOutcome(request)[role];
+  const avatar = <Avatar name={displayName} uri={avatarUrl} size={88} />;
+
+  return (
+    <Stack gap={12} align="center" style={{ paddingHorizontal: 12, paddingVertical: 6 }}>
+      {role === 'seeker' ? (
+        <Touchable
+          aria-label={`Open ${displayName}'s profile`}
+          onPress={() => navigation.navigate('Profile', { handle: request.creator.handle })}
+        >
+          {avatar}
+        </Touchable>
+      ) : (
+        avatar
+      )}
+      <Stack gap={8} align="center">
+        <Text role="heading" variant="headline" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </Stack>
+      <Row justify="center" isWrapping>
+        <StatusBadge status={request.status} />
+        {request.status === 'pending' && request.expiresAt && <ExpiryBadge expiresAt={request.expiresAt} />}
+      </Row>
+    </Stack>
+  );
+}

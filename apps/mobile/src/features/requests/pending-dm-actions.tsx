@@ -1,0 +1,25 @@
+import type { PaidRequest } from '@reach/contracts/requests';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+
+import { useStackNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/row';
+import { RefundActionButton } from './refund-action-button';
+import { createDeclineAction } from './refund-actions';
+
+export function PendingDmActions({ request, isCompact }: { request: PaidRequest; isCompact?: boolean }): ReactNode {
+  const navigation = useStackNavigation();
+  return (
+    <Row align="stretch">
+      <RefundActionButton action={createDeclineAction(request)} isCompact={isCompact} flex={5} />
+      <Button
+        label="Record reply"
+        icon={Video}
+        isCompact={isCompact}
+        flex={9}
+        onPress={() => navigation.navigate('RecordReply', { requestId: request.id })}
+      />
+    </Row>
+  );
+}

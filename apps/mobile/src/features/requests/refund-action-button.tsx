@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { useIsOffline } from '../../api/connection';
+import { useApiMutation } from '../../api/hooks';
+import { Button } from '../../ui/button';
+import { useConfirmation } from '../../ui/use-confirmation';
+import type { RefundAction } from './refund-actions';
+import { useRequestMutationOptions } from './use-request-mutation-options';
+
+interface RefundActionButtonProps {
+  action: RefundAction;
+  isCompact?: boolean;
+  flex?: number;
+}
+
+export function RefundActionButton({ action, ...buttonProps }: RefundActionButtonProps): ReactNode {
+  const isOffline = useIsOffline();
+  const requestConfirmation = useConfirmation();
+  const mutation = useApiMutation(action.endpoint, useRequestMutationOptions(action.successMessage));
+
+  async function confirmAction(): Promise<void> {
+    if (await requestConfirmation(action.confirmation)) mutation.mutate({ params: { id: action.requestId } });
+  }
+
+  return (
+    <Button
+      label={action.label}
+      variant="secondary"
+      isLoading={mutation.isPending}
+      isDisabled={isOffline}
+      onPress={() => void confirmAction()}
+      {...buttonProps}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import type { PaidRequest } from '@reach/contracts/requests';
+import type { Role } from '@reach/contracts/users';
+import type { ReactNode } from 'react';
+
+import { useCurrentUser } from '../../api/session';
+import { CompactHeader } from '../../ui/compact-header';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { JoinButton } from '../calls/join-button';
+import { PushPermissionPrompt } from '../notifications/push-permission-prompt';
+import { UploadStatus } from '../replies/upload-status';
+import { useSubmittedRequestIds } from '../replies/use-reply-upload';
+import { RequestSafetyButton } from '../safety/request-safety-button';
+import { AnotherCardButton } from './another-card-button';
+import { MessageCard } from './message-card';
+import { OutcomeSummary } from './outcome-summary';
+import { PaymentCard } from './payment-card';
+import { PendingDmActions } from './pending-dm-actions';
+import { RefundActionButton } from './refund-action-button';
+import { createCreatorRefundAction } from './refund-actions';
+import { ReplySection } from './reply-section';
+import { describeOutcome } from './request-outcome';
+import { getOtherParty } from './request-party';
+import { hasCharge, isActiveStatus, isDeliveredStatus } from './request-rules';
+import { RequestTimeline } from './request-timeline';
+import { ScheduledCallActions } from './scheduled-call-actions';
+import { SendAgainButton } from './send-again-button';
+import { useEffectiveRequest } from './use-effective-request';
+
+function renderPrimaryAction(request: PaidRequest, role: Role, hasUpload: boolean): ReactNode {
+  if (role === 'seeker' && request.needsAnotherCard) return <AnotherCardButton request={request} />;
+  if (request.status === 'scheduled') return <JoinButton request={request} />;
+  if (role === 'creator' && request.status === 'pending') {
+    return hasUpload ? <UploadStatus requestId={request.id} /> : <PendingDmActions request={request} />;
+  }
+  if (role === 'seeker' && (request.refundReason || request.status === 'completed')) {
+    return <SendAgainButton request={request} />;
+  }
+  return null;
+}
+
+interface RequestDetailProps {
+  request: PaidRequest;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function RequestDetail({ request: cachedRequest, onRefresh }: RequestDetailProps): ReactNode {
+  const request = useEffectiveRequest(cachedRequest);
+  const { role } = useCurrentUser();
+  const hasUpload = useSubmittedRequestIds().includes(request.id);
+  const { status, refundReason, needsAnotherCard, callStart } = request;
+  const isReplyShown = status === 'answered' && !refundReason;
+  const isRefundable = role === 'creator' && isDeliveredStatus(status) && !refundReason && !needsAnotherCard;
+
+  return (
+    <Screen
+      header={
+        <CompactHeader
+          title={getOtherParty(request, role).displayName}
+          trailing={<RequestSafetyButton request={request} />}
+        />
+      }
+      footer={renderPrimaryAction(request, role, hasUpload)}
+      onRefresh={onRefresh}
+    >
+      {isReplyShown ? <ReplySection request={request} /> : <OutcomeSummary request={request} />}
+      {isReplyShown && needsAnotherCard && <Notice {...describeOutcome(request)[role]} />}
+      {role === 'seeker' && isActiveStatus(status) && (
+        <PushPermissionPrompt
+          purpose={status === 'pending' ? 'Know when your reply arrives' : 'Get a reminder before your call'}
+        />
+      )}
+      <MessageCard request={request} />
+      {hasCharge(request) && <PaymentCard request={request} />}
+      <RequestTimeline request={request} />
+      {status === 'scheduled' && callStart && <ScheduledCallActions request={request} callStart={callStart} />}
+      {isRefundable && <RefundActionButton action={createCreatorRefundAction(request)} isCompact />}
+      {isReplyShown && role === 'seeker' && !needsAnotherCard && <SendAgainButton request={request} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { formatAmount } from '@reach/contracts/money';
+import type { PaidRequest } from '@reach/contracts/requests';
+import type { Role } from '@reach/contracts/users';
+import Check from 'lucide-react-native/icons/check';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+
+import { useCurrentUser } from '../../api/session';
+import { formatDateTime } from '../../format/dates';
+import { Card } from '../../ui/card';
+import { Timeline, type TimelineStep } from '../../ui/timeline';
+import { REFUND_REASON_LABELS, STATUS_APPEARANCES, TYPE_LABELS } from './request-labels';
+
+type HistoryEntry = PaidRequest['statusHistory'][number];
+
+function toPastStep(request: PaidRequest, { status, changedAt }: HistoryEntry, role: Role): TimelineStep {
+  const { label, icon } = STATUS_APPEARANCES[status];
+  const subtitle = formatDateTime(changedAt);
+  switch (status) {
+    case 'pending':
+    case 'scheduled': {
+      const title = `${status === 'pending' ? 'Sent' : 'Booked'}, ${formatAmount(request.fee)} held`;
+      return { title, subtitle, icon: Check, tone: 'success' };
+    }
+    case 'answered':
+    case 'completed':
+      return { title: status === 'answered' ? 'Reply sent' : 'Call ended', subtitle, icon: Check, tone: 'success' };
+    case 'declined':
+    case 'expired':
+    case 'cancelled':
+      // The reason is more exact than the status: a missed call has the status `expired`.
+      return {
+        title: request.refundReason ? REFUND_REASON_LABELS[request.refundReason] : label,
+        subtitle,
+        icon,
+        tone: 'neutral',
+      };
+    case 'refunded':
+      return {
+        title: `Refunded ${formatAmount(request.refundAmount ?? request.fee)}`,
+        subtitle: role === 'seeker' ? 'Your bank may take a few days to show it' : subtitle,
+        icon,
+        tone: 'success',
+      };
+  }
+}
+
+function listNextSteps({
+  status,
+  type,
+  refundReason,
+  needsAnotherCard,
+  expiresAt,
+  callStart,
+}: PaidRequest): TimelineStep[] {
+  const steps: TimelineStep[] = [];
+  if (needsAnotherCard) {
+    steps.push({ title: 'Card declined', subtitle: 'Waiting for another card', icon: CreditCard, tone: 'danger' });
+  }
+  if (status === 'pending' && expiresAt) {
+    steps.push({
+      title: TYPE_LABELS[type],
+      subtitle: `Due by ${formatDateTime(expiresAt)}`,
+      icon: Video,
+      tone: 'neutral',
+    });
+  }
+  if (status === 'scheduled' && callStart) {
+    steps.push({
+      title: TYPE_LABELS[type],
+      subtitle: `Starts ${formatDateTime(callStart)}`,
+      icon: Video,
+      tone: 'neutral',
+    });
+  }
+  if (refundReason && status !== 'refunded') {
+    steps.push({ title: 'Refund in progress', subtitle: 'Usually done within an hour', icon: Undo2, tone: 'warning' });
+  }
+  return steps;
+}
+
+export function RequestTimeline({ request }: { request: PaidRequest }): ReactNode {
+  const { role } = useCurrentUser();
+  const pastSteps = request.statusHistory.map((entry) => toPastStep(request, entry, role));
+  return (
+    <Card>
+      <Timeline steps={[...pastSteps, ...listNextSteps(request)]} />
+    </Card>
+  );
+}
