@@ -162,11 +162,11 @@ export class TestApi {
     await this.callRoute(null, 'POST /dev/jobs/run');
   }
 
-  /** Returns the code in the newest message to `email`. */
+  /** Returns the newest code that was sent to `email`. */
   async readSignInCode(email: string): Promise<string> {
     const route = `GET /dev/mail?to=${encodeURIComponent(email)}`;
-    const { items } = await this.callRoute<{ items: { text: string }[] }>(null, route);
-    const code = items[0]?.text.match(/\b\d{6}\b/)?.[0];
+    const { items } = await this.callRoute<{ items: { subject: string; text: string }[] }>(null, route);
+    const code = items.find(({ subject }) => subject.includes('code'))?.text.match(/\b\d{6}\b/)?.[0];
     if (!code) throw new Error(`No sign-in code found: email=${email}`);
     return code;
   }

@@ -12,11 +12,12 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Video from 'lucide-react-native/icons/video';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { useRequestSummaryQuery } from '../api/request-queries';
 import { AccountScreen } from '../features/account/account-screen';
 import { CallsScreen } from '../features/calls/calls-screen';
+import { deleteExpiredDrafts } from '../features/checkout/checkout-draft';
 import { CreatorHomeScreen } from '../features/creator-home/creator-home-screen';
 import { DiscoverScreen } from '../features/discovery/discover-screen';
 import { EarningsScreen } from '../features/earnings/earnings-screen';
@@ -45,6 +46,7 @@ function createTabOptions(title: string, TabIcon: LucideIcon, badgeCount = 0): B
 
 export function SeekerTabs(): ReactNode {
   const { data: summary } = useRequestSummaryQuery();
+  useEffect(() => void deleteExpiredDrafts(), []);
   return (
     <Tab.Navigator tabBar={renderTabBar}>
       <Tab.Screen name="Discover" component={DiscoverScreen} options={createTabOptions('Discover', Compass)} />

@@ -8,6 +8,7 @@ import { hasErrorCode } from '../../api/errors';
 import { setFormErrors } from '../../api/form-errors';
 import { useApiClient } from '../../api/hooks';
 import { storeOwnProfile } from '../../api/own-profile-query';
+import { getDeviceTimeZone } from '../../format/time-zones';
 import { gstFormSchema, useGstForm } from './gst-fields';
 import { saveOnboardingDraft, type OnboardingDraft, type StepName } from './onboarding-draft';
 import { usePayoutForm } from './payout-fields';
@@ -48,7 +49,7 @@ export function useOnboardingForms(draft: OnboardingDraft, onProfileCreated: () 
   }
 
   async function createProfile({ payout }: { payout: PayoutDetails }): Promise<void> {
-    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+    const timeZone = getDeviceTimeZone();
     const body = { ...profileForm.getValues(), ...gstFormSchema.parse(gstForm.getValues()), payout, timeZone };
     try {
       storeOwnProfile(queryClient, await apiClient.callEndpoint(createCreatorProfileEndpoint, { body }));
