@@ -12,12 +12,15 @@ export function getCallStart(request: PaidRequest): Date {
   return new Date(request.callStart);
 }
 
+export function getJoinDeadline(request: PaidRequest): Date {
+  const startedAt = request.call?.startedAt;
+  return getRoomCloseTime(getCallStart(request), startedAt ? new Date(startedAt) : null);
+}
+
 export function getCallPhase(request: PaidRequest, now: Date): CallPhase {
-  if (request.status !== 'scheduled') return 'closed';
+  if (request.status !== 'scheduled' || now >= getJoinDeadline(request)) return 'closed';
+  if (request.call?.startedAt) return 'started';
   const callStart = getCallStart(request);
-  const startedAt = request.call?.startedAt ? new Date(request.call.startedAt) : null;
-  if (now >= getRoomCloseTime(callStart, startedAt)) return 'closed';
-  if (startedAt) return 'started';
   if (now >= callStart) return 'due';
   return now >= getJoinOpenTime(callStart) ? 'open' : 'upcoming';
 }

@@ -7,8 +7,8 @@ import { CallSummary } from './call-summary';
 import { useNextCall } from './use-next-call';
 
 /** The user's next call with Join. Renders nothing when there is none. */
-export function NextCallCard({ excludedRequestId }: { excludedRequestId?: string }): ReactNode {
-  const request = useNextCall(excludedRequestId);
+export function NextCallCard(): ReactNode {
+  const request = useNextCall();
   const timing = useTimeSelector((now) => (request ? formatCallTiming(request, now) : ''));
   if (!request) return null;
   return (

@@ -3,18 +3,17 @@ import type { listRequestsEndpoint, PaidRequest } from '@reach/contracts/request
 import type { ApiPagedQuery } from '../../api/hooks';
 import { useRequestListQuery } from '../../api/request-queries';
 import { useTimeSelector } from '../requests/use-time-selector';
-import { getCallPhase } from './call-phase';
+import { getCallPhase, getCallStart } from './call-phase';
 
 /** Lists scheduled calls, soonest first. */
 export function useUpcomingCallsQuery(): ApiPagedQuery<typeof listRequestsEndpoint> {
   return useRequestListQuery({ status: 'scheduled' });
 }
 
-/** Returns the soonest call whose room has not closed. */
-export function useNextCall(excludedRequestId?: string): PaidRequest | undefined {
-  const calls = useUpcomingCallsQuery().data?.pages[0]?.items ?? [];
-  const nextCallIndex = useTimeSelector((now) =>
-    calls.findIndex((call) => call.id !== excludedRequestId && getCallPhase(call, now) !== 'closed'),
-  );
+/** Returns the soonest call whose room has not closed, and that is booked after `previousCall` if that is given. */
+export function useNextCall(previousCall?: PaidRequest): PaidRequest | undefined {
+  const upcomingCalls = useUpcomingCallsQuery().data?.pages[0]?.items ?? [];
+  const calls = upcomingCalls.filter((call) => !previousCall || getCallStart(call) > getCallStart(previousCall));
+  const nextCallIndex = useTimeSelector((now) => calls.findIndex((call) => getCallPhase(call, now) !== 'closed'));
   return calls[nextCallIndex];
 }

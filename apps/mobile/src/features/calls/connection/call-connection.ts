@@ -28,7 +28,7 @@ export interface CallState {
 /** `failed` follows 2 minutes of retries; `replaced` means that this party joined from another device. */
 export type DisconnectReason = 'ended' | 'failed' | 'replaced';
 
-export const ENABLED_TRACKS: TrackState = { isCameraEnabled: true, isMicrophoneEnabled: true };
+const ENABLED_TRACKS: TrackState = { isCameraEnabled: true, isMicrophoneEnabled: true };
 
 export const INITIAL_CALL_STATE: CallState = {
   status: 'joining',

@@ -1,0 +1,140 @@
+import { formatPrice } from '@reach/contracts/money';
+import type { PaidRequest } from '@reach/contracts/requests';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsOffline } from '../../api/connection';
+import { useCurrentUser } from '../../api/session';
+import type { CaptureProtectionStatus } from '../../device/use-capture-protection';
+import { Avatar } from '../../ui/avatar';
+import { Badge } from '../../ui/badge';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { CompactHeader } from '../../ui/compact-header';
+import { EmptyState } from '../../ui/empty-state';
+import { InfoLine } from '../../ui/info-line';
+import { MessageText } from '../../ui/message-text';
+import { Notice } from '../../ui/notice';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { getOtherParty } from '../requests/request-party';
+import { useTimeSelector } from '../requests/use-time-selector';
+import { CallControls } from './call-controls';
+import { formatCallTiming, getCallPhase, isJoinable } from './call-phase';
+import { SelfView } from './self-view';
+import type { LocalMedia } from './use-local-media';
+
+interface DeviceCheckProps {
+  request: PaidRequest;
+  localMedia: LocalMedia;
+  captureStatus: CaptureProtectionStatus;
+  onJoin: () => void;
+}
+
+function CameraPreview({ localMedia }: { localMedia: LocalMedia }): ReactNode {
+  const { stream, isCameraEnabled, isMicrophoneEnabled } = localMedia;
+  const enabledLabel = isCameraEnabled ? 'Camera and microphone on' : 'Microphone on';
+  return (
+    <Stack justify="space-between" style={styles.preview}>
+      <SelfView localMedia={localMedia} style={StyleSheet.absoluteFill} />
+      <Row>
+        {stream && isMicrophoneEnabled && <Badge tone="media" icon={Check} label={enabledLabel} />}
+        {!isMicrophoneEnabled && <Badge tone="warning" icon={MicOff} label="You're muted" />}
+      </Row>
+      <CallControls localMedia={localMedia} />
+    </Stack>
+  );
+}
+
+function BookingCard({ request }: { request: PaidRequest }): ReactNode {
+  const { displayName, avatarUrl } = getOtherParty(request, useCurrentUser().role);
+  const timing = useTimeSelector((now) => formatCallTiming(request, now));
+  return (
+    <Card>
+      <Row gap={12}>
+        <Avatar name={displayName} uri={avatarUrl} size={44} />
+        <Stack flex={1}>
+          <Text variant="label" numberOfLines={2}>
+            Call with {displayName}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {timing}
+          </Text>
+        </Stack>
+      </Row>
+      {request.body ? <MessageText text={request.body} /> : null}
+    </Card>
+  );
+}
+
+function JoinFooter({ request, localMedia, captureStatus, onJoin }: DeviceCheckProps): ReactNode {
+  const { role } = useCurrentUser();
+  const isOffline = useIsOffline();
+  const phase = useTimeSelector((now) => getCallPhase(request, now));
+  const isDeviceReady = localMedia.stream !== null && captureStatus !== 'pending';
+
+  function getHint(): string {
+    if (phase === 'upcoming') return 'You can join from 5 minutes before the call.';
+    if (phase === 'closed') return 'This call is over.';
+    if (isOffline) return 'Reconnect to join this call.';
+    return `${role === 'seeker' ? 'You pay' : "You're paid"} ${formatPrice(request.fee)} when the call is completed.`;
+  }
+
+  return (
+    <>
+      <Button
+        label="Join call"
+        icon={Video}
+        hasHaptic
+        isDisabled={isOffline || !isJoinable(phase) || !isDeviceReady}
+        onPress={onJoin}
+      />
+      <Text variant="caption" color="textSecondary" align="center">
+        {getHint()}
+      </Text>
+    </>
+  );
+}
+
+/** Shows the user their own camera before the other party can see it. */
+export function DeviceCheck(props: DeviceCheckProps): ReactNode {
+  const { request, localMedia, captureStatus } = props;
+  const header = <CompactHeader title="Ready to join?" leading="close" />;
+  if (localMedia.hasFailed) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={CameraOff}
+          tone="warning"
+          title="Camera or microphone unavailable"
+          message="Another app may be using them. Close it, then try again."
+          action={{ label: 'Try again', onPress: localMedia.retryOpening }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} footer={<JoinFooter {...props} />}>
+      {captureStatus === 'unsupported' && (
+        <Notice message="This device can't block screenshots. Please don't record the call." />
+      )}
+      <CameraPreview localMedia={localMedia} />
+      <BookingCard request={request} />
+      {captureStatus === 'blocked' && (
+        <InfoLine icon={Lock}>Calls aren&apos;t recorded, and screenshots are blocked on this phone.</InfoLine>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flexGrow: 1, minHeight: 220, padding: 12 },
+});

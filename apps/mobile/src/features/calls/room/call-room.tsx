@@ -1,0 +1,100 @@
+import type { PaidRequest } from '@reach/contracts/requests';
+import { LinearGradient } from 'expo-linear-gradient';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useCurrentUser } from '../../../api/session';
+import type { LocalStream } from '../../../device/call-media';
+import { useDeviceServices } from '../../../device/device-services';
+import type { CaptureProtectionStatus } from '../../../device/use-capture-protection';
+import { Badge } from '../../../ui/badge';
+import { Notice } from '../../../ui/notice';
+import { Row } from '../../../ui/row';
+import { Stack } from '../../../ui/stack';
+import { DARK_COLORS, SCREEN_MARGIN } from '../../../ui/tokens';
+import { getOtherParty } from '../../requests/request-party';
+import { RequestSafetyButton } from '../../safety/request-safety-button';
+import type { DisconnectReason } from '../connection/call-connection';
+import { SelfView } from '../self-view';
+import { useIsSmallScreen } from '../use-is-small-screen';
+import type { LocalMedia } from '../use-local-media';
+import { LastMinuteNotice } from './call-timer';
+import { NextCallNotice } from './next-call-notice';
+import { PeerPlaceholder } from './peer-placeholder';
+import { RoomControls } from './room-controls';
+import { RoomHeader } from './room-header';
+import { useCallConnection } from './use-call-connection';
+import { useLeaveConfirmation } from './use-leave-confirmation';
+
+interface CallRoomProps {
+  request: PaidRequest;
+  localMedia: LocalMedia;
+  localStream: LocalStream;
+  captureStatus: CaptureProtectionStatus;
+  onDisconnect: (reason: DisconnectReason) => void;
+}
+
+function RoomBackground({ remoteStreamId }: { remoteStreamId: string | null }): ReactNode {
+  const { StreamView } = useDeviceServices().callMedia;
+  if (!remoteStreamId) {
+    return <LinearGradient colors={[DARK_COLORS.accentTint, DARK_COLORS.surface]} style={StyleSheet.absoluteFill} />;
+  }
+  return (
+    <>
+      <StreamView testID="remote-video" streamId={remoteStreamId} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={[DARK_COLORS.mediaScrim, 'transparent']} locations={[0.35, 1]} style={styles.topScrim} />
+    </>
+  );
+}
+
+export function CallRoom({ request, localMedia, localStream, captureStatus, onDisconnect }: CallRoomProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isSmallScreen = useIsSmallScreen();
+  const peerName = getOtherParty(request, useCurrentUser().role).displayName;
+  const { isCameraEnabled, isMicrophoneEnabled } = localMedia;
+  const callState = useCallConnection({
+    requestId: request.id,
+    localStream,
+    isCameraEnabled,
+    isMicrophoneEnabled,
+    onDisconnect,
+  });
+  const { status, room, remoteStreamId, remoteTracks } = callState;
+  const visibleStreamId = remoteTracks.isCameraEnabled ? remoteStreamId : null;
+  const endsAt = room?.endsAt ?? null;
+  useLeaveConfirmation(request, room);
+
+  return (
+    <View style={styles.room}>
+      <RoomBackground remoteStreamId={visibleStreamId} />
+      <Stack gap={12} style={[styles.overlay, { paddingTop: insets.top + 4, paddingBottom: insets.bottom + 8 }]}>
+        <RoomHeader peerName={peerName} endsAt={endsAt} isCaptureBlocked={captureStatus === 'blocked'} />
+        <Row justify="space-between" align="flex-start">
+          <RequestSafetyButton request={request} isOverMedia />
+          <SelfView localMedia={localMedia} style={isSmallScreen ? styles.smallSelfView : styles.selfView} />
+        </Row>
+        <Stack flex={1}>{!visibleStreamId && <PeerPlaceholder request={request} callState={callState} />}</Stack>
+        {status === 'connected' && !remoteTracks.isMicrophoneEnabled && (
+          <Row justify="center">
+            <Badge tone="media" icon={MicOff} label={`${peerName} is muted`} />
+          </Row>
+        )}
+        {status === 'retrying' && <Notice icon={WifiOff} message="Call unavailable, retrying" />}
+        <LastMinuteNotice endsAt={endsAt} />
+        <NextCallNotice currentCall={request} />
+        <RoomControls localMedia={localMedia} />
+      </Stack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1, backgroundColor: DARK_COLORS.background },
+  topScrim: { position: 'absolute', top: 0, left: 0, right: 0, height: 200 },
+  overlay: { flex: 1, paddingHorizontal: SCREEN_MARGIN },
+  selfView: { width: 100, height: 140 },
+  smallSelfView: { width: 76, height: 100 },
+});

@@ -1,0 +1,64 @@
+import type { PaidRequest } from '@reach/contracts/requests';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+
+import { useCurrentUser } from '../../../api/session';
+import { Avatar } from '../../../ui/avatar';
+import { Text } from '../../../ui/text';
+import { DARK_COLORS } from '../../../ui/tokens';
+import { useAnnouncement } from '../../../ui/use-announcement';
+import { getOtherParty } from '../../requests/request-party';
+import { useTimeSelector } from '../../requests/use-time-selector';
+import type { CallState } from '../connection/call-connection';
+import { useIsSmallScreen } from '../use-is-small-screen';
+import { describeWait } from './wait-description';
+
+function getTitle({ status, room }: CallState, peerName: string): string | undefined {
+  switch (status) {
+    case 'joining':
+      return 'Joining the call';
+    case 'waiting':
+      return room?.havePartiesMet ? `${peerName} left the call` : `Waiting for ${peerName}`;
+    case 'connecting':
+      return `Connecting to ${peerName}`;
+    case 'connected':
+      return `${peerName}'s camera is off`;
+    case 'retrying':
+      return undefined;
+  }
+}
+
+/** Stands in for the other party's video, and says why there is none. */
+export function PeerPlaceholder({ request, callState }: { request: PaidRequest; callState: CallState }): ReactNode {
+  const { status, room } = callState;
+  const { role } = useCurrentUser();
+  const { displayName, avatarUrl } = getOtherParty(request, role);
+  const isSmallScreen = useIsSmallScreen();
+  const title = getTitle(callState, displayName);
+  const waitDescription = useTimeSelector((now) =>
+    status === 'waiting' && room ? describeWait(request, role, room, now) : '',
+  );
+  useAnnouncement(title);
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <Avatar name={displayName} uri={avatarUrl} size={isSmallScreen ? 56 : 144} />
+      {title ? (
+        <Text role="heading" variant={isSmallScreen ? 'heading' : 'headline'} align="center">
+          {title}
+        </Text>
+      ) : null}
+      {waitDescription ? (
+        <Text variant={isSmallScreen ? 'caption' : 'body'} color="textSecondary" align="center">
+          {waitDescription}
+        </Text>
+      ) : null}
+      {status !== 'waiting' && status !== 'connected' && (
+        <ActivityIndicator aria-hidden color={DARK_COLORS.textSecondary} />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', gap: 12, paddingHorizontal: 8 },
+});
