@@ -11,7 +11,7 @@ import { sessions } from '../../infrastructure/database/schema/auth';
 import { createSignedUrl } from '../../infrastructure/http/signed-url';
 import { lockRequest } from '../requests/request-store';
 import type { Viewer } from '../requests/request-view';
-import { advanceCall, saveCallSession, type StoredCall } from './call-lifecycle';
+import { advanceCall, saveCallSession } from './call-lifecycle';
 import { havePartiesMet } from './call-rules';
 import { endPresence, startPresence } from './presences';
 
