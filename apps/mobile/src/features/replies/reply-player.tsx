@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { getRemainingMs } from '../../format/durations';
 import { Card } from '../../ui/card';
 import { useTimeSelector } from '../requests/use-time-selector';
-import { PlayerMessage } from './player/player-message';
+import { StatusMessage } from './status-message';
 import { ProtectedPlayer, UnavailableReply } from './player/protected-player';
 
 /** The request's reply, or the reason that it cannot be watched. Renders nothing if the request has no reply. */
@@ -18,7 +18,7 @@ export function ReplyPlayer({ request }: { request: PaidRequest }): ReactNode {
   if (reply.availability === 'locked') {
     return (
       <Card>
-        <PlayerMessage
+        <StatusMessage
           icon={Lock}
           tone="warning"
           title="Your reply is waiting"

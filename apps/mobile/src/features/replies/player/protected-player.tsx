@@ -26,7 +26,7 @@ import { RADII } from '../../../ui/tokens';
 import { MediaGradient } from './media-gradient';
 import { PlaybackOverlay } from './playback-overlay';
 import { PlayerControls } from './player-controls';
-import { PlayerMessage } from './player-message';
+import { StatusMessage } from '../status-message';
 import { ReplyPoster } from './reply-poster';
 import { useReplyPlayback } from './use-reply-playback';
 import { Watermark } from './watermark';
@@ -37,7 +37,7 @@ const CAPTURE_WARNING =
 export function UnavailableReply(): ReactNode {
   return (
     <Card>
-      <PlayerMessage
+      <StatusMessage
         icon={VideoOff}
         tone="neutral"
         title={REPLY_UNAVAILABLE_MESSAGE}
@@ -67,14 +67,14 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
   if (error) {
     return (
       <Card style={styles.frame}>
-        <PlayerMessage
+        <StatusMessage
           icon={CircleAlert}
           tone="danger"
           title="This reply didn't load"
           message="Check your connection and try again."
         >
           <Button label="Retry" isCompact onPress={retryPlayback} />
-        </PlayerMessage>
+        </StatusMessage>
       </Card>
     );
   }

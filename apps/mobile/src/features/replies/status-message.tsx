@@ -2,12 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconCircle } from '../../../ui/icon-circle';
-import { Stack } from '../../../ui/stack';
-import { Text } from '../../../ui/text';
-import type { Tone } from '../../../ui/tokens';
+import { IconCircle } from '../../ui/icon-circle';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import type { Tone } from '../../ui/tokens';
 
-interface PlayerMessageProps {
+interface StatusMessageProps {
   icon: LucideIcon;
   tone: Tone;
   title: string;
@@ -15,8 +15,8 @@ interface PlayerMessageProps {
   children?: ReactNode;
 }
 
-/** Says why there is no video. */
-export function PlayerMessage({ icon, tone, title, message, children }: PlayerMessageProps): ReactNode {
+/** A centered icon, title and sentence, compact enough to sit in a card or above one. */
+export function StatusMessage({ icon, tone, title, message, children }: StatusMessageProps): ReactNode {
   return (
     <Stack gap={16} align="center" justify="center" style={styles.container}>
       <IconCircle icon={icon} tone={tone} size={64} />

@@ -1,0 +1,95 @@
+import { formatPrice } from '@reach/contracts/money';
+import type { PaidRequest } from '@reach/contracts/requests';
+import { useIsFocused } from '@react-navigation/native';
+import Send from 'lucide-react-native/icons/send';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsOffline } from '../../../api/connection';
+import { useDeviceServices } from '../../../device/device-services';
+import type { LocalFile } from '../../../device/files';
+import type { VideoHandle } from '../../../device/player';
+import { Button } from '../../../ui/button';
+import { Notice } from '../../../ui/notice';
+import { Row } from '../../../ui/row';
+import { Text } from '../../../ui/text';
+import { useConfirmation } from '../../../ui/use-confirmation';
+import { PlaybackOverlay } from '../player/playback-overlay';
+import { PlayerControls } from '../player/player-controls';
+import { usePlayback } from '../player/use-playback';
+import { useRecordingGuard } from '../use-recording-guard';
+import { useUploadManager } from '../use-reply-upload';
+import { RecorderLayout } from './recorder-layout';
+
+const RETAKE_CONFIRMATION = {
+  title: 'Record it again?',
+  message: 'This recording will be deleted.',
+  confirmLabel: 'Delete and re-take',
+};
+
+export function PreviewStep({ request, file }: { request: PaidRequest; file: LocalFile }): ReactNode {
+  const { VideoView } = useDeviceServices().player;
+  const uploadManager = useUploadManager();
+  const requestConfirmation = useConfirmation();
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  const videoRef = useRef<VideoHandle>(null);
+  const playback = usePlayback(videoRef);
+  const [hasFailed, setHasFailed] = useState(false);
+  const discardDraft = (): void => void uploadManager.discardDraft(request.id);
+  useRecordingGuard(true, discardDraft);
+
+  async function confirmRetake(): Promise<void> {
+    if (await requestConfirmation(RETAKE_CONFIRMATION)) discardDraft();
+  }
+
+  const video = isFocused && !hasFailed && (
+    <>
+      <VideoView
+        ref={videoRef}
+        uri={file.uri}
+        shouldAutoPlay
+        contentFit="cover"
+        {...playback.listeners}
+        onError={() => setHasFailed(true)}
+        style={StyleSheet.absoluteFill}
+      />
+      <PlaybackOverlay status={playback.status} onPress={playback.togglePlayback} />
+    </>
+  );
+
+  return (
+    <RecorderLayout
+      request={request}
+      media={video}
+      status={
+        <Text role="heading" variant="bodyStrong">
+          Preview
+        </Text>
+      }
+      isQuestionInitiallyVisible={false}
+    >
+      {hasFailed ? (
+        <Notice message="This recording can't be played. We suggest a re-take." />
+      ) : (
+        <PlayerControls playback={playback} />
+      )}
+      <Row gap={10}>
+        <Button label="Re-take" variant="secondary" flex={1} onPress={() => void confirmRetake()} />
+        <Button
+          label="Send reply"
+          icon={Send}
+          flex={1.7}
+          hasHaptic
+          isDisabled={isOffline}
+          onPress={() => uploadManager.sendDraft(request.id)}
+        />
+      </Row>
+      <Text variant="caption" align="center">
+        {isOffline
+          ? "Your recording is saved. Send it when you're online."
+          : `You earn ${formatPrice(request.fee)} when your reply is delivered.`}
+      </Text>
+    </RecorderLayout>
+  );
+}

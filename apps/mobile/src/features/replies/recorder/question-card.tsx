@@ -1,0 +1,32 @@
+import type { PaidRequest } from '@reach/contracts/requests';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { MessageText } from '../../../ui/message-text';
+import { Stack } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+import { createThemedStyles } from '../../../ui/theme';
+import { RADII } from '../../../ui/tokens';
+
+/** A longer message scrolls, so that the Creator's face stays visible. */
+const MAX_HEIGHT_FRACTION = 0.19;
+
+/** The Seeker's message, near the front camera so that the Creator can read it while looking at the lens. */
+export function QuestionCard({ request }: { request: PaidRequest }): ReactNode {
+  const styles = useStyles();
+  const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_FRACTION;
+  return (
+    <Stack gap={4} style={styles.card}>
+      <Text variant="caption" style={styles.author}>{`${request.seeker.displayName} asked`}</Text>
+      <ScrollView indicatorStyle="white" persistentScrollbar style={{ maxHeight }}>
+        <MessageText text={request.body ?? ''} variant="bodyLarge" />
+      </ScrollView>
+    </Stack>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { padding: 16, borderRadius: RADII.card, backgroundColor: colors.mediaScrim },
+  author: { opacity: 0.85 },
+}));

@@ -1,0 +1,100 @@
+import type { PaidRequest } from '@reach/contracts/requests';
+import Check from 'lucide-react-native/icons/check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Send from 'lucide-react-native/icons/send';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+
+import { useRequestListQuery } from '../../../api/request-queries';
+import { useStackNavigation } from '../../../navigation/routes';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Row } from '../../../ui/row';
+import { StatusMessage } from '../status-message';
+import { isInFlight, type UploadState } from '../upload-state';
+import { UploadStatus } from '../upload-status';
+import { useSubmittedRequestIds } from '../use-reply-upload';
+import { NextDmCard } from './next-dm-card';
+import { RecorderScreen } from './recorder-screen';
+
+interface SendingStepProps {
+  request: PaidRequest;
+  /** Undefined once the reply has been delivered. */
+  uploadStatus: UploadState['status'] | undefined;
+}
+
+/** Returns the pending DM that expires soonest, among those that have no reply on its way. */
+function useNextDm(currentRequestId: string): PaidRequest | undefined {
+  const skippedIds = [currentRequestId, ...useSubmittedRequestIds()];
+  const { data } = useRequestListQuery({ status: 'pending' });
+  return data?.pages.flatMap((page) => page.items).find((request) => !skippedIds.includes(request.id));
+}
+
+function SendingMessage({ request, uploadStatus }: SendingStepProps): ReactNode {
+  if (uploadStatus === undefined) {
+    return (
+      <StatusMessage
+        icon={Check}
+        tone="success"
+        title="Reply sent"
+        message={`${request.seeker.displayName} can watch it for 60 days. Download or share it from My Replies.`}
+      />
+    );
+  }
+  if (isInFlight(uploadStatus)) {
+    return (
+      <StatusMessage
+        icon={Send}
+        tone="accent"
+        title="Your reply is on its way"
+        message="It keeps sending while you use the app."
+      />
+    );
+  }
+  return (
+    <StatusMessage
+      icon={CloudOff}
+      tone="danger"
+      title="Not sent yet"
+      message="This DM is still waiting for your reply."
+    />
+  );
+}
+
+export function SendingStep({ request, uploadStatus }: SendingStepProps): ReactNode {
+  const navigation = useStackNavigation();
+  const nextDm = useNextDm(request.id);
+  const hasFailed = uploadStatus !== undefined && !isInFlight(uploadStatus);
+
+  const footer = (
+    <Row gap={10}>
+      <Button
+        label="Done"
+        variant={nextDm || hasFailed ? 'secondary' : 'primary'}
+        flex={1}
+        onPress={navigation.goBack}
+      />
+      {nextDm && (
+        <Button
+          label="Next DM"
+          icon={Video}
+          variant={hasFailed ? 'secondary' : 'primary'}
+          flex={1.7}
+          onPress={() => navigation.replace('RecordReply', { requestId: nextDm.id })}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <RecorderScreen footer={footer}>
+      <SendingMessage request={request} uploadStatus={uploadStatus} />
+      {uploadStatus && (
+        <Card>
+          <UploadStatus requestId={request.id} seekerName={request.seeker.displayName} />
+        </Card>
+      )}
+      {nextDm && <NextDmCard request={nextDm} />}
+    </RecorderScreen>
+  );
+}

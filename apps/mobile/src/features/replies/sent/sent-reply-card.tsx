@@ -1,0 +1,151 @@
+import type { SentReply } from '@reach/contracts/replies';
+import { LinearGradient } from 'expo-linear-gradient';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import Download from 'lucide-react-native/icons/download';
+import Play from 'lucide-react-native/icons/play';
+import Share from 'lucide-react-native/icons/share';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsOffline } from '../../../api/connection';
+import { formatCount } from '../../../format/counts';
+import { formatCountdown, formatTimer, getRemainingDayCount, getRemainingMs } from '../../../format/durations';
+import { useStackNavigation } from '../../../navigation/routes';
+import { Badge } from '../../../ui/badge';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Icon } from '../../../ui/icon';
+import { Row } from '../../../ui/row';
+import { Skeleton } from '../../../ui/skeleton';
+import { Stack } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+import { ACCENT_GRADIENT } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/touchable';
+import { useTimeSelector } from '../../requests/use-time-selector';
+import { ReplyPoster } from '../player/reply-poster';
+import type { ReplyExport } from './use-reply-export';
+
+const POSTER = { width: 96, height: 140, radius: 14 };
+const WARNING_DAY_COUNT = 7;
+
+interface SentReplyCardProps {
+  reply: SentReply;
+  replyExport: ReplyExport;
+  onPosterError: () => void;
+}
+
+export function SentReplyCard({ reply, replyExport, onPosterError }: SentReplyCardProps): ReactNode {
+  const navigation = useStackNavigation();
+  const { requestId, seekerName } = reply;
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={`Watch your reply to ${seekerName}`}
+        onPress={() => navigation.navigate('RequestDetail', { requestId })}
+        style={styles.poster}
+      >
+        <LinearGradient colors={ACCENT_GRADIENT} style={[StyleSheet.absoluteFill, styles.posterPlaceholder]}>
+          <Icon icon={Video} size={28} color="onAccent" />
+        </LinearGradient>
+        <ReplyPoster requestId={requestId} url={reply.posterUrl} onError={onPosterError} />
+        <Badge tone="media" icon={Play} label={formatTimer(reply.durationSec)} />
+      </Touchable>
+      <Stack flex={1} gap={12} justify="space-between">
+        <Stack>
+          <Text variant="label" numberOfLines={1}>{`To ${seekerName}`}</Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.message}>
+            {reply.body ?? 'This message was deleted'}
+          </Text>
+          <DeletionBadge deleteAt={reply.deleteAt} />
+        </Stack>
+        <ExportButtons requestId={requestId} {...replyExport} />
+      </Stack>
+    </Card>
+  );
+}
+
+function DeletionBadge({ deleteAt }: { deleteAt: string }): ReactNode {
+  const dayCount = useTimeSelector((now) => getRemainingDayCount(deleteAt, now));
+  const remainingTime = useTimeSelector((now) =>
+    dayCount > 1 ? formatCount(dayCount, 'day') : formatCountdown(getRemainingMs(deleteAt, now)),
+  );
+  return (
+    <Badge
+      icon={Clock}
+      tone={dayCount <= WARNING_DAY_COUNT ? 'warning' : 'neutral'}
+      label={`Deleted in ${remainingTime}`}
+    />
+  );
+}
+
+function ExportButtons({
+  requestId,
+  transfer,
+  savedRequestIds,
+  exportReply,
+}: ReplyExport & { requestId: string }): ReactNode {
+  const isOffline = useIsOffline();
+  const isSaved = savedRequestIds.includes(requestId);
+  const buttons = [
+    { action: 'download', label: isSaved ? 'Saved' : 'Download', icon: isSaved ? Check : Download },
+    { action: 'share', label: 'Share', icon: Share },
+  ] as const;
+
+  return (
+    <Row isWrapping>
+      {buttons.map(({ action, label, icon }) => {
+        const isActive = transfer?.requestId === requestId && transfer.action === action;
+        return (
+          <Button
+            key={action}
+            label={isActive ? `${transfer.percentage}%` : label}
+            aria-label={isActive ? `Downloading, ${transfer.percentage}%` : label}
+            icon={icon}
+            variant="secondary"
+            isCompact
+            isLoading={isActive}
+            isDisabled={isOffline || transfer !== undefined}
+            onPress={() => void exportReply(requestId, action)}
+            style={[styles.button, styles[action]]}
+          />
+        );
+      })}
+    </Row>
+  );
+}
+
+export function SentReplySkeleton(): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <Skeleton {...POSTER} />
+      <Stack flex={1} justify="space-between">
+        <Stack gap={10}>
+          <Skeleton width="50%" height={16} />
+          <Skeleton width="90%" />
+          <Skeleton width="62%" height={24} />
+        </Stack>
+        <Skeleton height={44} />
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: 11 },
+  poster: {
+    width: POSTER.width,
+    minHeight: POSTER.height,
+    justifyContent: 'flex-end',
+    padding: 6,
+    overflow: 'hidden',
+    borderRadius: POSTER.radius,
+  },
+  posterPlaceholder: { alignItems: 'center', justifyContent: 'center' },
+  message: { marginBottom: 8 },
+  // The minimum widths keep the row still while a label shows the percentage.
+  button: { flexGrow: 1, gap: 6, paddingHorizontal: 6 },
+  download: { minWidth: 108 },
+  share: { minWidth: 80 },
+});
