@@ -20,6 +20,8 @@ export function readDevSettings(environment: NodeJS.ProcessEnv): Settings {
     ENCRYPTION_SECRET: 'development-only-encryption-secret-not-for-production',
     OPERATOR_EMAILS: DEMO_EMAILS.operator,
     SUPPORT_EMAIL: 'support@example.com',
+    APPLE_TEAM_ID: 'EXAMPLE123',
+    ANDROID_CERTIFICATE_FINGERPRINTS: Array(32).fill('00').join(':'),
     LOG_LEVEL: 'warn',
     ...environment,
   });

@@ -1,3 +1,4 @@
+import { APP_SCHEME } from '@reach/contracts/brand';
 import { z } from 'zod';
 import { StartupError } from './entry-point';
 
@@ -41,7 +42,7 @@ export const settingsSchema = z.object({
   SUPPORT_EMAIL: z.email().optional(),
   APP_STORE_URL: z.httpUrl().optional(),
   PLAY_STORE_URL: z.httpUrl().optional(),
-  BUNDLE_IDENTIFIER: z.string().optional(),
+  APP_BUNDLE_IDENTIFIER: z.string().default(`com.example.${APP_SCHEME}`),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedListSchema,
 });
