@@ -10,6 +10,11 @@ export function getSizedAvatarUrl(avatarUrl: string, pixelSize: number): string 
   return `${avatarUrl}?size=${AVATAR_SIZES.find((size) => size >= pixelSize) ?? LARGEST_AVATAR_SIZE}`;
 }
 
+/** Returns the character that is shown for a user without a photo. */
+export function getInitial(displayName: string): string {
+  return Array.from(displayName.trim())[0]?.toUpperCase() ?? '';
+}
+
 export const createAvatarUploadUrlEndpoint = defineEndpoint({
   method: 'POST',
   path: '/v1/me/avatar/upload-url',

@@ -45,3 +45,9 @@ export const PORTRAIT_GRADIENTS = [
   ['#BFE2FF', '#7DB8FF'],
   ['#FFCDE2', '#FF93BF'],
 ] as const;
+
+/** Returns the gradient behind a user's initial and banners. The same `displayName` always gives the same one. */
+export function selectPortraitGradient(displayName: string): (typeof PORTRAIT_GRADIENTS)[number] {
+  const checksum = Array.from(displayName).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return PORTRAIT_GRADIENTS[checksum % PORTRAIT_GRADIENTS.length] ?? PORTRAIT_GRADIENTS[0];
+}

@@ -1,10 +1,11 @@
-import { getSizedAvatarUrl } from '@reach/contracts/avatars';
+import { getInitial, getSizedAvatarUrl } from '@reach/contracts/avatars';
+import { selectPortraitGradient } from '@reach/contracts/palette';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { Text } from './text';
-import { AVATAR_GRADIENTS, RADII, type Gradient } from './tokens';
+import { RADII } from './tokens';
 
 const LARGE_INITIAL_SIZE = 72;
 /** The typical widths, in points, of the variants that take their size from the parent. */
@@ -14,15 +15,13 @@ interface AvatarProps {
   name: string;
   /** An `avatarUrl` from the server. */
   uri?: string | null;
-  /** Selects the gradient. Defaults to `name`. */
-  seed?: string;
   /** `tile` is a rounded portrait at the parent's width; `fill` covers the parent. */
   variant?: 'circle' | 'tile' | 'fill';
   /** The diameter of the `circle` variant. */
   size?: number;
 }
 
-export function Avatar({ name, uri, seed = name, variant = 'circle', size = 48 }: AvatarProps): ReactNode {
+export function Avatar({ name, uri, variant = 'circle', size = 48 }: AvatarProps): ReactNode {
   const [failedUri, setFailedUri] = useState<string>();
   const isCircle = variant === 'circle';
   const fontSize = isCircle ? Math.round(size * 0.38) : LARGE_INITIAL_SIZE;
@@ -30,7 +29,7 @@ export function Avatar({ name, uri, seed = name, variant = 'circle', size = 48 }
   return (
     <LinearGradient
       aria-hidden
-      colors={selectGradient(seed)}
+      colors={selectPortraitGradient(name)}
       start={{ x: 0.2, y: 0 }}
       end={{ x: 0.8, y: 1 }}
       style={[styles.avatar, styles[variant], isCircle && { width: size, height: size }]}
@@ -56,15 +55,6 @@ export function Avatar({ name, uri, seed = name, variant = 'circle', size = 48 }
       )}
     </LinearGradient>
   );
-}
-
-function getInitial(name: string): string {
-  return Array.from(name.trim())[0]?.toUpperCase() ?? '';
-}
-
-function selectGradient(seed: string): Gradient {
-  const checksum = Array.from(seed).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return AVATAR_GRADIENTS[checksum % AVATAR_GRADIENTS.length] ?? AVATAR_GRADIENTS[0];
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
-import { ACCENT_GRADIENT, AVATAR_GRADIENTS, DARK_COLORS, LIGHT_COLORS } from './tokens';
+import { PORTRAIT_GRADIENTS } from '@reach/contracts/palette';
+import { ACCENT_GRADIENT, DARK_COLORS, LIGHT_COLORS } from './tokens';
 
 // The relative luminance formula of WCAG 2.
 function calculateLuminance(hexColor) {
@@ -44,6 +45,6 @@ test.each(ACCENT_GRADIENT)('onAccent on the gradient stop %s has a contrast of a
   expect(calculateContrast(DARK_COLORS.onAccent, background)).toBeGreaterThanOrEqual(4.5);
 });
 
-test.each(AVATAR_GRADIENTS.flat())('an avatar initial on %s has a contrast of at least 4.5', (background) => {
+test.each(PORTRAIT_GRADIENTS.flat())('an avatar initial on %s has a contrast of at least 4.5', (background) => {
   expect(calculateContrast(DARK_COLORS.onInverse, background)).toBeGreaterThanOrEqual(4.5);
 });

@@ -1,34 +1,21 @@
+import { DARK_PALETTE, LIGHT_PALETTE } from '@reach/contracts/palette';
 import type { TextStyle } from 'react-native';
 
 const FIXED_COLORS = {
-  accent: '#6D4AFF',
   onAccent: '#FFFFFF',
   dangerSolid: '#D92638',
   inverse: '#FFFFFF',
-  onInverse: '#17131F',
+  onInverse: LIGHT_PALETTE.text,
   mediaScrim: 'rgba(13, 11, 18, 0.74)',
   onMedia: '#FFFFFF',
   backdrop: 'rgba(5, 4, 8, 0.62)',
 };
 
 export const DARK_COLORS = {
+  ...DARK_PALETTE,
   ...FIXED_COLORS,
-  background: '#0D0B12',
-  surface: '#1A1722',
-  surfaceBorder: '#1A1722',
-  surfaceRaised: '#262231',
-  border: '#2E2A3B',
+  surfaceBorder: DARK_PALETTE.surface,
   controlOutline: '#6F6882',
-  text: '#F7F5FA',
-  textSecondary: '#ABA4BA',
-  accentText: '#B9A6FF',
-  accentTint: '#251C4A',
-  success: '#5FDBA0',
-  successTint: '#12302A',
-  warning: '#FFC566',
-  warningTint: '#382A14',
-  danger: '#FF8A8A',
-  dangerTint: '#3D1A20',
   highlight: '#6B4A12',
 };
 
@@ -36,23 +23,10 @@ export type ColorName = keyof typeof DARK_COLORS;
 export type Colors = Record<ColorName, string>;
 
 export const LIGHT_COLORS: Colors = {
+  ...LIGHT_PALETTE,
   ...FIXED_COLORS,
-  background: '#F8F7FB',
-  surface: '#FFFFFF',
-  surfaceBorder: '#E4E0EC',
-  surfaceRaised: '#EEEBF4',
-  border: '#E4E0EC',
+  surfaceBorder: LIGHT_PALETTE.border,
   controlOutline: '#918AA1',
-  text: '#17131F',
-  textSecondary: '#635C73',
-  accentText: '#5533E0',
-  accentTint: '#EDE8FF',
-  success: '#0B7048',
-  successTint: '#DDF5E9',
-  warning: '#8A5200',
-  warningTint: '#FFF0D4',
-  danger: '#BD2130',
-  dangerTint: '#FFE5E7',
   highlight: '#FFDF9E',
 };
 
@@ -74,16 +48,7 @@ export const TONE_COLORS: Record<Tone, ColorPair> = {
 
 export type Gradient = readonly [string, string];
 
-export const ACCENT_GRADIENT: Gradient = ['#6D4AFF', '#9B3FE0'];
-
-export const AVATAR_GRADIENTS = [
-  ['#FFC2A8', '#FF8F7A'],
-  ['#D5C8FF', '#A48BFF'],
-  ['#BDF2DA', '#6FD6B0'],
-  ['#FFE6A8', '#FFC35C'],
-  ['#BFE2FF', '#7DB8FF'],
-  ['#FFCDE2', '#FF93BF'],
-] as const;
+export const ACCENT_GRADIENT: Gradient = [DARK_PALETTE.accent, '#9B3FE0'];
 
 export const SCREEN_MARGIN = 20;
 export const MIN_TOUCH_SIZE = 44;
