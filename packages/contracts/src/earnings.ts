@@ -4,6 +4,8 @@ import { createPageSchema, pageQuerySchema } from './pagination';
 import { monthSchema } from './report-periods';
 import { requestTypeSchema } from './requests';
 
+export const NO_GST_MESSAGE = 'No GST charged';
+
 const amountsSchema = z.object({ net: z.number(), gst: z.number(), total: z.number() });
 export type Amounts = z.output<typeof amountsSchema>;
 

@@ -1,0 +1,17 @@
+import type { InvoiceRow } from '../../../infrastructure/database/schema/invoices';
+import { createWorkerPool } from '../../../infrastructure/worker-pool';
+import type { ReportContent } from './report-pdf';
+
+export const PDF_CONTENT_TYPE = 'application/pdf';
+
+// Separate pools, so that an invoice never waits behind a long report.
+const runInvoiceWorker = createWorkerPool<InvoiceRow, Uint8Array>('render-invoice', import.meta.url);
+const runReportWorker = createWorkerPool<ReportContent, Uint8Array>('render-report', import.meta.url);
+
+export async function renderInvoiceInWorker(invoice: InvoiceRow): Promise<Buffer> {
+  return Buffer.from(await runInvoiceWorker(invoice));
+}
+
+export async function renderReportInWorker(content: ReportContent): Promise<Buffer> {
+  return Buffer.from(await runReportWorker(content));
+}

@@ -1,0 +1,1 @@
+export { renderInvoicePdf as default } from './invoice-pdf';

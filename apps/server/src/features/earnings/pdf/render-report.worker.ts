@@ -1,0 +1,1 @@
+export { renderReportPdf as default } from './report-pdf';
