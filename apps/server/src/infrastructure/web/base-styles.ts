@@ -36,6 +36,10 @@ button:active, .button:active { opacity: 0.8; }
 .success { background: var(--successTint); color: var(--success); }
 .warning { background: var(--warningTint); color: var(--warning); }
 .danger { background: var(--dangerTint); color: var(--danger); }
+.icon { display: inline-flex; flex: none; width: 1em; height: 1em; }
+.icon svg { width: 100%; }
+.legal-links { display: flex; flex-wrap: wrap; gap: 0 20px; }
+.legal-links a { padding: 13px 0; color: inherit; }
 table { width: 100%; border-collapse: collapse; }
 th, td { padding: 10px 12px 10px 0; text-align: left; }
 th { color: var(--textSecondary); font-size: 13px; }

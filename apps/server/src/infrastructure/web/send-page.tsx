@@ -2,9 +2,11 @@ import type { FastifyReply } from 'fastify';
 import type { ComponentChildren } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 import { BASE_STYLES } from './base-styles';
+import { APP_ICON_URL } from './icons';
 
 // No page runs a script or loads anything from another origin.
-const CONTENT_SECURITY_POLICY = "default-src 'self'; script-src 'none'; style-src 'unsafe-inline'; base-uri 'none'";
+const CONTENT_SECURITY_POLICY =
+  "default-src 'self'; img-src 'self' data:; script-src 'none'; style-src 'unsafe-inline'; base-uri 'none'";
 
 interface Page {
   title: string;
@@ -29,6 +31,7 @@ export function sendPage(
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="referrer" content="same-origin" />
         <title>{title}</title>
+        <link rel="icon" href={APP_ICON_URL} />
         {head}
         <style dangerouslySetInnerHTML={{ __html: BASE_STYLES + styles }} />
       </head>
