@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { runEntryPoint, waitForStopSignal } from '../src/entry-point';
+import { loadDemoData } from './demo/load-demo-data';
 import { createDevContext } from './dev-context';
 import { startDevServer } from './dev-server';
 import { DEMO_EMAILS, readDevSettings } from './dev-settings';
@@ -7,6 +8,9 @@ import { DEMO_EMAILS, readDevSettings } from './dev-settings';
 async function main(): Promise<void> {
   const { values: flags } = parseArgs({ options: { 'no-demo-data': { type: 'boolean' } } });
   const context = await createDevContext(readDevSettings(process.env));
+  // Listening from here on keeps Ctrl-C from leaving the demo data half loaded.
+  const stopSignal = waitForStopSignal();
+  if (!flags['no-demo-data']) await loadDemoData(context);
   const server = await startDevServer(context);
 
   const origin = `http://localhost:${server.port}`;
@@ -15,7 +19,7 @@ async function main(): Promise<void> {
   );
   if (!flags['no-demo-data']) console.log(`Demo accounts: ${Object.values(DEMO_EMAILS).join(', ')}`);
 
-  await waitForStopSignal();
+  await stopSignal;
   await server.stopServer();
 }
 
