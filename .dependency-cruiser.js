@@ -7,8 +7,8 @@ const FEATURE_LEVELS = [
   ['auth', 'availability'],
   ['creators', 'requests'],
   ['account', 'avatars', 'events', 'checkout', 'settlement', 'replies', 'calls', 'discovery', 'earnings', 'promotion'],
-  ['moderation', 'account-deletion', 'retention'],
-  ['operator'],
+  ['moderation'],
+  ['account-deletion', 'retention', 'operator'],
 ];
 
 const featureLevelRules = FEATURE_LEVELS.map((features, index) => ({

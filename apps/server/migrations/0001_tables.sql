@@ -397,7 +397,10 @@ CREATE INDEX "requests_creator_calls_index" ON "requests" USING btree ("creator_
 CREATE INDEX "requests_inbox_index" ON "requests" USING btree ("creator_id","expires_at","id") WHERE status = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "requests_booked_slot_index" ON "requests" USING btree ("creator_id","call_start") WHERE status = 'scheduled';--> statement-breakpoint
 CREATE INDEX "requests_pending_index" ON "requests" USING btree ("id","expires_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "requests_expiry_index" ON "requests" USING btree ("expires_at","creator_id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "requests_payment_failed_index" ON "requests" USING btree ("created_at","id") WHERE refund_reason = 'payment_failed';--> statement-breakpoint
 CREATE INDEX "requests_scheduled_index" ON "requests" USING btree ("call_start") WHERE status = 'scheduled';--> statement-breakpoint
 CREATE INDEX "requests_unsettled_index" ON "requests" USING btree ("id") WHERE unsettled_since is not null;--> statement-breakpoint
 CREATE INDEX "requests_card_declined_index" ON "requests" USING btree ("id") WHERE card_declined_at is not null;--> statement-breakpoint
-CREATE INDEX "requests_undeleted_body_index" ON "requests" USING btree ("created_at") WHERE body is not null;
+CREATE INDEX "requests_undeleted_body_index" ON "requests" USING btree ("created_at") WHERE body is not null;--> statement-breakpoint
+CREATE INDEX "users_suspended_at_id_index" ON "users" USING btree ("suspended_at","id") WHERE suspended_at is not null;

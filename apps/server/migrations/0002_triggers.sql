@@ -9,6 +9,9 @@ FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
 CREATE TRIGGER invoices_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON invoices
 FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
 --> statement-breakpoint
+CREATE TRIGGER audit_entries_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_entries
+FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
+--> statement-breakpoint
 -- A capture or void draws on its attempt's hold, and a refund on its capture.
 CREATE FUNCTION check_ledger_balance() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE

@@ -2,7 +2,7 @@ import { APP_SCHEME } from '@reach/contracts/brand';
 import { z } from 'zod';
 import { StartupError } from './entry-point';
 
-const commaSeparatedListSchema = z
+export const commaSeparatedListSchema = z
   .string()
   .default('')
   .transform((text) =>

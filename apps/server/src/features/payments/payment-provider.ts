@@ -60,3 +60,13 @@ export interface CardTokenizer {
   /** Returns undefined until a card has been entered. */
   getSavedCard(setupRef: string): Promise<SavedCard | undefined>;
 }
+
+export interface PaymentProvider {
+  paymentGateway: PaymentGateway;
+  cardTokenizer: CardTokenizer;
+}
+
+/** The exports of the module that `PAYMENT_PROVIDER_MODULE` names. */
+export interface PaymentProviderModule {
+  createPaymentProvider(environment: NodeJS.ProcessEnv): PaymentProvider | Promise<PaymentProvider>;
+}

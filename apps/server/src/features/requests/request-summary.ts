@@ -1,12 +1,13 @@
 import { addDuration, DAY_MS } from '@reach/contracts/durations';
 import type { RequestSummary } from '@reach/contracts/requests';
 import type { Role, User } from '@reach/contracts/users';
-import { and, count, eq, exists, gt, isNotNull, isNull, lte, min, or, sql } from 'drizzle-orm';
+import { and, count, eq, gt, isNull, lte, min, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { getOnlyRow } from '../../infrastructure/database/database';
 import { definePreparedQuery } from '../../infrastructure/database/prepared-query';
 import { replies } from '../../infrastructure/database/schema/replies';
 import { isActiveDm, isScheduledCall, requests } from '../../infrastructure/database/schema/requests';
+import { isActionableRequest } from '../notifications/badge-count';
 import { PARTY_COLUMNS } from './request-view';
 
 const EXPIRING_REPLY_WINDOW_MS = 7 * DAY_MS;
@@ -16,12 +17,6 @@ const getSummaryQuery = definePreparedQuery((executor, { role }: { role: Role })
   const now = sql.placeholder('now');
   const isOwnRequest = eq(PARTY_COLUMNS[role], userId);
   const isStoredReply = and(isNull(replies.removedAt), gt(replies.deleteAt, now));
-  const hasUnplayedReply = exists(
-    executor
-      .select()
-      .from(replies)
-      .where(and(eq(replies.requestId, requests.id), isStoredReply, isNull(replies.playedAt))),
-  );
 
   return executor
     .select({
@@ -31,11 +26,7 @@ const getSummaryQuery = definePreparedQuery((executor, { role }: { role: Role })
       scheduledCallCount: executor.$count(requests, and(isOwnRequest, isScheduledCall)),
       actionableRequestCount: executor.$count(
         requests,
-        and(
-          eq(requests.seekerId, userId),
-          isNull(requests.refundReason),
-          or(isNotNull(requests.cardDeclinedAt), hasUnplayedReply),
-        ),
+        and(eq(requests.seekerId, userId), isActionableRequest(executor, now)),
       ),
       expiringReplyCount: executor.$count(
         replies,

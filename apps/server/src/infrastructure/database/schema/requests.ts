@@ -64,6 +64,12 @@ export const requests = pgTable(
     index('requests_pending_index')
       .on(table.id, table.expiresAt)
       .where(sql`status = 'pending'`),
+    index('requests_expiry_index')
+      .on(table.expiresAt, table.creatorId)
+      .where(sql`status = 'pending'`),
+    index('requests_payment_failed_index')
+      .on(table.createdAt, table.id)
+      .where(sql`refund_reason = 'payment_failed'`),
     index('requests_scheduled_index')
       .on(table.callStart)
       .where(sql`status = 'scheduled'`),
