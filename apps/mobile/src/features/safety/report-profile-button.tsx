@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 
 import { useApiClient } from '../../api/hooks';
-import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
 import { PROFILE_REPORT_REASONS } from './report-reasons';
 import { ReportSheet } from './report-sheet';
 
@@ -12,12 +12,13 @@ interface ReportProfileButtonProps {
   displayName: string;
 }
 
+/** The flag button over a Creator's photo. */
 export function ReportProfileButton({ handle, displayName }: ReportProfileButtonProps): ReactNode {
   const apiClient = useApiClient();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <Button icon={Flag} label="Report profile" variant="text" isCompact onPress={() => setIsSheetOpen(true)} />
+      <IconButton icon={Flag} label="Report profile" variant="media" onPress={() => setIsSheetOpen(true)} />
       <ReportSheet
         isOpen={isSheetOpen}
         title="Report this profile"

@@ -4,12 +4,25 @@ import type { ServerContext } from '../../context';
 import { runTransaction, type Transaction } from '../../infrastructure/database/database';
 import { blocks } from '../../infrastructure/database/schema/moderation';
 import { requests, type RequestRow } from '../../infrastructure/database/schema/requests';
+import { advanceCall, completeCallOnCreatorBlock } from '../calls/call-lifecycle';
 import { cancelOpenRequests, isCancellableCall, lockOpenRequests } from '../requests/end-open-requests';
 import { getRequest, transitionRequest } from '../requests/request-store';
 import { lockParties } from '../users/users';
+import { insertReport } from './reports';
 
-/** A decline, rather than a status of its own, so that the request does not reveal the block to the Seeker. */
+const BLOCKED_DURING_CALL_REASON = 'Blocked during a call\nThis report was filed automatically.';
+
 async function endBlockedSeekerRequest(transaction: Transaction, request: RequestRow, now: Date): Promise<void> {
+  // A call that was already over keeps the outcome that it had before the block.
+  const isCallOver = request.type === 'call' && (await advanceCall(transaction, request, now)) === null;
+  if (isCallOver) return;
+
+  if (await completeCallOnCreatorBlock(transaction, request, now)) {
+    const { id: requestId, creatorId: reporterId, seekerId: reportedUserId } = request;
+    await insertReport(transaction, { requestId, reporterId, reportedUserId, reason: BLOCKED_DURING_CALL_REASON }, now);
+    return;
+  }
+  // An ordinary decline, so that the request does not reveal the block to the Seeker.
   await transitionRequest(transaction, request, { status: 'declined', refundReason: 'declined' }, now);
 }
 

@@ -1,3 +1,6 @@
 import type { Feature } from '../../context';
+import { deleteExpiredContent } from './delete-expired-content';
 
-export const retentionFeature: Feature = {};
+export const retentionFeature: Feature = {
+  scheduledJobs: { 'delete-expired-content': deleteExpiredContent },
+};

@@ -1,0 +1,55 @@
+import { APP_NAME } from '@reach/contracts/brand';
+import { HTTP_STATUS_BY_ERROR_CODE, type ApiError } from '@reach/contracts/errors';
+import type { FastifyError, FastifyReply } from 'fastify';
+import type { ComponentChildren } from 'preact';
+import { toApiError } from '../http/error-handler';
+import { sendPage } from './send-page';
+
+const SITE_STYLES = `
+.wordmark { justify-self: start; padding: 9px 0; font: 700 22px/26px Heading, system-ui, sans-serif; text-decoration: none; }
+main h2 { margin-top: 12px; }
+main ul { display: grid; gap: 8px; padding-left: 20px; }
+footer { display: flex; flex-wrap: wrap; gap: 0 20px; margin-top: 24px; border-top: 1px solid var(--border); }
+footer a { padding: 13px 0; color: inherit; }
+`;
+
+/** Sends a one-column page with the wordmark, `title` as its heading, and links to the legal pages. */
+export function sendSitePage(reply: FastifyReply, title: string, content: ComponentChildren): FastifyReply {
+  return sendPage(reply, {
+    title: `${title} · ${APP_NAME}`,
+    styles: SITE_STYLES,
+    content: (
+      <main>
+        <a class="wordmark" href="/support">
+          {APP_NAME}
+        </a>
+        <h1>{title}</h1>
+        {content}
+        <footer class="caption">
+          <a href="/terms">Terms</a>
+          <a href="/privacy">Privacy</a>
+          <a href="/support">Support</a>
+        </footer>
+      </main>
+    ),
+  });
+}
+
+/** The counterpart of `sendError` for routes that a browser opens. */
+export function sendErrorPage(reply: FastifyReply, error: FastifyError | ApiError, returnPath: string): FastifyReply {
+  const { code, message, details } = toApiError(error);
+  if (code === 'internal_error') reply.log.error({ err: error }, 'Request failed');
+  const [fieldMessage] = Object.values(details.fields ?? {});
+  return sendSitePage(
+    reply.code(HTTP_STATUS_BY_ERROR_CODE[code]),
+    "That didn't work",
+    <>
+      <p class="notice danger" role="alert">
+        {fieldMessage ?? message}
+      </p>
+      <a class="button secondary" href={returnPath}>
+        Go back
+      </a>
+    </>,
+  );
+}
