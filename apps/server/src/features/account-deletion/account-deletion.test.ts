@@ -1,0 +1,330 @@
+import { eq, sql } from 'drizzle-orm';
+import { describe, expect, test } from 'vitest';
+import { runDueJobs, runQueuedJobs } from '../../../dev/run-jobs';
+import { callApi, fetchResult } from '../../../test/api-client';
+import { createCallAtMinute } from '../../../test/call-factories';
+import { openEventSocket } from '../../../test/event-socket';
+import {
+  createAccount,
+  createCreator,
+  createPendingDm,
+  createScheduledCall,
+  createSeeker,
+  listHoldStatuses,
+  markDelivered,
+  reloadRequest,
+  submitRequest,
+  VALID_ABN,
+} from '../../../test/factories';
+import { createAnsweredDm, playReply, uploadAvatar } from '../../../test/reply-factories';
+import { checkReplyFiles, findTablesContaining } from '../../../test/stored-data';
+import { createTestContext } from '../../../test/test-context';
+import { verifyEmail, WebClient } from '../../../test/web-client';
+import { runTransaction } from '../../infrastructure/database/database';
+import { creatorProfiles } from '../../infrastructure/database/schema/creators';
+import { paymentMethods } from '../../infrastructure/database/schema/payments';
+import { createSession } from '../auth/sessions';
+import { recordPayout } from '../earnings/payouts';
+
+const context = await createTestContext();
+
+async function deleteAccount(account) {
+  await runQueuedJobs(context);
+  await fetchResult(context, account, 'DELETE /v1/me');
+  await runQueuedJobs(context);
+}
+
+async function createPlayedReply() {
+  const request = await createAnsweredDm(context);
+  await playReply(context, request);
+  return request;
+}
+
+function countCards(seeker) {
+  return context.database.$count(paymentMethods, eq(paymentMethods.seekerId, seeker.id));
+}
+
+async function hasPayoutDetails(creator) {
+  const [profile] = await context.database.select().from(creatorProfiles).where(eq(creatorProfiles.userId, creator.id));
+  return profile.payoutRef !== null;
+}
+
+describe('deleting an account', () => {
+  test('revokes the token of another device', async () => {
+    const seeker = await createSeeker(context);
+    const otherDevice = await createSession(context, seeker.email);
+
+    await deleteAccount(seeker);
+
+    expect((await callApi(context, otherDevice, 'GET /v1/me')).status).toBe(401);
+  });
+
+  test('closes its event socket', async () => {
+    const seeker = await createSeeker(context);
+    const { closeCode } = await openEventSocket(context, seeker);
+
+    await deleteAccount(seeker);
+
+    expect(await closeCode).toBe(4401);
+  });
+
+  test('lets the email address sign up again, without the old requests', async () => {
+    const { seeker } = await createPendingDm(context);
+    await deleteAccount(seeker);
+    const session = await createSession(context, seeker.email);
+
+    await fetchResult(context, session, 'POST /v1/me', { role: 'seeker', displayName: 'back', hasAcceptedTerms: true });
+
+    expect((await fetchResult(context, session, 'GET /v1/requests')).items).toEqual([]);
+  });
+
+  test('works for a Creator who has not completed onboarding', async () => {
+    const creator = await createAccount(context, 'creator', 'Mia Runs');
+
+    await deleteAccount(creator);
+
+    expect(await findTablesContaining(context, creator.id)).toEqual(['users']);
+  });
+
+  test('voids the hold of a checkout that is in flight', async () => {
+    const parties = { seeker: await createSeeker(context), creator: await createCreator(context) };
+    context.paymentGateway.runBeforeNextResponse(() => deleteAccount(parties.creator));
+
+    await submitRequest(context, parties);
+    await runQueuedJobs(context);
+
+    expect(await listHoldStatuses(context, parties.seeker)).toEqual(['voided']);
+  });
+
+  test('is completed by the daily job if the queued job is lost', async () => {
+    const request = await createAnsweredDm(context);
+    await runQueuedJobs(context);
+    await fetchResult(context, request.creator, 'DELETE /v1/me');
+    await context.database.execute(sql`select graphile_worker.remove_job(key) from graphile_worker.jobs`);
+
+    await runDueJobs(context, ['delete-expired-content']);
+
+    expect(await checkReplyFiles(context, request.id)).toEqual({ hasVideo: false, hasPoster: false });
+  });
+});
+
+describe("deleting a Seeker's account", () => {
+  test('leaves the email address, display name and message in no table', async () => {
+    const seeker = await createSeeker(context, { displayName: 'wombat fan' });
+    await createPendingDm(context, { seeker, body: 'Have you met a wombat' });
+
+    await deleteAccount(seeker);
+
+    expect(await findTablesContaining(context, seeker.email)).toEqual([]);
+    expect(await findTablesContaining(context, 'wombat')).toEqual([]);
+  });
+
+  test('refunds a pending DM and a call that is two days away', async () => {
+    const { seeker } = await createScheduledCall(context);
+    await createPendingDm(context, { seeker });
+
+    await deleteAccount(seeker);
+
+    expect(await listHoldStatuses(context, seeker)).toEqual(['voided', 'voided']);
+  });
+
+  test('leaves a call that is under 24 hours away booked', async () => {
+    const request = await createCallAtMinute(context, -60);
+
+    await deleteAccount(request.seeker);
+
+    expect(await fetchResult(context, request.creator, `GET /v1/requests/${request.id}`)).toMatchObject({
+      status: 'scheduled',
+      seeker: { displayName: 'Deleted account' },
+    });
+  });
+
+  test('does not refund an unplayed reply', async () => {
+    const { seeker } = await createAnsweredDm(context);
+
+    await deleteAccount(seeker);
+
+    expect(await listHoldStatuses(context, seeker)).toEqual(['captured']);
+  });
+
+  test('deletes an unused card at once', async () => {
+    const seeker = await createSeeker(context);
+
+    await deleteAccount(seeker);
+
+    expect(await countCards(seeker)).toBe(0);
+  });
+
+  test('keeps the card of a call that is still booked', async () => {
+    const { seeker } = await createCallAtMinute(context, -60);
+
+    await deleteAccount(seeker);
+
+    expect(await countCards(seeker)).toBe(1);
+  });
+
+  test('deletes that card once the call is paid', async () => {
+    const request = await createCallAtMinute(context, -60);
+    await deleteAccount(request.seeker);
+    await markDelivered(context, request);
+
+    await runDueJobs(context, ['delete-expired-content']);
+
+    expect(await countCards(request.seeker)).toBe(0);
+  });
+});
+
+describe("deleting a Creator's account", () => {
+  test('leaves the names, bio and ABN in no table when nothing was invoiced', async () => {
+    const creator = await createCreator(context, {
+      displayName: 'quokka coach',
+      bio: 'I train quokkas',
+      sellerLegalName: 'quokka holdings',
+      gstRegistered: true,
+      gstNumber: VALID_ABN,
+    });
+    await createPendingDm(context, { creator });
+
+    await deleteAccount(creator);
+    await runDueJobs(context, ['delete-expired-content']);
+
+    expect(await findTablesContaining(context, 'quokka')).toEqual([]);
+    expect(await findTablesContaining(context, VALID_ABN)).toEqual([]);
+  });
+
+  test('deletes the avatar', async () => {
+    const creator = await createCreator(context);
+    const avatarUrl = await uploadAvatar(context, creator);
+
+    await deleteAccount(creator);
+
+    expect((await fetch(avatarUrl, { method: 'HEAD' })).status).toBe(404);
+  });
+
+  test('deletes the files of a played reply', async () => {
+    const request = await createPlayedReply();
+
+    await deleteAccount(request.creator);
+
+    expect(await checkReplyFiles(context, request.id)).toEqual({ hasVideo: false, hasPoster: false });
+  });
+
+  test('refunds a call that starts in an hour', async () => {
+    const request = await createCallAtMinute(context, -60);
+
+    await deleteAccount(request.creator);
+
+    expect((await reloadRequest(context, request)).status).toBe('refunded');
+  });
+
+  test('refunds a reply that was never played', async () => {
+    const request = await createAnsweredDm(context);
+
+    await deleteAccount(request.creator);
+
+    expect(await reloadRequest(context, request)).toMatchObject({ paymentStatus: 'refunded', refundAmount: 5000 });
+  });
+
+  test('does not refund a played reply', async () => {
+    const request = await createPlayedReply();
+
+    await deleteAccount(request.creator);
+
+    expect((await reloadRequest(context, request)).paymentStatus).toBe('captured');
+  });
+
+  test('does not refund a reply that expired unplayed before the deletion', async () => {
+    const request = await createAnsweredDm(context);
+    await runQueuedJobs(context);
+    context.clock.advanceTime({ days: 60 });
+
+    await deleteAccount(request.creator);
+
+    expect((await reloadRequest(context, request)).paymentStatus).toBe('captured');
+  });
+
+  test('never reassigns the handle', async () => {
+    await deleteAccount(await createCreator(context, { handle: 'retired' }));
+
+    const response = await callApi(context, await createCreator(context), 'PATCH /v1/me/creator-profile', {
+      handle: 'retired',
+    });
+
+    expect(response.body.error.code).toBe('handle_taken');
+  });
+
+  test('keeps the payout details while money is owed', async () => {
+    const { creator } = await createPlayedReply();
+    await deleteAccount(creator);
+
+    await runDueJobs(context, ['delete-expired-content']);
+
+    expect(await hasPayoutDetails(creator)).toBe(true);
+  });
+
+  test('erases the payout details after the last payout', async () => {
+    const { creator } = await createPlayedReply();
+    await deleteAccount(creator);
+    const payout = {
+      id: crypto.randomUUID(),
+      creatorId: creator.id,
+      amount: 5000,
+      reference: 'Final',
+      paidAt: context.clock.getNow(),
+    };
+    await runTransaction(context.database, (transaction) => recordPayout(transaction, payout));
+
+    await runDueJobs(context, ['delete-expired-content']);
+
+    expect(await hasPayoutDetails(creator)).toBe(false);
+  });
+});
+
+describe('the web page', () => {
+  test('deletes the account of an address typed with capitals and spaces', async () => {
+    const seeker = await createSeeker(context);
+
+    const page = await verifyEmail(
+      context,
+      new WebClient(context),
+      '/delete-account',
+      ` ${seeker.email.toUpperCase()} `,
+    );
+
+    expect(page.text).toContain('Your account has been deleted');
+    expect((await callApi(context, seeker, 'GET /v1/me')).status).toBe(401);
+  });
+
+  test('deletes nothing with the code of another address', async () => {
+    const seeker = await createSeeker(context);
+    const client = new WebClient(context);
+    await client.submitForm('/delete-account', { email: 'other@example.com' });
+    const code = context.mailer.getLatestCode('other@example.com');
+
+    const page = await client.submitForm('/delete-account/code', { email: seeker.email, code });
+
+    expect(page.status).toBe(400);
+    expect((await callApi(context, seeker, 'GET /v1/me')).status).toBe(200);
+  });
+
+  test('says so when a verified address has no account', async () => {
+    const page = await verifyEmail(context, new WebClient(context), '/delete-account', 'nobody@example.com');
+
+    expect(page.text).toContain('There is no account for nobody@example.com');
+  });
+
+  test('shows an invalid address again with its error', async () => {
+    const client = new WebClient(context);
+
+    const page = await client.submitForm('/delete-account', { email: 'mia@example' });
+
+    expect(page.text).toContain('Enter a valid email address');
+    expect(client.getFieldValue('email')).toBe('mia@example');
+  });
+
+  test.each(['/terms', '/privacy', '/support'])('is linked from %s', async (path) => {
+    const page = await new WebClient(context).openPage(path);
+
+    expect(page.source).toContain('href="/delete-account"');
+  });
+});
