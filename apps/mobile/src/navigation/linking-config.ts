@@ -32,6 +32,7 @@ export const LINKING_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
     CallRoom: 'requests/:requestId/call',
     MyReplies: 'replies',
     EarningsReport: 'earnings/report',
+    Payouts: 'earnings/payouts',
     Invoice: 'invoices/:invoiceId',
     ConnectTools: 'connect-tools',
     Account: 'settings/account',

@@ -16,6 +16,7 @@ import { ComposeDmScreen } from '../features/checkout/compose-dm-screen';
 import { ProfileScreen } from '../features/discovery/profile-screen';
 import { EarningsReportScreen } from '../features/earnings/earnings-report-screen';
 import { InvoiceScreen } from '../features/earnings/invoice-screen';
+import { PayoutsScreen } from '../features/earnings/payouts-screen';
 import { NotificationListener } from '../features/notifications/notification-listener';
 import { NotificationSettingsScreen } from '../features/notifications/notification-settings-screen';
 import { OnboardingScreen } from '../features/onboarding/onboarding-screen';
@@ -98,6 +99,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="RecordReply" component={RecordReplyScreen} options={SLIDE_UP_OPTIONS} />
           <Stack.Screen name="MyReplies" component={MyRepliesScreen} />
           <Stack.Screen name="EarningsReport" component={EarningsReportScreen} />
+          <Stack.Screen name="Payouts" component={PayoutsScreen} />
           <Stack.Screen name="Invoice" component={InvoiceScreen} />
           <Stack.Screen name="ConnectTools" component={ConnectToolsScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />

@@ -42,7 +42,8 @@ export type RootStackParamList = {
 
   RecordReply: { requestId: string };
   MyReplies: undefined;
-  EarningsReport: undefined;
+  EarningsReport: { month?: string } | undefined;
+  Payouts: undefined;
   Invoice: { invoiceId: string; number: string };
   ConnectTools: undefined;
   Account: undefined;

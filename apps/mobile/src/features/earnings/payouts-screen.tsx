@@ -1,0 +1,73 @@
+import { getEarningsEndpoint, listPayoutsEndpoint, type Earnings, type Payout } from '@reach/contracts/earnings';
+import { formatAmount } from '@reach/contracts/money';
+import Landmark from 'lucide-react-native/icons/landmark';
+import type { ReactNode } from 'react';
+
+import { useApiPagedQuery, useApiQuery } from '../../api/hooks';
+import { useOwnProfileQuery } from '../../api/own-profile-query';
+import { formatFullDate } from '../../format/dates';
+import { CompactHeader } from '../../ui/compact-header';
+import { EmptyState } from '../../ui/empty-state';
+import { InfoLine } from '../../ui/info-line';
+import { ListCard } from '../../ui/list-card';
+import { ListRow } from '../../ui/list-row';
+import { PagedList } from '../../ui/paged-list';
+import { Screen } from '../../ui/screen';
+import { AmountRowsSkeleton } from './earnings-skeletons';
+
+function BalanceSummary({ earnings }: { earnings: Earnings }): ReactNode {
+  const lastDigits = useOwnProfileQuery().data?.payoutLastDigits;
+  const { heldAmount, payableAmount, paidOutAmount } = earnings;
+  return (
+    <>
+      <ListCard>
+        <ListRow title="On hold" subtitle="Yours once you reply or finish the call" value={formatAmount(heldAmount)} />
+        <ListRow
+          title="Owed to you"
+          subtitle={
+            payableAmount < 0 ? 'Refunded after a payout, so it comes off the next one' : 'Goes into your next payout'
+          }
+          value={formatAmount(payableAmount)}
+        />
+        <ListRow title="Paid out" subtitle="Already sent to your bank" value={formatAmount(paidOutAmount)} />
+      </ListCard>
+      {lastDigits ? <InfoLine icon={Landmark}>Payouts go to your account ending in {lastDigits}.</InfoLine> : null}
+    </>
+  );
+}
+
+function renderPayout({ amount, reference, paidAt }: Payout): ReactNode {
+  return (
+    <ListRow
+      title={formatFullDate(paidAt)}
+      subtitle={reference || 'Bank transfer'}
+      icon={Landmark}
+      iconTone="success"
+      value={formatAmount(amount)}
+    />
+  );
+}
+
+export function PayoutsScreen(): ReactNode {
+  const earningsQuery = useApiQuery(getEarningsEndpoint, {});
+  const payoutsQuery = useApiPagedQuery(listPayoutsEndpoint, { query: {} });
+  return (
+    <Screen layout="fixed" header={<CompactHeader title="Payouts" />}>
+      <PagedList
+        isGrouped
+        query={{ ...payoutsQuery, refetch: () => Promise.all([earningsQuery.refetch(), payoutsQuery.refetch()]) }}
+        header={earningsQuery.data && <BalanceSummary earnings={earningsQuery.data} />}
+        renderItem={renderPayout}
+        getKey={(payout) => payout.id}
+        skeleton={<AmountRowsSkeleton />}
+        empty={
+          <EmptyState
+            icon={Landmark}
+            title="No payouts yet"
+            message="We pay what you're owed by bank transfer, and each one shows here. There's nothing you need to do."
+          />
+        }
+      />
+    </Screen>
+  );
+}
