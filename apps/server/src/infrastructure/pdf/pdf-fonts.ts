@@ -1,8 +1,9 @@
-import { openSync, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { create as parseFont, type Font } from 'fontkit';
 import { FALLBACK_FONT_PATHS, FONT_PATHS } from '../fonts';
 
 function openFont(path: string): Font {
-  return openSync(path) as Font;
+  return parseFont(readFileSync(path)) as Font;
 }
 
 export const PDF_FONTS = {
