@@ -1,0 +1,48 @@
+import { DARK_PALETTE, LIGHT_PALETTE } from '@reach/contracts/palette';
+
+export const PAGE_STYLES = `
+.page { position: relative; display: grid; grid-template: auto 1fr auto / minmax(0, 1fr); max-width: 1080px; min-height: 100svh; margin: 0 auto; }
+.page main { grid-row: 2; width: 100%; }
+.page footer { grid-row: 3; justify-content: center; padding-bottom: 12px; }
+.logo { display: flex; align-items: center; gap: 8px; padding: 20px; font: 700 22px/26px Heading, system-ui, sans-serif; }
+.icon-circle { display: grid; place-items: center; width: 44px; height: 44px; border-radius: 50%; background: var(--accentTint); color: var(--accentText); font-size: 20px; }
+.stores { display: flex; flex-wrap: wrap; gap: 8px; text-align: center; }
+.stores p { width: 100%; }
+.stores a { flex: 1; }
+
+.not-found { align-content: center; max-width: 420px; text-align: center; }
+.not-found .icon-circle { justify-self: center; width: 88px; height: 88px; font: 700 40px/1 Heading, system-ui, sans-serif; }
+
+.profile main { max-width: none; }
+.portrait { position: relative; display: grid; place-items: center; overflow: hidden; color: ${LIGHT_PALETTE.text}; font: 700 140px/1 Heading, system-ui, sans-serif; }
+.portrait img { position: absolute; width: 100%; height: 100%; object-fit: cover; object-position: 50% 25%; font-size: 15px; }
+.details { position: relative; display: flex; flex-direction: column; gap: 14px; }
+.verified { margin-left: 8px; color: var(--accentText); font-size: 24px; }
+.bio { white-space: pre-line; }
+.badge { display: inline-flex; align-items: center; gap: 5px; }
+.offer { display: grid; grid-template-columns: auto 1fr auto; align-items: center; gap: 12px; }
+.offer + .offer { padding-top: 12px; border-top: 1px solid var(--border); }
+.offer h2 { font: 700 16px/22px Body, system-ui, sans-serif; }
+.disabled .icon-circle { background: var(--surfaceRaised); color: var(--textSecondary); }
+.price { font: 700 20px/26px Heading, system-ui, sans-serif; }
+.info-line { display: flex; gap: 10px; }
+.info-line .icon { color: var(--success); font-size: 18px; }
+.primary-action { display: grid; }
+
+@media (max-width: 719.98px) {
+  .profile .logo { position: absolute; top: 16px; left: 16px; z-index: 1; padding: 6px 14px 6px 6px; border-radius: 14px; background: ${DARK_PALETTE.background}CC; color: #FFF; font-size: 18px; }
+  .profile main { align-content: start; gap: 0; padding: 0; }
+  .portrait { height: min(92vw, 460px); }
+  .details { margin-top: -28px; padding: 22px 20px 8px; border-radius: 28px 28px 0 0; background: var(--background); }
+  .primary-action { position: sticky; bottom: 0; margin: -8px -20px; padding: 12px 20px; background: var(--background); }
+}
+
+@media (min-width: 720px) {
+  .logo { padding: 28px 40px; }
+  .profile main { grid-template-columns: repeat(2, minmax(0, 1fr)); align-content: center; align-items: center; gap: 5%; padding: 0 40px 32px; }
+  .portrait { aspect-ratio: 0.88; border-radius: 32px; font-size: 200px; }
+  .details { gap: 16px; }
+  .details h1 { margin-bottom: 6px; font-size: 44px; line-height: 46px; letter-spacing: -1px; }
+  .bio { font-size: 17px; line-height: 26px; }
+}
+`;

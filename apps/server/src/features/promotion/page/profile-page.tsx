@@ -1,0 +1,122 @@
+import { AVATAR_SIZES, getInitial, getSizedAvatarUrl } from '@reach/contracts/avatars';
+import { CATEGORY_LABELS, type CreatorSummary } from '@reach/contracts/creators';
+import { formatReplyTime } from '@reach/contracts/discovery';
+import { formatPrice } from '@reach/contracts/money';
+import { selectPortraitGradient } from '@reach/contracts/palette';
+import type { VNode } from 'preact';
+import { Icon } from '../../../infrastructure/web/icon';
+import { LegalLinks } from '../../../infrastructure/web/legal-links';
+import type { Settings } from '../../../settings';
+import { OFFER_LABELS, type Offer } from '../offers';
+import { Logo, OpenAppButton, StoreLinks } from './page-parts';
+
+function Portrait({ creator: { avatarUrl, displayName } }: { creator: CreatorSummary }): VNode {
+  const background = `linear-gradient(160deg, ${selectPortraitGradient(displayName).join(', ')})`;
+  return (
+    <div class="portrait" style={{ background }}>
+      {avatarUrl ? (
+        <img
+          src={avatarUrl}
+          srcset={AVATAR_SIZES.map((size) => `${getSizedAvatarUrl(avatarUrl, size)} ${size}w`).join(', ')}
+          sizes="(min-width: 720px) 540px, 100vw"
+          alt={displayName}
+        />
+      ) : (
+        <span aria-hidden="true">{getInitial(displayName)}</span>
+      )}
+    </div>
+  );
+}
+
+function Introduction({ creator }: { creator: CreatorSummary }): VNode {
+  const { typicalReplyMinutes, responseRatePercent } = creator;
+  return (
+    <>
+      <div>
+        <h1>
+          <bdi>{creator.displayName}</bdi>
+          {creator.isVerified && (
+            <span class="verified" role="img" aria-label="Verified">
+              <Icon name="verified" />
+            </span>
+          )}
+        </h1>
+        <p class="muted">{`@${creator.handle} · ${CATEGORY_LABELS[creator.category].singular}`}</p>
+      </div>
+      {creator.bio && (
+        <p class="bio" dir="auto">
+          {creator.bio}
+        </p>
+      )}
+      {responseRatePercent !== null && (
+        <p class="row">
+          {typicalReplyMinutes !== null && (
+            <span class="badge success">
+              <Icon name="zap" />
+              Usually replies in {formatReplyTime(typicalReplyMinutes)}
+            </span>
+          )}
+          <span class="badge">
+            <Icon name="check" />
+            {responseRatePercent}% response
+          </span>
+        </p>
+      )}
+    </>
+  );
+}
+
+function OfferRow({ type, fee, isEnabled, caption }: Offer & { isEnabled: boolean; caption: string }): VNode {
+  const { title, iconName } = OFFER_LABELS[type];
+  return (
+    <div class={isEnabled ? 'offer' : 'offer disabled'}>
+      <div class="icon-circle">
+        <Icon name={iconName} />
+      </div>
+      <div>
+        <h2>{title}</h2>
+        <p class="caption">{isEnabled ? caption : 'Switched off for now'}</p>
+      </div>
+      {isEnabled && <p class="price">{formatPrice(fee)}</p>}
+    </div>
+  );
+}
+
+interface ProfilePageProps {
+  creator: CreatorSummary;
+  isInboxFull: boolean;
+  settings: Settings;
+}
+
+export function ProfilePage({ creator, isInboxFull, settings }: ProfilePageProps): VNode {
+  const dmCaption = isInboxFull ? 'Inbox full. Check back soon' : 'Within 7 days, or you pay nothing';
+  return (
+    <div class="page profile">
+      <Logo />
+      <main>
+        <Portrait creator={creator} />
+        <div class="details">
+          <Introduction creator={creator} />
+          <section class="card" aria-label="Prices">
+            <OfferRow type="dm" fee={creator.dmFee} isEnabled={creator.dmEnabled} caption={dmCaption} />
+            <OfferRow
+              type="call"
+              fee={creator.callFee}
+              isEnabled={creator.callEnabled}
+              caption="One to one, on video"
+            />
+          </section>
+          <p class="info-line caption">
+            <Icon name="shield" />
+            Prices are in {creator.currency}. No answer, no charge. Your contact details are never shared.
+          </p>
+          <div class="primary-action">
+            <OpenAppButton path={`creators/${creator.handle}`} label="Open in the app" />
+          </div>
+          <StoreLinks settings={settings} />
+        </div>
+      </main>
+      <LegalLinks />
+    </div>
+  );
+}
