@@ -59,7 +59,7 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   });
   app.addHook('onResponse', (request, reply, done) => {
     request.log.info(
-      { req: request, statusCode: reply.statusCode, durationMs: reply.elapsedTime },
+      { req: request, statusCode: reply.statusCode, durationMs: Math.round(reply.elapsedTime) },
       'Request completed',
     );
     done();
