@@ -205,6 +205,10 @@ export function createFakeDeviceServices() {
     player: createFakePlayer(),
     recorder: createFakeRecorder(),
     secureStorage: createFakeSecureStorage(),
-    sharing: { shareFile: jest.fn().mockResolvedValue(undefined), shareText: jest.fn().mockResolvedValue(undefined) },
+    sharing: {
+      shareFile: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn().mockResolvedValue(undefined),
+      copyImage: jest.fn().mockResolvedValue(undefined),
+    },
   } satisfies DeviceServices;
 }

@@ -35,6 +35,7 @@ export const LINKING_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
     Payouts: 'earnings/payouts',
     Invoice: 'invoices/:invoiceId',
     ConnectTools: 'connect-tools',
+    Banner: 'connect-tools/banners/:format',
     Account: 'settings/account',
     EditProfile: 'settings/profile',
     Verification: 'settings/verification',

@@ -20,6 +20,7 @@ import { PayoutsScreen } from '../features/earnings/payouts-screen';
 import { NotificationListener } from '../features/notifications/notification-listener';
 import { NotificationSettingsScreen } from '../features/notifications/notification-settings-screen';
 import { OnboardingScreen } from '../features/onboarding/onboarding-screen';
+import { BannerScreen } from '../features/promotion/banner-screen';
 import { ConnectToolsScreen } from '../features/promotion/connect-tools-screen';
 import { MyRepliesScreen } from '../features/replies/my-replies-screen';
 import { RecordReplyScreen } from '../features/replies/record-reply-screen';
@@ -102,6 +103,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Payouts" component={PayoutsScreen} />
           <Stack.Screen name="Invoice" component={InvoiceScreen} />
           <Stack.Screen name="ConnectTools" component={ConnectToolsScreen} />
+          <Stack.Screen name="Banner" component={BannerScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="Verification" component={VerificationScreen} />

@@ -1,3 +1,4 @@
+import type { BannerFormat } from '@reach/contracts/promotion';
 import {
   StackActions,
   useNavigation,
@@ -46,6 +47,7 @@ export type RootStackParamList = {
   Payouts: undefined;
   Invoice: { invoiceId: string; number: string };
   ConnectTools: undefined;
+  Banner: { format: BannerFormat };
   Account: undefined;
   EditProfile: undefined;
   Verification: undefined;

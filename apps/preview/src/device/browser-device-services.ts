@@ -1,6 +1,6 @@
 import type { DeviceServices } from '@reach/mobile/src/device/device-services';
 
-import { saveToDownloads } from './blobs';
+import { readBlob, saveToDownloads } from './blobs';
 import { callMedia } from './call-media';
 import { cardPage } from './card-page';
 import { files } from './files';
@@ -55,5 +55,6 @@ export const browserDeviceServices: DeviceServices = {
     async shareText(text) {
       window.prompt('On a phone this opens the share sheet with:', text);
     },
+    copyImage: ({ uri, mimeType }) => navigator.clipboard.write([new ClipboardItem({ [mimeType]: readBlob(uri) })]),
   },
 };

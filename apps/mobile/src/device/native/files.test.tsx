@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { setImageAsync } from 'expo-clipboard';
 import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
@@ -11,6 +12,7 @@ import { sharing } from './sharing';
 
 const mockFileUris = new Set();
 
+jest.mock('expo-clipboard', () => ({ setImageAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -39,6 +41,7 @@ jest.mock('expo-file-system', () => {
     }
   }
   MockFile.prototype.upload = jest.fn();
+  MockFile.prototype.base64 = jest.fn();
 
   class MockDirectory {
     constructor(...segments) {
@@ -213,6 +216,14 @@ describe('sharing', () => {
     await sharing.shareText('Ask me anything');
 
     expect(Share.share).toHaveBeenCalledWith({ message: 'Ask me anything' });
+  });
+
+  test('copies an image to the clipboard as Base64', async () => {
+    File.prototype.base64.mockResolvedValue('iVBORw0KGgo=');
+
+    await sharing.copyImage({ uri: 'file:///cache/banner.png', mimeType: 'image/png' });
+
+    expect(setImageAsync).toHaveBeenCalledWith('iVBORw0KGgo=');
   });
 });
 

@@ -1,7 +1,68 @@
+import { getPromotionEndpoint } from '@reach/contracts/promotion';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
-import { LargeHeader } from '../../ui/large-header';
+import { useApiQuery } from '../../api/hooks';
+import { useDeviceServices } from '../../device/device-services';
+import { useOpenTab } from '../../navigation/routes';
+import { Button } from '../../ui/button';
+import { CompactHeader } from '../../ui/compact-header';
+import { IconButton } from '../../ui/icon-button';
+import { Notice } from '../../ui/notice';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { SectionHeading } from '../../ui/section-heading';
+import { Skeleton } from '../../ui/skeleton';
+import { BannerThumbnails, BannerThumbnailsSkeleton } from './banner-thumbnails';
+import { PostSection } from './post-section';
+import { ProfileLinkCard } from './profile-link-card';
 
 export function ConnectToolsScreen(): ReactNode {
-  return <LargeHeader title="Connect Tools" />;
+  const { sharing } = useDeviceServices();
+  const promotionQuery = useApiQuery(getPromotionEndpoint, {});
+  const profileUrl = promotionQuery.data?.profileUrl;
+  const shareButton = profileUrl !== undefined && (
+    <IconButton icon={Share} label="Share link" onPress={() => void sharing.shareText(profileUrl)} />
+  );
+
+  return (
+    <Screen header={<CompactHeader title="Connect Tools" trailing={shareButton} />} onRefresh={promotionQuery.refetch}>
+      <QueryView query={promotionQuery} skeleton={<ConnectToolsSkeleton />}>
+        {(promotion) => (
+          <>
+            {!promotion.hasOpenMode && <ModesOffNotice />}
+            <ProfileLinkCard promotion={promotion} />
+            <SectionHeading title="Banners" />
+            <BannerThumbnails banners={promotion.banners} />
+            <PostSection posts={promotion.posts} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ModesOffNotice(): ReactNode {
+  const openTab = useOpenTab();
+  return (
+    <Notice
+      tone="warning"
+      title="DMs and calls are off"
+      message="People who follow your link can't send you a request."
+    >
+      <Button label="Go to Settings" variant="secondary" isCompact onPress={() => openTab('Settings')} />
+    </Notice>
+  );
+}
+
+function ConnectToolsSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={256} />
+      <Skeleton width={96} height={26} />
+      <BannerThumbnailsSkeleton />
+      <Skeleton width={170} height={26} />
+      <Skeleton height={154} />
+    </>
+  );
 }

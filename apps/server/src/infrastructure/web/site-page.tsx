@@ -3,14 +3,14 @@ import { HTTP_STATUS_BY_ERROR_CODE, type ApiError } from '@reach/contracts/error
 import type { FastifyError, FastifyReply } from 'fastify';
 import type { ComponentChildren } from 'preact';
 import { toApiError } from '../http/error-handler';
+import { LegalLinks } from './legal-links';
 import { sendPage } from './send-page';
 
 const SITE_STYLES = `
 .wordmark { justify-self: start; padding: 9px 0; font: 700 22px/26px Heading, system-ui, sans-serif; text-decoration: none; }
 main h2 { margin-top: 12px; }
 main ul { display: grid; gap: 8px; padding-left: 20px; }
-footer { display: flex; flex-wrap: wrap; gap: 0 20px; margin-top: 24px; border-top: 1px solid var(--border); }
-footer a { padding: 13px 0; color: inherit; }
+footer { margin-top: 24px; border-top: 1px solid var(--border); }
 `;
 
 /** Sends a one-column page with the wordmark, `title` as its heading, and links to the legal pages. */
@@ -25,11 +25,7 @@ export function sendSitePage(reply: FastifyReply, title: string, content: Compon
         </a>
         <h1>{title}</h1>
         {content}
-        <footer class="caption">
-          <a href="/terms">Terms</a>
-          <a href="/privacy">Privacy</a>
-          <a href="/support">Support</a>
-        </footer>
+        <LegalLinks />
       </main>
     ),
   });

@@ -1,0 +1,57 @@
+import { getPromotionEndpoint } from '@reach/contracts/promotion';
+import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useApiQuery } from '../../api/hooks';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Skeleton } from '../../ui/skeleton';
+import { createThemedStyles } from '../../ui/theme';
+import { RADII } from '../../ui/tokens';
+
+const THUMBNAIL_RADIUS = 10;
+
+interface PromotionImageProps {
+  url: string;
+  label: string;
+  /** A thumbnail is inside a button, so it has no Retry button of its own. */
+  isThumbnail?: boolean;
+}
+
+/** Fills its parent. A failed image loads again whenever the promotion query is refreshed. */
+export function PromotionImage({ url, label, isThumbnail = false }: PromotionImageProps): ReactNode {
+  const styles = useStyles();
+  const { dataUpdatedAt, refetch } = useApiQuery(getPromotionEndpoint, {}, { refetchOnMount: false });
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [failedDataUpdatedAt, setFailedDataUpdatedAt] = useState<number>();
+  const borderRadius = isThumbnail ? THUMBNAIL_RADIUS : RADII.field;
+
+  if (failedDataUpdatedAt === dataUpdatedAt) {
+    return (
+      <View style={[styles.failure, { borderRadius }]}>
+        <Icon icon={ImageOff} size={22} color="textSecondary" />
+        {!isThumbnail && <Button label="Reload image" variant="text" isCompact onPress={() => void refetch()} />}
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.frame, { borderRadius }]}>
+      {!isLoaded && <Skeleton height="100%" radius={0} />}
+      <Image
+        source={{ uri: url }}
+        accessible={!isThumbnail}
+        accessibilityLabel={label}
+        onLoad={() => setIsLoaded(true)}
+        onError={() => setFailedDataUpdatedAt(dataUpdatedAt)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: { flex: 1, overflow: 'hidden' },
+  failure: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceRaised },
+}));

@@ -1,0 +1,87 @@
+import path from 'node:path';
+import { expect, type Page } from '@playwright/test';
+import { captureScreen } from '../support/capture-screen';
+import { test } from '../support/fixtures';
+
+const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
+const DEMO_CREATOR_EMAIL = 'creator@example.com';
+const LONGEST_PROFILE = {
+  displayName: 'Maximiliana Wolfeschlegelsteinhausen-Montgomery II',
+  bio: 'Marathoner and coach. Ask me about training or race nerves. '.repeat(5).trim(),
+  callEnabled: true,
+  dmFee: 1_000_000,
+  callFee: 1_000_000,
+};
+
+test.use({ hasDemoData: true });
+
+async function captureWithImages(page: Page, visibleText: string, name: string) {
+  await expect(page.getByText(visibleText)).toBeVisible();
+  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+  await captureScreen(page, name);
+}
+
+async function captureWebPage(page: Page, url: string, name: string) {
+  await page.goto(url);
+  await captureScreen(page, name);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.desktop-${colorScheme}.png`) });
+  }
+}
+
+test('Connect Tools', async ({ api, context, openApp }) => {
+  const account = { email: DEMO_CREATOR_EMAIL, handle: 'mia_runs', user: null };
+  const page = await openApp({
+    account: { ...account, user: await api.callRoute(account, 'GET /v1/me') },
+    path: '/connect-tools',
+  });
+  await captureWithImages(page, 'Ready-made post', 'connect-tools');
+
+  await page.getByRole('button', { name: 'Open Story banner' }).click();
+  await captureWithImages(page, '1080 × 1920', 'banner-story');
+  await page.getByRole('tab', { name: 'Post' }).click();
+  await captureWithImages(page, '1080 × 1080', 'banner-post');
+  await page.getByRole('tab', { name: 'Link card' }).click();
+  await captureWithImages(page, '1200 × 630', 'banner-link-card');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await context.setOffline(true);
+  await expect(page.getByRole('button', { name: 'Save QR code' })).toBeDisabled();
+  await captureScreen(page, 'connect-tools-offline');
+});
+
+test('Connect Tools with the longest values', async ({ api, openApp }) => {
+  const account = await api.createCreator({ ...LONGEST_PROFILE, handle: 'maximiliana_wolfeschlegelstein' });
+  const page = await openApp({ account, path: '/connect-tools' });
+  await captureWithImages(page, 'Ready-made post', 'connect-tools-longest');
+});
+
+test('Connect Tools with both modes off and failed images', async ({ api, context, openApp }) => {
+  await context.route('**/media/promotion/**', (route) => route.abort());
+  const page = await openApp({ account: await api.createCreator({ dmEnabled: false }), path: '/connect-tools' });
+  await captureWithImages(page, 'Reload image', 'connect-tools-modes-off');
+});
+
+test('Connect Tools while loading and after an error', async ({ api, context, openApp }) => {
+  await context.route('**/v1/me/promotion', () => undefined);
+  const page = await openApp({ account: await api.createCreator(), path: '/connect-tools' });
+  await expect(page.getByRole('heading', { name: 'Connect Tools' })).toBeVisible();
+  await captureScreen(page, 'connect-tools-loading');
+
+  await page.route('**/v1/me/promotion', (route) => route.abort());
+  await page.reload();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'connect-tools-error');
+});
+
+test('public profile page', async ({ api, page }) => {
+  await api.createCreator({ ...LONGEST_PROFILE, handle: 'wolfeschlegelstein_maximiliana' });
+  await api.createCreator({ displayName: 'Александра 🏃', handle: 'sasha', bio: 'I write <b>HTML</b>.' });
+
+  await captureWebPage(page, `${api.apiUrl}/@mia_runs`, 'web-profile');
+  await captureWebPage(page, `${api.apiUrl}/@wolfeschlegelstein_maximiliana`, 'web-profile-longest');
+  await captureWebPage(page, `${api.apiUrl}/@sasha`, 'web-profile-calls-off');
+  await captureWebPage(page, `${api.apiUrl}/@nobody`, 'web-profile-not-found');
+});
