@@ -192,7 +192,8 @@ export class CallConnection {
 
   private publishState(): void {
     const status = this.getStatus();
-    if (status === 'retrying') {
+    // Media does not pass through the API server, so an outage there is no reason to end a working call.
+    if (status === 'retrying' && this.mediaStatus !== 'connected') {
       this.retryTimeout ??= setTimeout(() => this.abortCall('failed'), RETRY_PERIOD_MS);
     } else {
       clearTimeout(this.retryTimeout);
