@@ -27,6 +27,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'relay', testDir: 'e2e/relay', testMatch: '*.relay.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.screenshots.ts', use: { deviceScaleFactor: 2 } },
   ],
 });

@@ -10,6 +10,13 @@ import { getServerDirectory } from './server-directory';
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/postgres';
 const READY_LINE_PATTERN = /API ready at \S+:(\d+)\n/;
 
+interface DevServerOptions {
+  hasDemoData?: boolean;
+  /** Relative to `apps/server`. */
+  entryPath?: string;
+  environment?: Record<string, string>;
+}
+
 export interface DevServer {
   apiUrl: string;
   /** Ends the process, and deletes its database and media directory. */
@@ -49,14 +56,19 @@ function waitForApiUrl(serverProcess: ChildProcessWithoutNullStreams): Promise<s
 }
 
 /** Starts the dev server on an ephemeral port of 127.0.0.1, with a new database and media directory. */
-export async function startDevServer({ hasDemoData = false } = {}): Promise<DevServer> {
+export async function startDevServer({
+  hasDemoData = false,
+  entryPath = 'dev/main.ts',
+  environment,
+}: DevServerOptions = {}): Promise<DevServer> {
   const databaseName = `app_test_${randomBytes(8).toString('hex')}`;
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'app-test-media-'));
   const flags = hasDemoData ? [] : ['--no-demo-data'];
-  const serverProcess = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts', ...flags], {
+  const serverProcess = spawn(process.execPath, ['--import', 'tsx', entryPath, ...flags], {
     cwd: getServerDirectory(),
     env: {
       ...process.env,
+      ...environment,
       HOST: '127.0.0.1',
       PORT: '0',
       DATABASE_URL: getDatabaseUrl(databaseName),
