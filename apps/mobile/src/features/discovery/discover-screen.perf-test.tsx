@@ -1,0 +1,53 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { searchCreatorsEndpoint } from '@reach/contracts/discovery';
+import { measureRenders } from 'reassure';
+
+import { getQueryKey } from '../../api/hooks';
+import { SessionContext } from '../../api/session';
+import { UiProvider } from '../../ui/ui-provider';
+import { DiscoverScreen } from './discover-screen';
+
+const CREATORS = Array.from({ length: 100 }, (_, index) => ({
+  handle: `creator_${index}`,
+  displayName: `Creator ${index}`,
+  category: 'athlete',
+  avatarUrl: null,
+  dmEnabled: true,
+  callEnabled: true,
+  dmFee: 5000,
+  callFee: 15000,
+  typicalReplyMinutes: 600,
+}));
+
+const queryClient = new QueryClient({ defaultOptions: { queries: { staleTime: Infinity } } });
+queryClient.setQueryData([...getQueryKey(searchCreatorsEndpoint, { query: {} }), 'pages'], {
+  pages: [{ items: CREATORS, nextCursor: null }],
+  pageParams: [undefined],
+});
+
+function Providers({ children }) {
+  return (
+    <SessionContext value={{}}>
+      <QueryClientProvider client={queryClient}>
+        <UiProvider>
+          <NavigationContainer>{children}</NavigationContainer>
+        </UiProvider>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}
+
+async function typeSearchText() {
+  await screen.findByText('Creator 0');
+  const searchField = screen.getByLabelText('Search creators');
+  for (const text of ['m', 'mi', 'mia', 'mia ', 'mia r', 'mia ru', 'mia run', 'mia runs']) {
+    fireEvent.changeText(searchField, text);
+  }
+  expect(searchField).toHaveDisplayValue('mia runs');
+}
+
+test('Discover: typing 8 characters above 100 results', async () => {
+  await measureRenders(<DiscoverScreen />, { wrapper: Providers, scenario: typeSearchText });
+});
