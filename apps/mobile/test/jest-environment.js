@@ -6,9 +6,16 @@ const { WebSocket } = require('ws');
 /** React Native's environment, plus `global.host`: the parts of Node that the presets replace inside the sandbox. */
 module.exports = class AppEnvironment extends TestEnvironment {
   customExportConditions = ['require', 'react-native'];
+  timeouts = [];
 
   async setup() {
     await super.setup();
+    // A pending timeout, such as that of the query cache's garbage collection, would keep Jest from exiting.
+    this.global.setTimeout = (...timeoutArguments) => {
+      const timeout = setTimeout(...timeoutArguments);
+      this.timeouts.push(timeout);
+      return timeout;
+    };
     this.global.host = {
       fetch,
       WebSocket,
@@ -23,5 +30,6 @@ module.exports = class AppEnvironment extends TestEnvironment {
     await super.teardown();
     const server = await this.serverPromise?.catch(() => undefined);
     await server?.stop();
+    this.timeouts.forEach(clearTimeout);
   }
 };

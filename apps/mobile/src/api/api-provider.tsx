@@ -33,7 +33,11 @@ export function ApiProvider({ apiUrl, children }: ApiProviderProps): ReactNode {
     [isOffline, isRestored, queryClient],
   );
 
-  useEffect(() => void sessionManager.restoreSession(), [sessionManager]);
+  useEffect(() => {
+    void sessionManager.restoreSession();
+    // Android remounts the app in the same runtime when it recreates the activity.
+    return sessionManager.stopCachePersistence;
+  }, [sessionManager]);
   useEffect(() => monitorConnection(apiClient), [apiClient]);
   useEffect(() => (activeUserId ? startLiveUpdates(sessionManager) : undefined), [activeUserId, sessionManager]);
   useEffect(() => {

@@ -30,6 +30,7 @@ export interface SessionManager {
   signOut: () => Promise<void>;
   /** Erases the account's data after the server rejected its token. */
   expireSession: () => void;
+  stopCachePersistence: () => void;
 }
 
 async function eraseDeviceData({ files, notifications, secureStorage }: DeviceServices): Promise<void> {
@@ -53,14 +54,14 @@ export function createSessionManager(apiUrl: string, deviceServices: DeviceServi
     onUnauthenticated: expireSession,
     onSuspended: () => store.setState({ isSuspended: true }),
   });
-  let stopCachePersistence: (() => void) | undefined;
+  let unsubscribePersister: (() => void) | undefined;
 
   function getToken(): string | undefined {
     return store.getState().session?.token;
   }
 
   async function activateSession(session: Session | null): Promise<void> {
-    if (session?.user) stopCachePersistence ??= await startCachePersistence(queryClient, session.user.id);
+    if (session?.user) unsubscribePersister ??= await startCachePersistence(queryClient, session.user.id);
     store.setState({ isRestored: true, session });
   }
 
@@ -85,9 +86,13 @@ export function createSessionManager(apiUrl: string, deviceServices: DeviceServi
     if (session) await saveSession({ ...session, ...changes });
   }
 
+  function stopCachePersistence(): void {
+    unsubscribePersister?.();
+    unsubscribePersister = undefined;
+  }
+
   async function endSession(): Promise<void> {
-    stopCachePersistence?.();
-    stopCachePersistence = undefined;
+    stopCachePersistence();
     store.setState({ session: null, isSuspended: false });
     await queryClient.cancelQueries();
     queryClient.clear();
@@ -116,5 +121,6 @@ export function createSessionManager(apiUrl: string, deviceServices: DeviceServi
     updateSession,
     signOut,
     expireSession,
+    stopCachePersistence,
   };
 }
