@@ -68,9 +68,7 @@ export function CreatorHomeScreen(): ReactNode {
             <QueryView query={profileQuery} skeleton={<Skeleton height={72} />}>
               {(profile) => <ModeCards profile={profile} />}
             </QueryView>
-            {summary.pendingDmCount + summary.scheduledCallCount > 0 && (
-              <PushPermissionPrompt purpose="Never miss a DM or a call" />
-            )}
+            <PushPermissionPrompt purpose="Never miss a DM or a call" />
             <ListCard>
               <ListRow
                 icon={QrCode}

@@ -16,7 +16,7 @@ import { Countdown } from '../requests/countdown';
 export function PendingDmsCard({ summary }: { summary: RequestSummary }): ReactNode {
   const navigation = useStackNavigation();
   const openTab = useOpenTab();
-  const { nextDm } = usePendingDms();
+  const { query, nextDm } = usePendingDms();
 
   function startReplying(): void {
     // With the Inbox below the recorder, sending a reply leads to the next DM.
@@ -55,7 +55,14 @@ export function PendingDmsCard({ summary }: { summary: RequestSummary }): ReactN
           <Countdown deadline={summary.nextDmExpiresAt} />
         </Text>
       </Stack>
-      <Button label="Start replying" icon={Video} variant="inverse" isCompact onPress={startReplying} />
+      <Button
+        label="Start replying"
+        icon={Video}
+        variant="inverse"
+        isCompact
+        isLoading={query.isLoading}
+        onPress={startReplying}
+      />
     </AccentCard>
   );
 }

@@ -11,6 +11,7 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { UploadStatus } from '../replies/upload-status';
+import { arePropsEqual } from '../requests/are-props-equal';
 import { ExpiryBadge } from '../requests/expiry-badge';
 import { PendingDmActions } from '../requests/pending-dm-actions';
 import { getBodyPreview } from '../requests/request-labels';
@@ -50,4 +51,4 @@ export const InboxRow = memo(function InboxRow({ request: cachedRequest, isExpan
       {isPending && isExpanded && <PendingDmActions key={id} request={request} isCompact />}
     </Card>
   );
-});
+}, arePropsEqual);

@@ -23,6 +23,7 @@ function usePushTokenRegistration(): void {
     },
     enabled: usePushPermission().status === 'granted',
     staleTime: DAY_MS,
+    gcTime: Infinity,
   });
 }
 
@@ -53,8 +54,6 @@ function useAppBadge(): void {
     if (!summary) return;
     void notifications.setBadgeCount(role === 'creator' ? summary.pendingDmCount : summary.actionableRequestCount);
   }, [notifications, role, summary]);
-
-  useEffect(() => () => void notifications.setBadgeCount(0), [notifications]);
 }
 
 /** Mounted while a user is signed in. */

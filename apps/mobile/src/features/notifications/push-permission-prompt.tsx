@@ -22,6 +22,7 @@ export function PushPermissionPrompt({ purpose }: { purpose: string }): ReactNod
     queryKey: [storageKey],
     queryFn: async () => (await AsyncStorage.getItem(storageKey)) !== null,
     networkMode: 'always',
+    gcTime: Infinity,
   });
 
   async function dismissPrompt(): Promise<void> {

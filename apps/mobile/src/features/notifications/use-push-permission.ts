@@ -19,6 +19,7 @@ export function usePushPermission(): PushPermission {
     queryKey: PERMISSION_QUERY_KEY,
     queryFn: () => notifications.getPermissionStatus(),
     networkMode: 'always',
+    gcTime: Infinity,
   });
 
   async function requestPermission(): Promise<void> {

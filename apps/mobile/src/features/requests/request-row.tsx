@@ -12,6 +12,7 @@ import { Card } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { arePropsEqual } from './are-props-equal';
 import { Countdown } from './countdown';
 import { getBodyPreview, REFUND_REASON_LABELS } from './request-labels';
 import { getOtherParty } from './request-party';
@@ -69,4 +70,4 @@ export const RequestRow = memo(function RequestRow(props: { request: PaidRequest
       </Row>
     </Card>
   );
-});
+}, arePropsEqual);

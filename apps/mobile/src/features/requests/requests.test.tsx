@@ -1,0 +1,176 @@
+import { DAY_MS, HOUR_MS } from '@reach/contracts/durations';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildRequest } from '../../../test/build-request';
+import { network } from '../../../test/network';
+import { api, renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/user-actions';
+import { describeOutcome } from './request-outcome';
+
+beforeEach(() => api.setClock('2027-01-11T00:00:00Z'));
+
+async function createDm(creatorOptions = {}) {
+  const [seeker, creator] = await Promise.all([api.createSeeker(), api.createCreator(creatorOptions)]);
+  const { id } = await api.sendDm(seeker, creator);
+  return { seeker, creator, id, initialUrl: `/requests/${id}` };
+}
+
+async function createCall({ card = 'approve', callStart = '2027-01-13T00:00:00Z' } = {}) {
+  const [seeker, creator] = await Promise.all([api.createSeeker({ card }), api.createCreator({ callEnabled: true })]);
+  const { id } = await api.bookCall(seeker, creator, { callStart });
+  return { seeker, creator, initialUrl: `/requests/${id}` };
+}
+
+describe('My Requests', () => {
+  test('acceptance check 2: the Seeker sees Refunded after the expiry job runs', async () => {
+    const { seeker } = await createDm();
+    await renderApp({ account: seeker, initialUrl: '/requests' });
+    await screen.findByText('Pending');
+
+    await api.advanceClock(7 * DAY_MS);
+    await api.runJobs();
+
+    expect(await screen.findByText('Refunded')).toBeOnTheScreen();
+    expect(screen.getByText('Expired · $50 released')).toBeOnTheScreen();
+  });
+
+  test("counts down to a DM's expiry by the server's clock", async () => {
+    const { seeker } = await createDm();
+    await api.advanceClock(43.5 * HOUR_MS);
+
+    await renderApp({ account: seeker, initialUrl: '/requests' });
+
+    expect(await screen.findByText('Expires in 5d 4h · $50 held')).toBeOnTheScreen();
+  });
+
+  test('Past excludes a pending DM', async () => {
+    const { seeker } = await createDm();
+    await renderApp({ account: seeker, initialUrl: '/requests' });
+
+    fireEvent.press(await screen.findByRole('tab', { name: 'Past' }));
+
+    expect(await screen.findByText('No past requests')).toBeOnTheScreen();
+  });
+});
+
+describe('Request Detail', () => {
+  test("opens from the list's data without the network", async () => {
+    const { seeker } = await createDm();
+    await renderApp({ account: seeker, initialUrl: '/requests' });
+    const row = await screen.findByText('How do I pace a marathon?');
+    network.goOffline();
+
+    fireEvent.press(row);
+
+    expect(screen.getByText('Waiting for a reply')).toBeOnTheScreen();
+  });
+
+  test("does not show another Seeker's request", async () => {
+    const { initialUrl } = await createDm();
+
+    await renderApp({ account: await api.createSeeker(), initialUrl });
+
+    expect(await screen.findByText("We couldn't find this request")).toBeOnTheScreen();
+  });
+
+  test('Send again opens a new DM with the same message', async () => {
+    const { seeker, creator, id, initialUrl } = await createDm();
+    await api.callRoute(creator, `POST /v1/requests/${id}/decline`);
+    await renderApp({ account: seeker, initialUrl });
+
+    await pressButton('Send again');
+
+    expect(await screen.findByDisplayValue('How do I pace a marathon?')).toBeOnTheScreen();
+  });
+
+  test('the Creator refunds an answered DM', async () => {
+    const { creator, id, initialUrl } = await createDm();
+    await api.answerDm(creator, id);
+    await renderApp({ account: creator, initialUrl });
+
+    await pressButton('Refund $50');
+    await pressButton('Refund in full');
+
+    expect(await screen.findByText('The fee was refunded')).toBeOnTheScreen();
+  });
+
+  test('the Creator declines a call', async () => {
+    const { creator, initialUrl } = await createCall();
+    await renderApp({ account: creator, initialUrl });
+
+    await pressButton('Decline');
+    await pressButton('Decline call');
+
+    expect(await screen.findByText('You declined this call, so we released their $150.00 in full.')).toBeOnTheScreen();
+  });
+
+  test('the Seeker cancels a call', async () => {
+    const { seeker, initialUrl } = await createCall();
+    await renderApp({ account: seeker, initialUrl });
+
+    await pressButton('Cancel call');
+    await pressButton('Yes, cancel it');
+
+    expect(await screen.findByText('This call was cancelled, so we released your $150.00 in full.')).toBeOnTheScreen();
+  });
+
+  test('a call under 24 hours away has no Cancel button', async () => {
+    const { seeker, initialUrl } = await createCall();
+    await api.setClock('2027-01-12T00:01:00Z');
+
+    await renderApp({ account: seeker, initialUrl });
+
+    expect(await screen.findByText(/so it can't be cancelled/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Cancel call' })).toBeNull();
+  });
+
+  test('the Seeker keeps a call by paying with another card', async () => {
+    const { seeker, initialUrl } = await createCall({ card: 'decline_after_first', callStart: '2027-01-31T00:00:00Z' });
+    await api.setClock('2027-01-29T01:00:00Z');
+    await api.runJobs();
+    await api.addCard(seeker, 'approve');
+    await renderApp({ account: seeker, initialUrl });
+
+    await pressButton('Use another card · $150');
+    fireEvent.press(await screen.findByText(/4242/));
+
+    expect(
+      await screen.findByText("We're holding $150.00, and charge it only if Mia Runs joins the call."),
+    ).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['declined', 'held', "Mia Runs couldn't take this DM, so we're releasing your $50.00 in full."],
+    ['expired', 'voided', "Mia Runs didn't reply within 7 days, so we released your $50.00 in full."],
+    ['creator_no_show', 'voided', "Mia Runs didn't join the call, so we released your $50.00 in full."],
+    ['call_failed', 'voided', "The call didn't work, so we released your $50.00 in full."],
+    ['payment_failed', 'voided', 'Your card was declined, so we released your $50.00 in full.'],
+    ['creator_refund', 'captured', "Mia Runs chose not to keep the fee, so we're refunding your $50.00 in full."],
+    ['operator_refund', 'refunded', 'Our support team reviewed this DM, so we refunded your $50.00 in full.'],
+  ])('explains the refund reason %s with the payment status %s', (refundReason, paymentStatus, expectedMessage) => {
+    expect(describeOutcome(buildRequest({ refundReason, paymentStatus })).seeker.message).toBe(expectedMessage);
+  });
+});
+
+describe('Receipt', () => {
+  test("shows the net amount and GST, without the Creator's ABN or legal name", async () => {
+    const gstDetails = { gstRegistered: true, gstNumber: '51824753556', sellerLegalName: 'Example Holdings' };
+    const { seeker, creator, id, initialUrl } = await createDm({ dmFee: 11_000, ...gstDetails });
+    await api.answerDm(creator, id);
+    await renderApp({ account: seeker, initialUrl });
+
+    await pressButton(/\$110\.00 charged/);
+
+    expect(await screen.findByText('$100.00')).toBeOnTheScreen();
+    expect(screen.getByText('$10.00')).toBeOnTheScreen();
+    expect(screen.queryByText(/Example Holdings|51 ?824 ?753/)).toBeNull();
+  });
+
+  test('has no receipt for a hold', async () => {
+    const { seeker, initialUrl } = await createDm();
+
+    await renderApp({ account: seeker, initialUrl: `${initialUrl}/receipt` });
+
+    expect(await screen.findByText('Nothing was charged')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,50 @@
+import { formatCount } from './counts';
+import { formatDateTime, formatFullDate, formatLongWeekdayDate, formatWeekdayDateTime } from './dates';
+import { formatCountdown, formatTimer, getRemainingDayCount, getRemainingMs } from './durations';
+
+test.each([
+  ['14 Jan, 6:15 pm', formatDateTime],
+  ['Thu 14 Jan, 6:15 pm', formatWeekdayDateTime],
+  ['Thursday 14 January', formatLongWeekdayDate],
+  ['14 January 2027', formatFullDate],
+])('formats a timestamp in the local zone as "%s"', (expectedText, formatInstant) => {
+  expect(formatInstant(new Date(2027, 0, 14, 18, 15).toISOString())).toBe(expectedText);
+});
+
+test.each([
+  [446_400_000, '5d 4h'],
+  [11_520_000, '3h 12m'],
+  [3_599_000, '1h 0m'],
+  [240_000, '4 min'],
+  [1, '1 min'],
+])('formats a countdown of %d ms as "%s"', (durationMs, expectedText) => {
+  expect(formatCountdown(durationMs)).toBe(expectedText);
+});
+
+test.each([
+  [102, '1:42'],
+  [5.9, '0:05'],
+  [900, '15:00'],
+  [-1, '0:00'],
+])('formats a timer at %d seconds as "%s"', (durationSec, expectedText) => {
+  expect(formatTimer(durationSec)).toBe(expectedText);
+});
+
+test('no time remains after a deadline', () => {
+  expect(getRemainingMs('2027-01-10T00:00:00Z', new Date('2027-01-11T00:00:00Z'))).toBe(0);
+});
+
+test.each([
+  ['2027-03-12T00:00:01Z', 60],
+  ['2027-01-11T01:00:00Z', 1],
+])('counts the days until %s as %d', (deadline, expectedDayCount) => {
+  expect(getRemainingDayCount(deadline, new Date('2027-01-11T00:00:00Z'))).toBe(expectedDayCount);
+});
+
+test.each([
+  [0, '0 replies'],
+  [1, '1 reply'],
+  [1200, '1,200 replies'],
+])('formats a count of %d as "%s"', (count, expectedText) => {
+  expect(formatCount(count, 'reply', 'replies')).toBe(expectedText);
+});
