@@ -17,8 +17,8 @@ export type ReplyUploadUrls = z.output<typeof replyUploadUrlsSchema>;
 const sentReplySchema = z.object({
   requestId: z.string(),
   seekerName: z.string(),
-  /** The Seeker's message. Null once deleted, which is up to 7 days before the reply. */
-  body: z.string().nullable(),
+  /** The DM. Its `body` is deleted 60 days after its own `createdAt`, which is up to 7 days before the reply. */
+  message: z.object({ body: z.string().nullable(), createdAt: timestampSchema }),
   durationSec: z.int(),
   createdAt: timestampSchema,
   deleteAt: timestampSchema,

@@ -53,7 +53,10 @@ export async function listSentReplies(
     toItem: ({ reply: { requestId, ...reply }, seekerName, body, askedAt }) => ({
       requestId,
       seekerName,
-      body: now.getTime() - askedAt.getTime() < CONTENT_LIFETIME_MS ? body : null,
+      message: {
+        body: now.getTime() - askedAt.getTime() < CONTENT_LIFETIME_MS ? body : null,
+        createdAt: askedAt.toISOString(),
+      },
       durationSec: reply.durationSec,
       createdAt: reply.createdAt.toISOString(),
       deleteAt: reply.deleteAt.toISOString(),

@@ -1,19 +1,21 @@
+import { open, type FileHandle } from 'node:fs/promises';
 import { MAX_REPLY_DURATION_SEC, MIN_REPLY_DURATION_SEC } from '@reach/contracts/replies';
 import {
   EncodedAudioPacketSource,
   EncodedPacketSink,
   EncodedVideoPacketSource,
   FilePathSource,
-  FilePathTarget,
   Input,
   MP4,
   Mp4OutputFormat,
   Output,
   QTFF,
+  StreamTarget,
   type EncodedPacket,
   type InputAudioTrack,
   type InputTrack,
   type InputVideoTrack,
+  type StreamTargetChunk,
 } from 'mediabunny';
 import { hasCompleteBoxes } from './mp4-boxes';
 
@@ -104,12 +106,27 @@ async function rewriteInput(input: Input, output: Output): Promise<RewriteResult
   return { durationSec };
 }
 
+/** `FilePathTarget` ignores a partial write to a full volume, and leaks its descriptor if the output never starts. */
+function createFileTarget(file: FileHandle): StreamTarget {
+  const stream = new WritableStream<StreamTargetChunk>({
+    async write({ data, position }) {
+      const { bytesWritten } = await file.write(data, 0, data.length, position);
+      if (bytesWritten < data.length) {
+        const message = `Partial write: bytesWritten=${bytesWritten}, byteCount=${data.length}`;
+        throw Object.assign(new Error(message), { syscall: 'write' });
+      }
+    },
+  });
+  return new StreamTarget(stream, { chunked: true, chunkSize: WRITE_BUFFER_BYTES });
+}
+
 /** Copies the primary video and audio packets into a fast-start MP4 that has no tags and no other tracks. */
 export default async function rewriteVideo({ inputPath, outputPath }: RewriteTask): Promise<RewriteResult> {
+  const outputFile = await open(outputPath, 'w');
   const input = new Input({ source: new FilePathSource(inputPath), formats: [MP4, QTFF] });
   const output = new Output({
     format: new Mp4OutputFormat({ fastStart: 'reserve' }),
-    target: new FilePathTarget(outputPath, { chunkSize: WRITE_BUFFER_BYTES }),
+    target: createFileTarget(outputFile),
   });
   try {
     if (!(await hasCompleteBoxes(inputPath))) throw new Error('The file is truncated or is not an MP4 container');
@@ -121,5 +138,6 @@ export default async function rewriteVideo({ inputPath, outputPath }: RewriteTas
     return { defect: 'unreadable', cause: String(error) };
   } finally {
     input.dispose();
+    await outputFile.close();
   }
 }

@@ -9,6 +9,7 @@ import type { Keys } from '../keys';
 
 export const UPLOAD_URL_LIFETIME_MS = HOUR_MS;
 
+const BINARY_CONTENT_TYPE = 'application/octet-stream';
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
@@ -58,8 +59,11 @@ export function addUploadRoute(
   handleUpload: (id: string, writeBody: BodyWriter) => Promise<void>,
 ): void {
   void app.register(async (scope) => {
-    scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser('*', (_request, _body, done) => done(null));
+    // The content alone decides. Fastify would refuse the type that MediaRecorder reports, which has an unquoted comma.
+    scope.addHook('onRequest', async (request) => {
+      request.headers['content-type'] = BINARY_CONTENT_TYPE;
+    });
+    scope.addContentTypeParser(BINARY_CONTENT_TYPE, (_request, _body, done) => done(null));
 
     scope.put<{ Params: { id: string } }>(path, { schema: { hide: true } }, async (request, reply) => {
       try {

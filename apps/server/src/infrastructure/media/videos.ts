@@ -3,7 +3,6 @@ import { MAX_REPLY_DURATION_SEC } from '@reach/contracts/replies';
 import type { Logger } from 'pino';
 import { createWorkerPool } from '../worker-pool';
 import type { MediaStore } from './media-store';
-import { hasCompleteBoxes } from './mp4-boxes';
 import type { RewriteResult, RewriteTask, VideoDefect } from './rewrite-video.worker';
 import type { BodyWriter } from './upload-route';
 
@@ -38,8 +37,6 @@ export function storeVideo(
         logger.info(result, 'Video refused');
         throw new ApiError('invalid_video', DEFECT_MESSAGES[result.defect]);
       }
-      // The muxer ignores a partial write, which is how a full volume can fail the last one.
-      if (!(await hasCompleteBoxes(outputPath))) throw new Error(`The rewritten video is truncated: key=${key}`);
       return { durationSec: Math.min(Math.round(result.durationSec), MAX_REPLY_DURATION_SEC) };
     });
   });

@@ -1,0 +1,246 @@
+import { DAY_MS, MINUTE_MS } from '@reach/contracts/durations';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeDeviceServices } from '../../../test/fake-device-services';
+import { network } from '../../../test/network';
+import { api, changeAppState, renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/user-actions';
+import { getServerTime } from '../../api/server-time';
+
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
+async function createAnsweredDm() {
+  const [seeker, creator] = await Promise.all([api.createSeeker(), api.createCreator()]);
+  const { id } = await api.sendDm(seeker, creator);
+  await api.answerDm(creator, id);
+  return { id, seeker, creator };
+}
+
+describe('the reply player', () => {
+  async function openPlayer(deviceServices = createFakeDeviceServices()) {
+    const request = await createAnsweredDm();
+    await renderApp({ account: request.seeker, initialUrl: `/requests/${request.id}`, deviceServices });
+    return deviceServices;
+  }
+
+  async function playUntil(positionSec) {
+    await pressButton('Play');
+    const videoView = await screen.findByTestId('video-view');
+    await screen.findByRole('button', { name: 'Pause' });
+    fireEvent(videoView, 'progress', { positionSec, durationSec: 42 });
+    return videoView;
+  }
+
+  /** The app learns the server's new time from the queries that it refetches on return from the background. */
+  async function expirePlaybackUrl() {
+    const expiryMs = getServerTime().getTime() + 5 * MINUTE_MS;
+    changeAppState('background');
+    await api.advanceClock(6 * MINUTE_MS);
+    changeAppState('active');
+    await waitFor(() => expect(getServerTime().getTime()).toBeGreaterThan(expiryMs));
+  }
+
+  test('acceptance check 5: capture is blocked and there is no download control', async () => {
+    const { captureProtection } = await openPlayer();
+
+    await playUntil(1);
+
+    expect(captureProtection.lockCount).toBe(1);
+    expect(screen.queryByRole('button', { name: /download|save|share/i })).toBeNull();
+  });
+
+  test('offers no playback until the capture lock is held', async () => {
+    const deviceServices = createFakeDeviceServices();
+    deviceServices.captureProtection.acquireLock.mockReturnValue(new Promise(() => undefined));
+
+    await openPlayer(deviceServices);
+
+    await screen.findByText('How do I pace a marathon?');
+    expect(screen.queryByRole('button', { name: 'Play' })).toBeNull();
+  });
+
+  test('warns when the system cannot block capture', async () => {
+    const deviceServices = createFakeDeviceServices();
+    deviceServices.captureProtection.canBlockCapture = false;
+
+    await openPlayer(deviceServices);
+
+    expect(await screen.findByText(/can't block screenshots/)).toBeOnTheScreen();
+  });
+
+  test('does not load the video before Play', async () => {
+    await openPlayer();
+
+    await screen.findByRole('button', { name: 'Play' });
+
+    expect(fetch).not.toHaveBeenCalledWith(expect.stringContaining('playback'), expect.anything());
+  });
+
+  test('moves a watermark that names the viewer', async () => {
+    await openPlayer();
+    const watermark = await screen.findByTestId('watermark', INCLUDE_HIDDEN);
+    const initialStyle = watermark.props.style;
+
+    await playUntil(5);
+
+    expect(watermark).toHaveTextContent(/^trailkid · [0-9A-F]{4}$/);
+    expect(watermark.props.style).not.toEqual(initialStyle);
+  });
+
+  test('a screen reader seeks by 10 seconds', async () => {
+    const { player } = await openPlayer();
+    await playUntil(5);
+
+    fireEvent(screen.getByLabelText('Playback position'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(player.video.seekTo).toHaveBeenCalledWith(15);
+  });
+
+  test('Watch again starts from the beginning', async () => {
+    const { player } = await openPlayer();
+    fireEvent(await playUntil(42), 'statusChange', 'ended');
+
+    await pressButton('Watch again');
+
+    expect(player.video.seekTo).toHaveBeenCalledWith(0);
+  });
+
+  test.each([
+    ['error', new Error('HTTP 403')],
+    ['statusChange', 'loading'],
+  ])('replaces an expired URL on %s and resumes at the same position', async (eventName, eventData) => {
+    await openPlayer();
+    const videoView = await playUntil(17);
+    await expirePlaybackUrl();
+
+    fireEvent(videoView, eventName, eventData);
+
+    const { uri, startPositionSec } = (await screen.findByTestId('video-view')).props;
+    expect((await fetch(uri)).status).toBe(200);
+    expect(startPositionSec).toBe(17);
+  });
+
+  test('Retry resumes after a playback failure', async () => {
+    await openPlayer();
+    fireEvent(await playUntil(17), 'error', new Error('Connection lost'));
+
+    await pressButton('Retry');
+
+    expect(await screen.findByTestId('video-view')).toHaveProp('startPositionSec', 17);
+  });
+
+  test('stops the video and releases the capture lock when the screen loses focus', async () => {
+    const { captureProtection } = await openPlayer();
+    await playUntil(17);
+
+    await pressButton(/Receipt/);
+
+    await waitFor(() => expect(captureProtection.lockCount).toBe(0));
+    expect(screen.queryByTestId('video-view', INCLUDE_HIDDEN)).toBeNull();
+  });
+
+  test('acceptance check 7: shows the unavailable message for a reply aged 61 days', async () => {
+    const { id, seeker } = await createAnsweredDm();
+    await api.advanceClock(61 * DAY_MS);
+    await api.runJobs();
+
+    await renderApp({ account: seeker, initialUrl: `/requests/${id}` });
+
+    expect(await screen.findByText('This reply is no longer available')).toBeOnTheScreen();
+  });
+});
+
+describe('My Replies', () => {
+  async function openMyReplies({ ageMs = 0 } = {}) {
+    const { id, creator } = await createAnsweredDm();
+    await api.advanceClock(ageMs);
+    const { deviceServices } = await renderApp({ account: creator, initialUrl: '/replies' });
+    return {
+      ...deviceServices,
+      downloadedFile: { uri: `file:///cache/reply-${id.slice(0, 8)}.mp4`, mimeType: 'video/mp4' },
+    };
+  }
+
+  test('shows the days until deletion', async () => {
+    await openMyReplies({ ageMs: 29 * DAY_MS });
+
+    expect(await screen.findByText('Deleted in 31 days')).toBeOnTheScreen();
+  });
+
+  test('a poster opens the player', async () => {
+    await openMyReplies();
+
+    await pressButton('Watch your reply to trailkid');
+
+    expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
+  test('acceptance check 6: Download saves the video to the device', async () => {
+    const { files, mediaLibrary, downloadedFile } = await openMyReplies();
+
+    await pressButton('Download');
+
+    await screen.findByRole('button', { name: 'Saved' });
+    expect((await fetch(files.downloadFile.mock.calls[0][0].url)).headers.get('content-type')).toBe('video/mp4');
+    expect(mediaLibrary.saveFile).toHaveBeenCalledWith(downloadedFile);
+  });
+
+  test('deletes the temporary file after saving', async () => {
+    const { files, downloadedFile } = await openMyReplies();
+
+    await pressButton('Download');
+
+    await waitFor(() => expect(files.deleteFile).toHaveBeenCalledWith(downloadedFile.uri));
+  });
+
+  test('shows the progress of a download', async () => {
+    const { files } = await openMyReplies();
+    files.downloadFile.mockImplementation(({ onProgress }) => new Promise(() => onProgress(0.4)));
+
+    await pressButton('Download');
+
+    expect(await screen.findByText('40%')).toBeOnTheScreen();
+  });
+
+  test('reports a failed download', async () => {
+    const { files } = await openMyReplies();
+    files.downloadFile.mockRejectedValue(new Error('Connection lost'));
+
+    await pressButton('Download');
+
+    expect(await screen.findByText("Your reply wasn't saved. Try again.")).toBeOnTheScreen();
+  });
+
+  test('offers the system settings when photo access is denied', async () => {
+    const { mediaLibrary, permissions } = await openMyReplies();
+    mediaLibrary.saveFile.mockResolvedValue('permission_denied');
+    await pressButton('Download');
+
+    await pressButton('Open Settings');
+
+    await waitFor(() => expect(permissions.openSettings).toHaveBeenCalledTimes(1));
+  });
+
+  test('keeps a shared file until the screen closes', async () => {
+    const { files, sharing, downloadedFile } = await openMyReplies();
+    await pressButton('Share');
+    await waitFor(() => expect(sharing.shareFile).toHaveBeenCalledWith(downloadedFile));
+    const deletionCountWhileOpen = files.deleteFile.mock.calls.length;
+
+    await pressButton('Back');
+
+    expect(deletionCountWhileOpen).toBe(0);
+    await waitFor(() => expect(files.deleteFile).toHaveBeenCalledWith(downloadedFile.uri));
+  });
+
+  test('disables Download offline', async () => {
+    await openMyReplies();
+    await screen.findByText('To trailkid');
+
+    network.goOffline();
+
+    expect(await screen.findByRole('button', { name: 'Download', disabled: true })).toBeOnTheScreen();
+  });
+});
