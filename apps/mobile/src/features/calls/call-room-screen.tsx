@@ -22,36 +22,40 @@ import { DisconnectedCall } from './disconnected-call';
 import { CallRoom } from './room/call-room';
 import { useLocalMedia } from './use-local-media';
 
-interface CallSessionProps {
+interface CallProps {
   request: PaidRequest;
+  onJoinNextCall: (requestId: string) => void;
+}
+
+interface CallSessionProps extends CallProps {
   onDisconnect: (reason: DisconnectReason) => void;
 }
 
 /** Holds the camera from the device check until the user leaves. A change of `request` joins that call directly. */
-function CallSession({ request, onDisconnect }: CallSessionProps): ReactNode {
+function CallSession({ request, ...listeners }: CallSessionProps): ReactNode {
   const localMedia = useLocalMedia();
   const captureStatus = useCaptureProtection();
   const [hasJoined, setHasJoined] = useState(false);
   const sharedProps = { request, localMedia, captureStatus };
   if (!hasJoined || !localMedia.stream) return <DeviceCheck {...sharedProps} onJoin={() => setHasJoined(true)} />;
-  return <CallRoom key={request.id} {...sharedProps} localStream={localMedia.stream} onDisconnect={onDisconnect} />;
+  return <CallRoom key={request.id} {...sharedProps} {...listeners} localStream={localMedia.stream} />;
 }
 
-function CallFlow({ request, refetchRequest }: { request: PaidRequest; refetchRequest: () => void }): ReactNode {
-  const [disconnection, setDisconnection] = useState<{ requestId: string; reason: DisconnectReason } | null>(null);
+function CallFlow({ request, onJoinNextCall, refetchRequest }: CallProps & { refetchRequest: () => void }): ReactNode {
+  const [disconnectReason, setDisconnectReason] = useState<DisconnectReason | null>(null);
 
   function handleDisconnect(reason: DisconnectReason): void {
-    setDisconnection({ requestId: request.id, reason });
+    setDisconnectReason(reason);
     refetchRequest();
   }
 
   if (request.status !== 'scheduled') return <CallOutcome request={request} />;
-  if (disconnection?.requestId === request.id) {
-    return <DisconnectedCall request={request} reason={disconnection.reason} onRejoin={() => setDisconnection(null)} />;
+  if (disconnectReason) {
+    return <DisconnectedCall request={request} reason={disconnectReason} onRejoin={() => setDisconnectReason(null)} />;
   }
   return (
     <MediaPermissionGate title="Join call" purpose="connect your call">
-      <CallSession request={request} onDisconnect={handleDisconnect} />
+      <CallSession request={request} onJoinNextCall={onJoinNextCall} onDisconnect={handleDisconnect} />
     </MediaPermissionGate>
   );
 }
@@ -66,11 +70,13 @@ function DeviceCheckSkeleton(): ReactNode {
 }
 
 export function CallRoomScreen(): ReactNode {
-  const query = useRequestQuery(useScreenParams<'CallRoom'>().requestId);
+  // Changing the route's parameter would remount the screen, and so reopen the camera and unmute the microphone.
+  const [requestId, setRequestId] = useState(useScreenParams<'CallRoom'>().requestId);
+  const query = useRequestQuery(requestId);
   return (
     <DarkThemeScope>
       {query.data?.type === 'call' ? (
-        <CallFlow request={query.data} refetchRequest={() => void query.refetch()} />
+        <CallFlow request={query.data} onJoinNextCall={setRequestId} refetchRequest={() => void query.refetch()} />
       ) : (
         <Screen header={<CompactHeader title="Join call" leading="close" />}>
           <QueryView query={query} skeleton={<DeviceCheckSkeleton />}>

@@ -34,6 +34,7 @@ interface CallRoomProps {
   localMedia: LocalMedia;
   localStream: LocalStream;
   captureStatus: CaptureProtectionStatus;
+  onJoinNextCall: (requestId: string) => void;
   onDisconnect: (reason: DisconnectReason) => void;
 }
 
@@ -50,7 +51,8 @@ function RoomBackground({ remoteStreamId }: { remoteStreamId: string | null }): 
   );
 }
 
-export function CallRoom({ request, localMedia, localStream, captureStatus, onDisconnect }: CallRoomProps): ReactNode {
+export function CallRoom(props: CallRoomProps): ReactNode {
+  const { request, localMedia, localStream, captureStatus, onJoinNextCall, onDisconnect } = props;
   const insets = useSafeAreaInsets();
   const isSmallScreen = useIsSmallScreen();
   const peerName = getOtherParty(request, useCurrentUser().role).displayName;
@@ -84,7 +86,7 @@ export function CallRoom({ request, localMedia, localStream, captureStatus, onDi
         )}
         {status === 'retrying' && <Notice icon={WifiOff} message="Call unavailable, retrying" />}
         <LastMinuteNotice endsAt={endsAt} />
-        <NextCallNotice currentCall={request} />
+        <NextCallNotice currentCall={request} onJoin={onJoinNextCall} />
         <RoomControls localMedia={localMedia} />
       </Stack>
     </View>

@@ -3,7 +3,6 @@ import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import type { ReactNode } from 'react';
 
 import { formatTime } from '../../../format/dates';
-import { useStackNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
 import { useAnnouncement } from '../../../ui/use-announcement';
@@ -13,9 +12,13 @@ import { useNextCall } from '../use-next-call';
 
 const TITLE = 'Your next call is waiting';
 
+interface NextCallNoticeProps {
+  currentCall: PaidRequest;
+  onJoin: (requestId: string) => void;
+}
+
 /** Appears when the current call overruns into the booked time of another. */
-export function NextCallNotice({ currentCall }: { currentCall: PaidRequest }): ReactNode {
-  const navigation = useStackNavigation();
+export function NextCallNotice({ currentCall, onJoin }: NextCallNoticeProps): ReactNode {
   const nextCall = useNextCall(currentCall);
   const isWaiting = useTimeSelector((now) => nextCall !== undefined && now >= getCallStart(nextCall));
   useAnnouncement(isWaiting ? TITLE : undefined);
@@ -27,7 +30,7 @@ export function NextCallNotice({ currentCall }: { currentCall: PaidRequest }): R
       title={TITLE}
       message={`Join by ${formatTime(getJoinDeadline(nextCall))}. You'll leave this call.`}
     >
-      <Button label="Join next call" isCompact onPress={() => navigation.setParams({ requestId: nextCall.id })} />
+      <Button label="Join next call" isCompact onPress={() => onJoin(nextCall.id)} />
     </Notice>
   );
 }
