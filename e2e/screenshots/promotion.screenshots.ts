@@ -17,7 +17,10 @@ test.use({ hasDemoData: true });
 
 async function captureWithImages(page: Page, visibleText: string, name: string) {
   await expect(page.getByText(visibleText)).toBeVisible();
-  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+  // Images load lazily, so those of a covered screen never complete.
+  await page.waitForFunction(() =>
+    Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
+  );
   await captureScreen(page, name);
 }
 

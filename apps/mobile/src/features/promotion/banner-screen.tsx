@@ -82,7 +82,7 @@ function BannerButtons({ url, fileName }: { url: string; fileName: string }): Re
     <Row>
       <Button {...buttons.copy} variant="secondary" flex={1} />
       <Button {...buttons.save} variant="secondary" flex={1} />
-      <Button {...buttons.share} flex={1.05} />
+      <Button {...buttons.share} flex={1} />
     </Row>
   );
 }

@@ -17,6 +17,8 @@ import { PromotionImage } from './promotion-image';
 import { useImageButtons } from './use-image-buttons';
 
 const QR_CODE_SIZE = 160;
+/** Lets a long link wrap before the handle instead of inside it. */
+const ZERO_WIDTH_SPACE = '\u200B';
 
 export function ProfileLinkCard({ promotion: { handle, profileUrl, qrCodeUrl } }: { promotion: Promotion }): ReactNode {
   const styles = useStyles();
@@ -40,7 +42,7 @@ export function ProfileLinkCard({ promotion: { handle, profileUrl, qrCodeUrl } }
         style={styles.link}
       >
         <Stack flex={1}>
-          <Text variant="bodyStrong">{displayUrl}</Text>
+          <Text variant="bodyStrong">{displayUrl.replace('@', `${ZERO_WIDTH_SPACE}@`)}</Text>
         </Stack>
         <Icon icon={Copy} size={20} color="accentText" />
       </Touchable>

@@ -10,7 +10,7 @@ export const PAGE_STYLES = `
 .stores p { width: 100%; }
 .stores a { flex: 1; }
 
-.not-found { align-content: center; max-width: 420px; text-align: center; }
+.not-found { align-content: center; max-width: 420px; text-align: center; text-wrap: balance; }
 .not-found .icon-circle { justify-self: center; width: 88px; height: 88px; font: 700 40px/1 Heading, system-ui, sans-serif; }
 
 .profile main { max-width: none; }
@@ -28,9 +28,12 @@ export const PAGE_STYLES = `
 .info-line { display: flex; gap: 10px; }
 .info-line .icon { color: var(--success); font-size: 18px; }
 .primary-action { display: grid; }
+.hero { position: relative; }
+.scan-prompt { display: none; position: absolute; right: -12px; bottom: -20px; width: 122px; padding: 8px 8px 12px; border: 1px solid ${LIGHT_PALETTE.border}; border-radius: 20px; background: ${LIGHT_PALETTE.surface}; color: ${LIGHT_PALETTE.text}; font-size: 12px; font-weight: 700; line-height: 15px; text-align: center; }
 
 @media (max-width: 719.98px) {
-  .profile .logo { position: absolute; top: 16px; left: 16px; z-index: 1; padding: 6px 14px 6px 6px; border-radius: 14px; background: ${DARK_PALETTE.background}CC; color: #FFF; font-size: 18px; }
+  .profile .logo { position: absolute; top: 12px; left: 12px; z-index: 1; gap: 6px; padding: 4px 10px 4px 5px; border-radius: 11px; background: ${DARK_PALETTE.background}CC; color: #FFF; font-size: 15px; }
+  .profile .logo img { width: 24px; height: 24px; }
   .profile main { align-content: start; gap: 0; padding: 0; }
   .portrait { height: min(92vw, 460px); }
   .details { margin-top: -28px; padding: 22px 20px 8px; border-radius: 28px 28px 0 0; background: var(--background); }
@@ -44,5 +47,6 @@ export const PAGE_STYLES = `
   .details { gap: 16px; }
   .details h1 { margin-bottom: 6px; font-size: 44px; line-height: 46px; letter-spacing: -1px; }
   .bio { font-size: 17px; line-height: 26px; }
+  .scan-prompt { display: grid; }
 }
 `;

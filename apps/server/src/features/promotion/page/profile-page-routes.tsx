@@ -38,7 +38,7 @@ async function sendProfilePage(
     title: formatProfileTitle(creator),
     head: <ProfileMetadata creator={creator} baseUrl={baseUrl} />,
     styles: PAGE_STYLES,
-    content: <ProfilePage creator={creator} isInboxFull={row.isInboxFull} settings={settings} />,
+    content: <ProfilePage creator={creator} isInboxFull={row.isInboxFull} baseUrl={baseUrl} settings={settings} />,
   });
 }
 

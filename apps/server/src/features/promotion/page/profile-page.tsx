@@ -7,6 +7,7 @@ import type { VNode } from 'preact';
 import { Icon } from '../../../infrastructure/web/icon';
 import { LegalLinks } from '../../../infrastructure/web/legal-links';
 import type { Settings } from '../../../settings';
+import { getImageUrl, toImageContent } from '../images/image-content';
 import { OFFER_LABELS, type Offer } from '../offers';
 import { Logo, OpenAppButton, StoreLinks } from './page-parts';
 
@@ -82,19 +83,33 @@ function OfferRow({ type, fee, isEnabled, caption }: Offer & { isEnabled: boolea
   );
 }
 
+/** Shown on wide screens, because a computer cannot open the app. The lazy image is not fetched while it is hidden. */
+function ScanPrompt({ qrCodeUrl }: { qrCodeUrl: string }): VNode {
+  return (
+    <aside class="scan-prompt">
+      <img src={qrCodeUrl} alt="QR code of this page" width={104} height={104} loading="lazy" />
+      <p>Scan to open on your phone</p>
+    </aside>
+  );
+}
+
 interface ProfilePageProps {
   creator: CreatorSummary;
   isInboxFull: boolean;
+  baseUrl: string;
   settings: Settings;
 }
 
-export function ProfilePage({ creator, isInboxFull, settings }: ProfilePageProps): VNode {
+export function ProfilePage({ creator, isInboxFull, baseUrl, settings }: ProfilePageProps): VNode {
   const dmCaption = isInboxFull ? 'Inbox full. Check back soon' : 'Within 7 days, or you pay nothing';
   return (
     <div class="page profile">
       <Logo />
       <main>
-        <Portrait creator={creator} />
+        <div class="hero">
+          <Portrait creator={creator} />
+          <ScanPrompt qrCodeUrl={getImageUrl(baseUrl, toImageContent(creator), 'qr-code')} />
+        </div>
         <div class="details">
           <Introduction creator={creator} />
           <section class="card" aria-label="Prices">
@@ -108,7 +123,7 @@ export function ProfilePage({ creator, isInboxFull, settings }: ProfilePageProps
           </section>
           <p class="info-line caption">
             <Icon name="shield" />
-            Prices are in {creator.currency}. No answer, no charge. Your contact details are never shared.
+            Prices are in {creator.currency}. Your contact details are never shared.
           </p>
           <div class="primary-action">
             <OpenAppButton path={`creators/${creator.handle}`} label="Open in the app" />
