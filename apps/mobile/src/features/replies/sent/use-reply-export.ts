@@ -1,10 +1,11 @@
 import { createReplyDownloadUrlEndpoint } from '@reach/contracts/replies';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { getErrorMessage, hasErrorCode } from '../../../api/errors';
 import { useApiClient } from '../../../api/hooks';
 import { useDeviceServices } from '../../../device/device-services';
 import type { LocalFile } from '../../../device/files';
+import { useTemporaryDownload } from '../../../device/use-temporary-download';
 import { showToast } from '../../../ui/toast';
 import { useSaveToPhotos } from '../../permissions/use-save-to-photos';
 
@@ -26,15 +27,10 @@ export interface ReplyExport {
 export function useReplyExport(): ReplyExport {
   const apiClient = useApiClient();
   const { files, sharing } = useDeviceServices();
+  const downloadFile = useTemporaryDownload();
   const saveToPhotos = useSaveToPhotos();
   const [transfer, setTransfer] = useState<ReplyExport['transfer']>();
   const [savedRequestIds, setSavedRequestIds] = useState<string[]>([]);
-  const cleanupsRef = useRef<(() => void)[]>([]);
-
-  useEffect(() => {
-    const cleanups = cleanupsRef.current;
-    return () => cleanups.forEach((runCleanup) => runCleanup());
-  }, []);
 
   async function saveReply(requestId: string, file: LocalFile): Promise<void> {
     try {
@@ -44,40 +40,22 @@ export function useReplyExport(): ReplyExport {
     }
   }
 
-  async function shareReply(file: LocalFile): Promise<void> {
-    // On Android the receiving app can read the file after the share sheet has closed.
-    cleanupsRef.current.push(() => void files.deleteFile(file.uri));
-    await sharing.shareFile(file);
+  function updateProgress(fraction: number): void {
+    // A progress event can arrive after the transfer has ended.
+    setTransfer((current) => current && { ...current, percentage: Math.floor(fraction * 100) });
   }
 
   async function exportReply(requestId: string, action: ExportAction): Promise<void> {
-    const controller = new AbortController();
-    const { signal } = controller;
-    const onProgress = (fraction: number): void => {
-      if (!signal.aborted) setTransfer({ requestId, action, percentage: Math.floor(fraction * 100) });
-    };
-    cleanupsRef.current.push(() => controller.abort());
-    onProgress(0);
-
+    setTransfer({ requestId, action, percentage: 0 });
     try {
-      const { url } = await apiClient.callEndpoint(
-        createReplyDownloadUrlEndpoint,
-        { params: { id: requestId } },
-        { signal },
-      );
-      const file = await files.downloadFile({
-        url,
-        fileName: `reply-${requestId.slice(0, 8)}.mp4`,
-        signal,
-        onProgress,
-      });
-      await (action === 'download' ? saveReply(requestId, file) : shareReply(file));
+      const { url } = await apiClient.callEndpoint(createReplyDownloadUrlEndpoint, { params: { id: requestId } });
+      const fileName = `reply-${requestId.slice(0, 8)}.mp4`;
+      const file = await downloadFile({ url, fileName, onProgress: updateProgress });
+      if (!file) return;
+      await (action === 'download' ? saveReply(requestId, file) : sharing.shareFile(file));
     } catch (error) {
-      if (signal.aborted) return;
       showToast(hasErrorCode(error, 'reply_unavailable') ? getErrorMessage(error) : FAILURE_MESSAGES[action], 'error');
     } finally {
-      // A progress event that arrives after this point must not show the transfer again.
-      controller.abort();
       setTransfer(undefined);
     }
   }
