@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { requestVerificationEndpoint, type OwnCreatorProfile } from '@reach/contracts/creators';
-import { setStringAsync } from 'expo-clipboard';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
@@ -11,6 +10,7 @@ import { useForm } from 'react-hook-form';
 import { setFormErrors } from '../../api/form-errors';
 import { useApiClient } from '../../api/hooks';
 import { CompactHeader } from '../../ui/compact-header';
+import { copyText } from '../../ui/copy-text';
 import { EmptyState } from '../../ui/empty-state';
 import { FormTextField } from '../../ui/form-text-field';
 import { IconButton } from '../../ui/icon-button';
@@ -20,7 +20,6 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { showToast } from '../../ui/toast';
 import { FormHeading } from '../auth/form-heading';
 import { OwnProfileLoader } from './own-profile-loader';
 import { SubmitFooter } from './submit-footer';
@@ -62,11 +61,6 @@ function VerificationForm({ profile }: { profile: OwnCreatorProfile }): ReactNod
     }
   });
 
-  async function copyProfileUrl(): Promise<void> {
-    await setStringAsync(profile.profileUrl);
-    showToast('Link copied');
-  }
-
   return (
     <Screen
       header={HEADER}
@@ -96,7 +90,13 @@ function VerificationForm({ profile }: { profile: OwnCreatorProfile }): ReactNod
         <ListCard>
           <ListRow
             title={profile.profileUrl.replace(/^https?:\/\//, '')}
-            trailing={<IconButton icon={Copy} label="Copy profile link" onPress={() => void copyProfileUrl()} />}
+            trailing={
+              <IconButton
+                icon={Copy}
+                label="Copy profile link"
+                onPress={() => void copyText(profile.profileUrl, 'Link copied')}
+              />
+            }
           />
         </ListCard>
       </Stack>
