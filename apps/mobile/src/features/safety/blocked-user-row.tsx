@@ -1,6 +1,7 @@
 import { deleteBlockEndpoint, listBlocksEndpoint, type Block } from '@reach/contracts/moderation';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useIsOffline } from '../../api/connection';
 import { getErrorMessage } from '../../api/errors';
@@ -9,10 +10,15 @@ import { useCurrentUser } from '../../api/session';
 import { formatDate } from '../../format/dates';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
-import { ListRow } from '../../ui/list-row';
+import { Row } from '../../ui/row';
+import { Skeleton } from '../../ui/skeleton';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
+import { MIN_TOUCH_SIZE, RADII } from '../../ui/tokens';
 import { useConfirmation } from '../../ui/use-confirmation';
 
+const AVATAR_SIZE = 44;
 const UNBLOCK_MESSAGES = {
   seeker: "You'll be able to send them DMs and book calls again.",
   creator: "They'll be able to send you DMs and book calls again.",
@@ -40,21 +46,40 @@ export function BlockedUserRow({ block }: { block: Block }): ReactNode {
   }
 
   return (
-    <ListRow
-      leading={<Avatar name={block.displayName} uri={block.avatarUrl} size={44} />}
-      title={block.displayName}
-      subtitle={`Blocked ${formatDate(block.createdAt)}`}
-      trailing={
-        <Button
-          label="Unblock"
-          aria-label={`Unblock ${block.displayName}`}
-          variant="secondary"
-          isCompact
-          isDisabled={isOffline}
-          isLoading={mutation.isPending}
-          onPress={() => void confirmUnblock()}
-        />
-      }
-    />
+    <Row gap={12} style={styles.row}>
+      <Avatar name={block.displayName} uri={block.avatarUrl} size={AVATAR_SIZE} />
+      <Stack flex={1}>
+        <Text variant="label" numberOfLines={2}>
+          {block.displayName}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          Blocked {formatDate(block.createdAt)}
+        </Text>
+      </Stack>
+      <Button
+        label="Unblock"
+        aria-label={`Unblock ${block.displayName}`}
+        variant="secondary"
+        isCompact
+        isDisabled={isOffline}
+        isLoading={mutation.isPending}
+        onPress={() => void confirmUnblock()}
+      />
+    </Row>
   );
 }
+
+export function BlockedUserRowSkeleton(): ReactNode {
+  return (
+    <Row gap={12} style={styles.row}>
+      <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={RADII.full} />
+      <Stack flex={1} gap={8}>
+        <Skeleton width="80%" height={14} />
+        <Skeleton width="55%" height={12} />
+      </Stack>
+      <Skeleton width={92} height={MIN_TOUCH_SIZE} radius={RADII.full} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: 12 } });

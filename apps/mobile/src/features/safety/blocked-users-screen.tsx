@@ -5,9 +5,10 @@ import type { ReactNode } from 'react';
 import { useApiPagedQuery } from '../../api/hooks';
 import { CompactHeader } from '../../ui/compact-header';
 import { EmptyState } from '../../ui/empty-state';
+import { ListCard } from '../../ui/list-card';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
-import { BlockedUserRow } from './blocked-user-row';
+import { BlockedUserRow, BlockedUserRowSkeleton } from './blocked-user-row';
 
 export function BlockedUsersScreen(): ReactNode {
   const query = useApiPagedQuery(listBlocksEndpoint, { query: {} });
@@ -19,6 +20,13 @@ export function BlockedUsersScreen(): ReactNode {
         getKey={(block) => block.id}
         // The key keeps a recycled cell from inheriting another row's mutation state.
         renderItem={(block) => <BlockedUserRow key={block.id} block={block} />}
+        skeleton={
+          <ListCard>
+            <BlockedUserRowSkeleton />
+            <BlockedUserRowSkeleton />
+            <BlockedUserRowSkeleton />
+          </ListCard>
+        }
         empty={
           <EmptyState
             icon={ShieldCheck}

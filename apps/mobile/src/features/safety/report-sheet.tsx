@@ -8,9 +8,9 @@ import { useIsOffline } from '../../api/connection';
 import { setFormErrors } from '../../api/form-errors';
 import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form-text-field';
-import { OptionCard } from '../../ui/option-card';
+import { ListCard } from '../../ui/list-card';
+import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
-import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { SubmitError } from '../auth/submit-error';
@@ -41,11 +41,15 @@ export function ReportSheet({ description, presetReasons, sendReport, ...sheetPr
   const form = useForm({ resolver: zodResolver(reportFormSchema), defaultValues: { presetReason: '', details: '' } });
   const { field: reasonField } = useController({ control: form.control, name: 'presetReason' });
   const { errors, isSubmitting } = form.formState;
-  const hasReason = reasonField.value !== '';
+
+  function clearReason(): void {
+    reasonField.onChange('');
+    form.clearErrors();
+  }
 
   const submitReport = form.handleSubmit(async ({ presetReason, details }) => {
     try {
-      await sendReport(`${presetReason}\n${details}`);
+      await sendReport(`${presetReason}\n${details}`.trim());
       sheetProps.onClose();
       form.reset();
       showToast("Report sent. We'll look into it.");
@@ -57,28 +61,34 @@ export function ReportSheet({ description, presetReasons, sendReport, ...sheetPr
   const footer = (
     <>
       <SubmitError message={isOffline ? "You're offline. Reconnect to send your report." : errors.root?.message} />
-      <Button
-        label="Send report"
-        isDisabled={!hasReason || isOffline}
-        isLoading={isSubmitting}
-        onPress={() => void submitReport()}
-      />
+      <Button label="Send report" isDisabled={isOffline} isLoading={isSubmitting} onPress={() => void submitReport()} />
     </>
   );
 
+  // Two steps, so that the details field stays above the keyboard on a small phone.
+  if (reasonField.value === '') {
+    return (
+      <Sheet {...sheetProps}>
+        <Text color="textSecondary">{description}</Text>
+        <ListCard>
+          {[...presetReasons, OTHER_REASON].map((reason) => (
+            <ListRow key={reason} title={reason} onPress={() => reasonField.onChange(reason)} />
+          ))}
+        </ListCard>
+      </Sheet>
+    );
+  }
   return (
     <Sheet {...sheetProps} footer={footer}>
-      <Text color="textSecondary">{description}</Text>
-      <Stack role="radiogroup" aria-label="Reason" gap={8}>
-        {[...presetReasons, OTHER_REASON].map((reason) => (
-          <OptionCard
-            key={reason}
-            title={reason}
-            isSelected={reason === reasonField.value}
-            onPress={() => reasonField.onChange(reason)}
-          />
-        ))}
-      </Stack>
+      <ListCard>
+        <ListRow
+          title={reasonField.value}
+          value="Change"
+          valueColor="accentText"
+          hasChevron={false}
+          onPress={clearReason}
+        />
+      </ListCard>
       <FormTextField
         control={form.control}
         name="details"

@@ -34,7 +34,7 @@ export function RequestSafetyButton({ request, isOverMedia }: RequestSafetyButto
     { label: 'Report', subtitle: 'Tell us what went wrong', icon: Flag, onPress: () => setOpenSheet('report') },
     {
       label: `Block ${displayName}`,
-      subtitle: isOffline ? 'Reconnect to block' : "Stop new DMs and calls. We won't notify them.",
+      subtitle: isOffline ? 'Reconnect to block' : "We won't notify them",
       icon: Ban,
       isDestructive: true,
       isDisabled: isOffline,
