@@ -18,6 +18,13 @@ export async function findTablesContaining({ database }: TestContext, text: stri
   return tableNames;
 }
 
+/** Returns the key of every stored file whose key contains `text`. */
+export async function findKeysContaining({ mediaStore }: TestContext, text: string) {
+  const keys: string[] = [];
+  for await (const { key } of mediaStore.listObjects()) keys.push(key);
+  return keys.filter((key) => key.includes(text));
+}
+
 /** Returns whether the video and the poster of the request's reply are on disk. */
 export async function checkReplyFiles({ database, mediaStore }: TestContext, requestId: string) {
   const [reply] = await database.select().from(replies).where(eq(replies.requestId, requestId));

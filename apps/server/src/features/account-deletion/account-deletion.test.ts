@@ -17,7 +17,7 @@ import {
   VALID_ABN,
 } from '../../../test/factories';
 import { createAnsweredDm, playReply, uploadAvatar } from '../../../test/reply-factories';
-import { checkReplyFiles, findTablesContaining } from '../../../test/stored-data';
+import { checkReplyFiles, findKeysContaining, findTablesContaining } from '../../../test/stored-data';
 import { createTestContext } from '../../../test/test-context';
 import { verifyEmail, WebClient } from '../../../test/web-client';
 import { runTransaction } from '../../infrastructure/database/database';
@@ -199,6 +199,16 @@ describe("deleting a Creator's account", () => {
     await deleteAccount(creator);
 
     expect((await fetch(avatarUrl, { method: 'HEAD' })).status).toBe(404);
+  });
+
+  test('deletes the cached promotion images', async () => {
+    const creator = await createCreator(context);
+    const { qrCodeUrl } = await fetchResult(context, creator, 'GET /v1/me/promotion');
+    await fetchResult(context, null, `GET ${new URL(qrCodeUrl).pathname}`);
+
+    await deleteAccount(creator);
+
+    expect(await findKeysContaining(context, creator.id)).toEqual([]);
   });
 
   test('deletes the files of a played reply', async () => {

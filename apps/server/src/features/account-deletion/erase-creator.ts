@@ -40,6 +40,8 @@ export async function eraseCreatorContent(context: ServerContext, creatorId: str
   const { database, mediaStore } = context;
   const [profile] = await database.select().from(creatorProfiles).where(eq(creatorProfiles.userId, creatorId));
   if (profile?.avatarKey) await mediaStore.deleteObject(profile.avatarKey);
+  // Cached banners contain the photo and the display name.
+  await mediaStore.deleteObject(`promotion/${creatorId}`);
   await setCreatorProfileColumns(database, creatorId, {
     avatarKey: null,
     bio: '',

@@ -31,7 +31,7 @@ type FormRoute = { Body: z.output<typeof typedValuesSchema> };
 
 function FormError({ error }: FieldsProps): VNode | null {
   return error ? (
-    <p class="notice danger" role="alert">
+    <p class="form-error" role="alert">
       {error}
     </p>
   ) : null;
@@ -58,8 +58,8 @@ function CodeFields({ email, error, flow }: FieldsProps & { flow: EmailCodeFlow 
         6-digit code
         <input name="code" inputmode="numeric" autocomplete="one-time-code" required autofocus />
       </label>
-      <p class="caption">We sent it to {email}. It works for 10 minutes.</p>
       <FormError error={error} />
+      <p class="caption">We sent it to {email}. It works for 10 minutes.</p>
       {flow.submitButton}
       <button class="secondary" formaction={flow.path} formnovalidate>
         Send a new code

@@ -34,6 +34,13 @@ async function listScheduledJobs({ database }: ServerContext): Promise<Scheduled
   return SCHEDULED_JOB_NAMES.map((name) => ({ name, lastRun: lastRuns.find((run) => run.jobName === name) }));
 }
 
+/** Reads the minute and hour fields only, because every job runs on every day. */
+function describeSchedule(cronExpression: `${string} ${string} * * *`): string {
+  const [minute = '', hour = ''] = cronExpression.split(' ');
+  if (minute === '*') return 'Every minute';
+  return hour === '*' ? 'Hourly' : `Daily at ${hour}:${minute.padStart(2, '0')} UTC`;
+}
+
 function renderJobLabel({ name }: ScheduledJob): VNode {
   return (
     <>
@@ -69,7 +76,7 @@ export function registerJobRoutes(app: ConsoleApp, context: ServerContext): void
           rows={await listScheduledJobs(context)}
           columns={{
             Job: renderJobLabel,
-            'Cron (UTC)': ({ name }) => <code class="caption">{JOB_SCHEDULES[name]}</code>,
+            Schedule: ({ name }) => describeSchedule(JOB_SCHEDULES[name]),
             'Last run': ({ lastRun }) =>
               lastRun ? <RelativeTimestamp instant={lastRun.finishedAt} now={context.clock.getNow()} /> : 'Never',
             Result: renderResult,

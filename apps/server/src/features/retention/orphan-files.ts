@@ -41,7 +41,7 @@ async function* iterateOldKeyBatches({ mediaStore }: ServerContext): AsyncGenera
 
 /**
  * Deletes every file over 24 hours old that is neither a current reply nor a current avatar, and returns how many.
- * That covers partial uploads, files left by a crash, and invoice PDFs, which are rendered again on demand.
+ * That covers partial uploads, files left by a crash, and cached PDFs and banners, which are rendered again on demand.
  */
 export async function deleteOrphanFiles(context: ServerContext): Promise<number> {
   let fileCount = 0;

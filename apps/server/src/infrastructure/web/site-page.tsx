@@ -3,11 +3,12 @@ import { HTTP_STATUS_BY_ERROR_CODE, type ApiError } from '@reach/contracts/error
 import type { FastifyError, FastifyReply } from 'fastify';
 import type { ComponentChildren } from 'preact';
 import { toApiError } from '../http/error-handler';
+import { HomeLink } from './home-link';
 import { LegalLinks } from './legal-links';
 import { sendPage } from './send-page';
 
 const SITE_STYLES = `
-.wordmark { justify-self: start; padding: 9px 0; font: 700 22px/26px Heading, system-ui, sans-serif; text-decoration: none; }
+.form-error { color: var(--danger); font-weight: 700; }
 main h2 { margin-top: 12px; }
 main ul { display: grid; gap: 8px; padding-left: 20px; }
 footer { margin-top: 24px; border-top: 1px solid var(--border); }
@@ -20,9 +21,7 @@ export function sendSitePage(reply: FastifyReply, title: string, content: Compon
     styles: SITE_STYLES,
     content: (
       <main>
-        <a class="wordmark" href="/support">
-          {APP_NAME}
-        </a>
+        <HomeLink href="/support" />
         <h1>{title}</h1>
         {content}
         <LegalLinks />

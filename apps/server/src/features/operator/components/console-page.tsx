@@ -2,6 +2,7 @@ import { APP_NAME } from '@reach/contracts/brand';
 import type { FastifyReply } from 'fastify';
 import type { ComponentChildren, VNode } from 'preact';
 import type { ServerContext } from '../../../context';
+import { HomeLink } from '../../../infrastructure/web/home-link';
 import { sendPage } from '../../../infrastructure/web/send-page';
 import { AUDIT_ACTION_LABELS } from '../audit-log';
 import { CONSOLE_PATH } from '../console-app';
@@ -51,9 +52,7 @@ export async function sendConsolePage(
       <CsrfTokenContext.Provider value={reply.generateCsrf()}>
         <header>
           <div class="masthead">
-            <a class="wordmark" href={CONSOLE_PATH}>
-              {APP_NAME}
-            </a>
+            <HomeLink href={CONSOLE_PATH} />
             <span class="badge accent">Operator</span>
             <span class="caption">{operatorEmail}</span>
             <PostButton action="/operator/sign-out" label="Sign out" />

@@ -54,7 +54,13 @@ export function ConfirmButton({
           <p class="muted">{consequence}</p>
           {children}
           <button class={isDestructive ? 'danger' : undefined}>{label}</button>
-          <button class="secondary" type="button" popovertarget={dialogId} popovertargetaction="hide">
+          <button
+            class="secondary"
+            type="button"
+            popovertarget={dialogId}
+            popovertargetaction="hide"
+            autofocus={isDestructive}
+          >
             Cancel
           </button>
         </PostForm>

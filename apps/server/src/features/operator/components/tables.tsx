@@ -1,5 +1,6 @@
 import type { Page } from '@reach/contracts/pagination';
 import type { ComponentChildren, VNode } from 'preact';
+import { Icon } from '../../../infrastructure/web/icon';
 
 interface DataTableProps<Row> {
   rows: Row[];
@@ -82,6 +83,7 @@ export function PagedTable<Row>({ page, url, empty, ...tableProps }: PagedTableP
         <DataTable rows={page.items} {...tableProps} />
       ) : (
         <div class="card empty">
+          <Icon name="check" />
           <h2>{empty.title}</h2>
           <p class="muted">{empty.message}</p>
         </div>

@@ -1,5 +1,5 @@
-import { getSizedAvatarUrl } from '@reach/contracts/avatars';
-import { PORTRAIT_GRADIENTS } from '@reach/contracts/palette';
+import { getInitial, getSizedAvatarUrl } from '@reach/contracts/avatars';
+import { selectPortraitGradient } from '@reach/contracts/palette';
 import type { VNode } from 'preact';
 import { getAvatarUrl } from '../../users/public-urls';
 import type { UserSummary } from '../user-summary';
@@ -10,11 +10,10 @@ function Avatar({ user }: { user: UserSummary }): VNode {
   const avatarPath = getAvatarUrl('', user.avatarKey);
   if (avatarPath) return <img class="avatar" src={getSizedAvatarUrl(avatarPath, AVATAR_PIXEL_SIZE)} alt="" />;
 
-  const gradient = PORTRAIT_GRADIENTS[user.customerNumber % PORTRAIT_GRADIENTS.length];
-  const [initial] = user.displayName.toUpperCase();
+  const gradient = selectPortraitGradient(user.displayName);
   return (
-    <span class="avatar" style={{ background: `linear-gradient(135deg, ${gradient?.join()})` }} aria-hidden="true">
-      {initial}
+    <span class="avatar" style={{ background: `linear-gradient(135deg, ${gradient.join()})` }} aria-hidden="true">
+      {getInitial(user.displayName)}
     </span>
   );
 }
