@@ -15,12 +15,16 @@ const LONGEST_PROFILE = {
 
 test.use({ hasDemoData: true });
 
-async function captureWithImages(page: Page, visibleText: string, name: string) {
-  await expect(page.getByText(visibleText)).toBeVisible();
+async function waitForImages(page: Page) {
   // Images load lazily, so those of a covered screen never complete.
   await page.waitForFunction(() =>
     Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
   );
+}
+
+async function captureWithImages(page: Page, visibleText: string, name: string) {
+  await expect(page.getByText(visibleText)).toBeVisible();
+  await waitForImages(page);
   await captureScreen(page, name);
 }
 
@@ -28,6 +32,7 @@ async function captureWebPage(page: Page, url: string, name: string) {
   await page.goto(url);
   await captureScreen(page, name);
   await page.setViewportSize({ width: 1280, height: 800 });
+  await waitForImages(page);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.desktop-${colorScheme}.png`) });

@@ -79,15 +79,16 @@ function BannerPreview({ banner: { format, width, height, url } }: { banner: Ban
 function BannerButtons({ url, fileName }: { url: string; fileName: string }): ReactNode {
   const buttons = useImageButtons({ url, fileName, label: 'banner' });
   return (
-    <Row>
-      <Button {...buttons.copy} variant="secondary" flex={1} />
-      <Button {...buttons.save} variant="secondary" flex={1} />
-      <Button {...buttons.share} flex={1} />
+    <Row isWrapping>
+      <Button {...buttons.copy} variant="secondary" style={styles.button} />
+      <Button {...buttons.save} variant="secondary" style={styles.button} />
+      <Button {...buttons.share} style={styles.button} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12 },
+  button: { flexGrow: 1, paddingHorizontal: 8 },
   previewArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });
