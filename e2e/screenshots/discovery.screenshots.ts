@@ -1,13 +1,7 @@
 import { expect } from '@playwright/test';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
-import {
-  captureLoadingAndError,
-  captureOffline,
-  captureWhenVisible,
-  LONGEST_PROFILE,
-  pressButton,
-} from '../support/page-states';
+import { captureLoadingAndError, captureWhenVisible, LONGEST_PROFILE, pressButton } from '../support/page-states';
 
 test.use({ hasDemoData: true });
 

@@ -43,7 +43,7 @@ test('availability', async ({ api, openApp }) => {
   await pressButton(page, 'Add hours on Monday');
   await pressButton(page, /^Add 11:00/);
   await expect(page.getByText('Add hours')).toHaveCount(0);
-  await page.getByText('Days off').scrollIntoViewIfNeeded();
+  await page.getByText('Weekly availability').evaluate((heading) => heading.scrollIntoView());
   await captureWhenVisible(page, '11:00 am – 12:00 pm', 'settings-availability');
 
   await pressButton(page, /^Edit Wednesday/);

@@ -22,10 +22,13 @@ interface AvatarProps {
 }
 
 export function Avatar({ name, uri, variant = 'circle', size = 48 }: AvatarProps): ReactNode {
-  const [failedUri, setFailedUri] = useState<string>();
+  const [failedUris, setFailedUris] = useState<string[]>([]);
   const isCircle = variant === 'circle';
   const fontSize = isCircle ? Math.round(size * 0.38) : LARGE_INITIAL_SIZE;
-  const pixelSize = PixelRatio.getPixelSizeForLayoutSize(isCircle ? size : NOMINAL_WIDTHS[variant]);
+  const sizedUri = uri && getUriForWidth(uri, isCircle ? size : NOMINAL_WIDTHS[variant]);
+  // The tile image is usually cached, so `fill` shows it while the larger image loads, and if that fails.
+  const fallbackUri = uri && variant === 'fill' ? getUriForWidth(uri, NOMINAL_WIDTHS.tile) : undefined;
+  const sourceUri = [sizedUri, fallbackUri].find((candidate) => candidate && !failedUris.includes(candidate));
   return (
     <LinearGradient
       aria-hidden
@@ -34,13 +37,15 @@ export function Avatar({ name, uri, variant = 'circle', size = 48 }: AvatarProps
       end={{ x: 0.8, y: 1 }}
       style={[styles.avatar, styles[variant], isCircle && { width: size, height: size }]}
     >
-      {uri && uri !== failedUri ? (
+      {sourceUri ? (
         <Image
-          source={{ uri: getSizedAvatarUrl(uri, pixelSize) }}
+          source={{ uri: sourceUri }}
+          placeholder={fallbackUri}
+          placeholderContentFit="cover"
           recyclingKey={uri}
           contentFit="cover"
           accessibilityLabel=""
-          onError={() => setFailedUri(uri)}
+          onError={() => setFailedUris([...failedUris, sourceUri])}
           style={styles.fill}
         />
       ) : (
@@ -55,6 +60,10 @@ export function Avatar({ name, uri, variant = 'circle', size = 48 }: AvatarProps
       )}
     </LinearGradient>
   );
+}
+
+function getUriForWidth(uri: string, widthInPoints: number): string {
+  return getSizedAvatarUrl(uri, PixelRatio.getPixelSizeForLayoutSize(widthInPoints));
 }
 
 const styles = StyleSheet.create({

@@ -66,6 +66,7 @@ function BookCallForm({ creator, draftStore }: CheckoutInput): ReactNode {
           checkout={checkout}
           purchase={callStart && !noteError ? { type: 'call', callStart } : undefined}
           payLabel={callStart ? `Pay ${price} · ${formatWeekdayDateTime(callStart)}` : 'Choose a time'}
+          terms={callStart && <CallTerms creator={creator} />}
         />
       }
     >
@@ -88,11 +89,17 @@ function BookCallForm({ creator, draftStore }: CheckoutInput): ReactNode {
       <ListCard>
         <PaymentCardRow checkout={checkout} />
       </ListCard>
-      <InfoLine>
-        {`We hold ${formatAmount(creator.callFee)} ${creator.currency} and charge it after the call. `}
-        {`Cancel free until 24 hours before. Full refund if ${creator.displayName} doesn't join; if you miss it, you pay.`}
-      </InfoLine>
     </Screen>
+  );
+}
+
+/** Rendered in the footer, because a day with many times pushes the end of the form off the screen. */
+function CallTerms({ creator }: { creator: CreatorProfile }): ReactNode {
+  return (
+    <InfoLine>
+      {`${formatAmount(creator.callFee)} ${creator.currency} is held, then charged after the call. `}
+      {"Cancel free until 24 hours before. Full refund if they don't join; if you miss it, you pay."}
+    </InfoLine>
   );
 }
 

@@ -7,6 +7,7 @@ import { getErrorMessage, hasErrorCode } from '../../api/errors';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { AddCardButton } from '../cards/add-card-button';
 import type { Checkout, Purchase } from './use-checkout';
 
@@ -24,6 +25,8 @@ interface CheckoutNoticeProps {
   checkout: Checkout;
   /** Why the Creator accepts no new request of this type. */
   closedReason?: string;
+  /** Shown above the pay button while there is no other notice. */
+  terms?: ReactNode;
 }
 
 interface CheckoutFooterProps extends CheckoutNoticeProps {
@@ -36,11 +39,13 @@ interface CheckoutFooterProps extends CheckoutNoticeProps {
 export function CheckoutFooter({
   checkout,
   closedReason,
+  terms,
   purchase,
   payLabel,
   payIcon,
 }: CheckoutFooterProps): ReactNode {
   const isOffline = useIsOffline();
+  const isNarrowScreen = useIsNarrowScreen();
   const { card, cardsQuery, draft, isPaying } = checkout;
   // An unconfirmed request can itself be what filled the inbox, so it can always be submitted again.
   const isClosed = closedReason !== undefined && !draft.isUnconfirmed;
@@ -52,7 +57,7 @@ export function CheckoutFooter({
 
   return (
     <>
-      {!isPaying && <CheckoutNotice checkout={checkout} closedReason={closedReason} />}
+      {!isPaying && <CheckoutNotice checkout={checkout} closedReason={closedReason} terms={terms} />}
       {needsCard ? (
         <AddCardButton label="Add a card to pay" onAdded={checkout.selectCard} />
       ) : (
@@ -60,6 +65,7 @@ export function CheckoutFooter({
           label={isPaying ? 'Paying…' : payLabel}
           icon={payIcon}
           hasHaptic
+          isCompact={isNarrowScreen}
           isLoading={isPaying}
           isDisabled={isOffline || isClosed || !purchase || !card}
           onPress={submitPayment}
@@ -70,7 +76,7 @@ export function CheckoutFooter({
   );
 }
 
-function CheckoutNotice({ checkout: { draft, error }, closedReason }: CheckoutNoticeProps): ReactNode {
+function CheckoutNotice({ checkout: { draft, error }, closedReason, terms }: CheckoutNoticeProps): ReactNode {
   const isOffline = useIsOffline();
 
   if (draft.isUnconfirmed && !hasErrorCode(error, 'idempotency_conflict', 'rate_limited', 'not_found')) {
@@ -85,7 +91,7 @@ function CheckoutNotice({ checkout: { draft, error }, closedReason }: CheckoutNo
     if (nextStep) return <Notice tone={tone} title={error.message} message={nextStep} />;
     return <Notice tone={tone} message={getErrorMessage(error)} />;
   }
-  if (!isOffline) return null;
+  if (!isOffline) return terms;
   return (
     <Text variant="caption" color="textSecondary" align="center">
       {"Your draft is saved. Pay when you're back online."}

@@ -75,7 +75,7 @@ describe('Compose DM', () => {
   test('says what will be hidden before payment', async () => {
     await composeDm({ message: 'Text me on 0491 570 006' });
 
-    expect(await screen.findByText(/Mia Runs will see "\[hidden\]" instead of this phone number/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Mia Runs will see “\[hidden\]” instead of this phone number/)).toBeOnTheScreen();
   });
 
   test('acceptance check 10: the Creator sees "[hidden]" in place of a phone number', async () => {

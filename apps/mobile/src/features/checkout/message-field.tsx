@@ -44,7 +44,7 @@ export function MessageField({ checkout, recipientName, ...fieldProps }: Message
       {description !== undefined && (
         <Notice
           icon={EyeOff}
-          message={`To keep you both safe, ${recipientName} will see "${MASK_TEXT}" instead of ${description}.`}
+          message={`To keep you both safe, ${recipientName} will see “${MASK_TEXT}” instead of ${description}.`}
         />
       )}
     </>

@@ -19,7 +19,11 @@ import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { VerifiedBadge } from '../../ui/verified-badge';
+
+/** The narrowest screen on which "Replies in 12 hours" fits one line of a tile. */
+const FULL_BADGE_MIN_WIDTH = 375;
 
 function getAccessibleName(creator: CreatorSummary): string {
   return [
@@ -55,7 +59,7 @@ export const CreatorTile = memo(function CreatorTile({ creator }: { creator: Cre
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {CATEGORY_LABELS[creator.category].singular}
       </Text>
-      <Row gap={12} isWrapping style={styles.fees}>
+      <Row gap={0} isWrapping style={styles.fees}>
         <ModeFee icon={MessageCircle} fee={creator.dmFee} isEnabled={creator.dmEnabled} />
         <ModeFee icon={Video} fee={creator.callFee} isEnabled={creator.callEnabled} />
       </Row>
@@ -65,8 +69,9 @@ export const CreatorTile = memo(function CreatorTile({ creator }: { creator: Cre
 
 function TileBadges({ creator }: { creator: CreatorSummary }): ReactNode {
   const { dmEnabled, callEnabled, typicalReplyMinutes } = creator;
+  const replyTimePrefix = useIsNarrowScreen(FULL_BADGE_MIN_WIDTH) ? 'In' : 'Replies in';
   if (dmEnabled && callEnabled && typicalReplyMinutes !== null) {
-    return <Badge label={`Replies in ${formatReplyTime(typicalReplyMinutes)}`} tone="media" icon={Zap} />;
+    return <Badge label={`${replyTimePrefix} ${formatReplyTime(typicalReplyMinutes)}`} tone="media" icon={Zap} />;
   }
   return (
     <>
@@ -101,5 +106,5 @@ export function CreatorTileSkeleton(): ReactNode {
 const styles = StyleSheet.create({
   portrait: { marginBottom: 9 },
   badges: { position: 'absolute', right: 8, bottom: 8, left: 8 },
-  fees: { marginTop: 3, rowGap: 0 },
+  fees: { marginTop: 3, columnGap: 10 },
 });

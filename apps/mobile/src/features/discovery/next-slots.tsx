@@ -32,7 +32,7 @@ export function NextSlots({ handle, slots, canBook }: NextSlotsProps): ReactNode
   const navigation = useStackNavigation();
   const now = useServerTime();
   return (
-    <Row gap={6} isWrapping style={styles.row}>
+    <Row gap={0} isWrapping style={[styles.row, { columnGap: 6 }]}>
       {slots.map((callStart) => (
         <Touchable
           key={callStart}
@@ -64,7 +64,7 @@ export function NextSlotsSkeleton(): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { minHeight: MIN_TOUCH_SIZE, marginTop: -4, rowGap: 0 },
+  row: { minHeight: MIN_TOUCH_SIZE, marginTop: -4 },
   target: { flexGrow: 1, justifyContent: 'center' },
   chip: {
     minHeight: CHIP_HEIGHT,

@@ -9,6 +9,7 @@ import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { getCallClosedReason, getDmClosedReason } from './closed-mode-reasons';
 
 interface ProfileActionsProps {
@@ -19,6 +20,7 @@ interface ProfileActionsProps {
 
 export function ProfileActions({ creator, nextSlots }: ProfileActionsProps): ReactNode {
   const navigation = useStackNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { handle } = creator;
   const dmClosedReason = getDmClosedReason(creator);
   const callClosedReason = getCallClosedReason(creator, nextSlots);
@@ -45,6 +47,7 @@ export function ProfileActions({ creator, nextSlots }: ProfileActionsProps): Rea
           label={isCallOpen ? `Book call · ${formatPrice(creator.callFee)}` : 'Book call'}
           variant={isCallOpen && !isDmOpen ? 'primary' : 'secondary'}
           flex={1}
+          isCompact={isNarrowScreen}
           isDisabled={!isCallOpen}
           onPress={() => navigation.navigate('BookCall', { handle })}
         />
@@ -52,6 +55,7 @@ export function ProfileActions({ creator, nextSlots }: ProfileActionsProps): Rea
           label={isDmOpen ? `Send DM · ${formatPrice(creator.dmFee)}` : 'Send DM'}
           variant={isDmOpen ? 'primary' : 'secondary'}
           flex={1}
+          isCompact={isNarrowScreen}
           isDisabled={!isDmOpen}
           onPress={() => navigation.navigate('ComposeDm', { handle })}
         />

@@ -13,6 +13,8 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { VerifiedBadge } from '../../ui/verified-badge';
 
+const MAX_TITLE_LENGTH = 24;
+
 export function ProfileIntroduction({ creator }: { creator: CreatorSummary }): ReactNode {
   const { typicalReplyMinutes, responseRatePercent } = creator;
   const isNew = typicalReplyMinutes === null && responseRatePercent === null;
@@ -20,7 +22,7 @@ export function ProfileIntroduction({ creator }: { creator: CreatorSummary }): R
     <>
       <Stack gap={2}>
         <Row>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={creator.displayName.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}>
             {creator.displayName}
           </Text>
           {creator.isVerified && <VerifiedBadge size={24} />}

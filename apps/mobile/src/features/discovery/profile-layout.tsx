@@ -1,17 +1,20 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Skeleton } from '../../ui/skeleton';
-import { createThemedStyles } from '../../ui/theme';
+import { createThemedStyles, useTheme } from '../../ui/theme';
 import { RADII, SCREEN_MARGIN } from '../../ui/tokens';
 
 /** A full-width portrait under a rounded panel. */
 export function ProfileLayout({ portrait, children }: PropsWithChildren<{ portrait: ReactNode }>): ReactNode {
   const styles = useStyles();
+  const { background } = useTheme().colors;
   return (
     <View>
       <View style={styles.portraitViewport}>
         <View style={styles.portrait}>{portrait}</View>
+        <LinearGradient colors={[`${background}66`, `${background}00`]} style={styles.statusBarScrim} />
       </View>
       <View style={styles.panel}>{children}</View>
     </View>
@@ -34,6 +37,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The panel covers the bottom of the square photo, so that the face stays below the status bar.
   portraitViewport: { width: '100%', aspectRatio: 1.32 },
   portrait: { position: 'absolute', width: '100%', aspectRatio: 1 },
+  statusBarScrim: { height: 110 },
   panel: {
     gap: 14,
     paddingTop: 20,

@@ -1,6 +1,7 @@
 import { activeDmLimitSchema, type OwnCreatorProfile } from '@reach/contracts/creators';
 import { MAX_ACTIVE_DM_LIMIT } from '@reach/contracts/limits';
 import { feeTextSchema, formatPrice } from '@reach/contracts/money';
+import type { LucideIcon } from 'lucide-react-native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import Video from 'lucide-react-native/icons/video';
@@ -12,6 +13,7 @@ import { useIsOffline } from '../../api/connection';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Switch } from '../../ui/switch';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { NumberSettingRow } from './number-setting-row';
 import { useUpdateProfile } from './use-update-profile';
 
@@ -25,12 +27,12 @@ export function DmModeCard({ profile }: ModeCardProps): ReactNode {
   const { dmEnabled, dmActiveLimit } = profile;
   return (
     <ListCard>
-      <ListRow
+      <ModeRow
+        field="dmEnabled"
         title="Direct messages"
         subtitle={dmEnabled ? 'Open to new requests' : 'Off. Pending DMs stay open'}
         icon={dmEnabled ? MessageCircle : MessageCircleOff}
-        iconTone={dmEnabled ? 'accent' : 'neutral'}
-        trailing={<ModeSwitch profile={profile} field="dmEnabled" label="Direct messages" />}
+        isEnabled={dmEnabled}
       />
       <FeeRow profile={profile} field="dmFee" rowTitle="Fee" sheetTitle="DM fee" />
       <NumberSettingRow
@@ -51,32 +53,44 @@ export function CallModeCard({ profile }: ModeCardProps): ReactNode {
   const { callEnabled } = profile;
   return (
     <ListCard>
-      <ListRow
+      <ModeRow
+        field="callEnabled"
         title="Video calls"
         subtitle={callEnabled ? 'Open to new bookings' : 'Off. Booked calls go ahead'}
         icon={callEnabled ? Video : VideoOff}
-        iconTone={callEnabled ? 'accent' : 'neutral'}
-        trailing={<ModeSwitch profile={profile} field="callEnabled" label="Video calls" />}
+        isEnabled={callEnabled}
       />
       <FeeRow profile={profile} field="callFee" rowTitle="Fee for 15 minutes" sheetTitle="Call fee" />
     </ListCard>
   );
 }
 
-interface ModeSwitchProps extends ModeCardProps {
+interface ModeRowProps {
   field: 'dmEnabled' | 'callEnabled';
-  label: string;
+  title: string;
+  subtitle: string;
+  icon: LucideIcon;
+  isEnabled: boolean;
 }
 
-function ModeSwitch({ profile, field, label }: ModeSwitchProps): ReactNode {
+function ModeRow({ field, title, subtitle, icon, isEnabled }: ModeRowProps): ReactNode {
   const isOffline = useIsOffline();
+  const isNarrowScreen = useIsNarrowScreen();
   const { mutate: updateProfile } = useUpdateProfile();
   return (
-    <Switch
-      label={label}
-      value={profile[field]}
-      isDisabled={isOffline}
-      onChange={(isEnabled) => updateProfile({ [field]: isEnabled })}
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      icon={isNarrowScreen ? undefined : icon}
+      iconTone={isEnabled ? 'accent' : 'neutral'}
+      trailing={
+        <Switch
+          label={title}
+          value={isEnabled}
+          isDisabled={isOffline}
+          onChange={(value) => updateProfile({ [field]: value })}
+        />
+      }
     />
   );
 }

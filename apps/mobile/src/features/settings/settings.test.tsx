@@ -24,6 +24,13 @@ function waitForSavedAvailability(creator, expectedFields) {
   );
 }
 
+/** Leaves every call unanswered until the returned function fails them. */
+function suspendServerCalls() {
+  let rejectResponse;
+  jest.mocked(fetch).mockReturnValue(new Promise((_resolve, reject) => (rejectResponse = reject)));
+  return () => rejectResponse(new TypeError('Network request failed'));
+}
+
 async function pressControl(label: string) {
   fireEvent.press(await screen.findByLabelText(label));
 }
@@ -49,13 +56,12 @@ describe('modes, fees and the limit', () => {
 
   test('moves a switch before the server answers', async () => {
     await openSettings();
-    let rejectResponse;
-    jest.mocked(fetch).mockReturnValue(new Promise((_resolve, reject) => (rejectResponse = reject)));
+    const failPendingCalls = suspendServerCalls();
 
     await pressControl('Direct messages');
 
     expect(await screen.findByRole('switch', { name: 'Direct messages', checked: false })).toBeOnTheScreen();
-    rejectResponse(new TypeError('Network request failed'));
+    failPendingCalls();
   });
 
   test('restores a switch and shows an error when the save fails', async () => {
@@ -66,6 +72,19 @@ describe('modes, fees and the limit', () => {
 
     expect(await screen.findByText(/Your change wasn't saved/)).toBeOnTheScreen();
     expect(await screen.findByRole('switch', { name: 'Direct messages', checked: true })).toBeOnTheScreen();
+  });
+
+  test('restores both switches when two queued saves fail', async () => {
+    await openSettings();
+    const failPendingCalls = suspendServerCalls();
+    await pressControl('Direct messages');
+    await pressControl('Video calls');
+    await screen.findByRole('switch', { name: 'Video calls', checked: true });
+
+    failPendingCalls();
+
+    await screen.findByRole('switch', { name: 'Video calls', checked: false });
+    expect(screen.getByRole('switch', { name: 'Direct messages' })).toBeChecked();
   });
 
   test.each([

@@ -33,7 +33,10 @@ export function TimeList({ label, minutes, value, onChange }: TimeListProps): Re
   return (
     <Stack flex={1} gap={8}>
       <Text aria-hidden variant="control">
-        {label}
+        {`${label} `}
+        <Text variant="control" color="accentText">
+          {formatMinuteOfDay(value)}
+        </Text>
       </Text>
       <View style={styles.frame}>
         <ScrollView

@@ -44,7 +44,7 @@ function WeekdayRow({ weekday, name, shortName, ranges, onSelect }: WeekdayRowPr
       <Text aria-label={name} variant="bodyStrong" style={styles.dayName}>
         {shortName}
       </Text>
-      <Row flex={1} isWrapping style={styles.ranges}>
+      <Row flex={1} gap={0} isWrapping style={styles.ranges}>
         {ranges.length === 0 && <Text color="textSecondary">Unavailable</Text>}
         {ranges.map((range, index) => (
           <Chip
@@ -69,5 +69,5 @@ function WeekdayRow({ weekday, name, shortName, ranges, onSelect }: WeekdayRowPr
 const styles = StyleSheet.create({
   row: { marginRight: -12, paddingVertical: 4 },
   dayName: { minWidth: 46 },
-  ranges: { rowGap: 0 },
+  ranges: { columnGap: 6 },
 });
