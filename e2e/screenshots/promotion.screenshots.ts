@@ -1,17 +1,10 @@
 import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, OUTPUT_DIRECTORY } from '../support/capture-screen';
 import { test } from '../support/fixtures';
+import { captureLoadingAndError, captureOffline, LONGEST_PROFILE, pressButton } from '../support/page-states';
 
-const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const DEMO_CREATOR_EMAIL = 'creator@example.com';
-const LONGEST_PROFILE = {
-  displayName: 'Maximiliana Wolfeschlegelsteinhausen-Montgomery II',
-  bio: 'Marathoner and coach. Ask me about training or race nerves. '.repeat(5).trim(),
-  callEnabled: true,
-  dmFee: 1_000_000,
-  callFee: 1_000_000,
-};
 
 test.use({ hasDemoData: true });
 
@@ -39,7 +32,7 @@ async function captureWebPage(page: Page, url: string, name: string) {
   }
 }
 
-test('Connect Tools', async ({ api, context, openApp }) => {
+test('Connect Tools', async ({ api, openApp }) => {
   const account = { email: DEMO_CREATOR_EMAIL, handle: 'mia_runs', user: null };
   const page = await openApp({
     account: { ...account, user: await api.callRoute(account, 'GET /v1/me') },
@@ -47,17 +40,16 @@ test('Connect Tools', async ({ api, context, openApp }) => {
   });
   await captureWithImages(page, 'Ready-made post', 'connect-tools');
 
-  await page.getByRole('button', { name: 'Open Story banner' }).click();
+  await pressButton(page, 'Open Story banner');
   await captureWithImages(page, '1080 × 1920', 'banner-story');
   await page.getByRole('tab', { name: 'Post' }).click();
   await captureWithImages(page, '1080 × 1080', 'banner-post');
   await page.getByRole('tab', { name: 'Link card' }).click();
   await captureWithImages(page, '1200 × 630', 'banner-link-card');
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await context.setOffline(true);
-  await expect(page.getByRole('button', { name: 'Save QR code' })).toBeDisabled();
-  await captureScreen(page, 'connect-tools-offline');
+  await pressButton(page, 'Back');
+  await captureOffline(page, 'connect-tools');
+  await captureLoadingAndError(page, '**/v1/me/promotion', 'connect-tools');
 });
 
 test('Connect Tools with the longest values', async ({ api, openApp }) => {
@@ -70,18 +62,6 @@ test('Connect Tools with both modes off and failed images', async ({ api, contex
   await context.route('**/media/promotion/**', (route) => route.abort());
   const page = await openApp({ account: await api.createCreator({ dmEnabled: false }), path: '/connect-tools' });
   await captureWithImages(page, 'Reload image', 'connect-tools-modes-off');
-});
-
-test('Connect Tools while loading and after an error', async ({ api, context, openApp }) => {
-  await context.route('**/v1/me/promotion', () => undefined);
-  const page = await openApp({ account: await api.createCreator(), path: '/connect-tools' });
-  await expect(page.getByRole('heading', { name: 'Connect Tools' })).toBeVisible();
-  await captureScreen(page, 'connect-tools-loading');
-
-  await page.route('**/v1/me/promotion', (route) => route.abort());
-  await page.reload();
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await captureScreen(page, 'connect-tools-error');
 });
 
 test('public profile page', async ({ api, page }) => {

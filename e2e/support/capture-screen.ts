@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 
-const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
+export const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const MAX_FRAME_COUNT = 6;
 
 /** The last variant equals the configured default, so that the page is left as it was found. */
