@@ -42,7 +42,7 @@ export function PeriodPicker({
           isDisabled={period.startMonth <= availableRange.startMonth}
           onPress={() => onChangeMonth(addMonths(period.startMonth, -1))}
         />
-        <Text role="heading" aria-live="polite" variant="heading" align="center">
+        <Text role="heading" aria-live="polite" variant="label" align="center">
           {formatPeriod(period)}
         </Text>
         <IconButton
