@@ -17,7 +17,11 @@ export function createWorkerPool<Input, Output>(name: string, callerUrl: string)
     minThreads: 0,
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: MINUTE_MS,
+    // By default an idle thread blocks its event loop, which would postpone the closing of a task's files.
+    atomics: 'disabled',
     resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 8 },
   });
+  // A thread that fails between tasks emits `error`, which ends the process unless it has a listener.
+  pool.on('error', (error: Error) => process.emitWarning(error));
   return (input) => pool.run(input);
 }

@@ -73,7 +73,13 @@ function UploadProgress({
         </Row>
         <ProgressBar label="Reply upload" progress={percentage / 100} />
       </Stack>
-      <IconButton icon={X} label="Stop sending" variant="plain" onPress={() => uploadManager.cancelUpload(requestId)} />
+      <IconButton
+        icon={X}
+        label="Stop sending"
+        variant="plain"
+        isDisabled={percentage === 100}
+        onPress={() => uploadManager.cancelUpload(requestId)}
+      />
     </Row>
   );
 }

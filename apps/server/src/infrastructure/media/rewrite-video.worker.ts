@@ -6,6 +6,8 @@ import {
   EncodedVideoPacketSource,
   FilePathSource,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -22,6 +24,9 @@ import { hasCompleteBoxes } from './mp4-boxes';
 const DURATION_TOLERANCE_SEC = 2;
 const MAX_PACKETS_PER_TRACK = 400 * (MAX_REPLY_DURATION_SEC + DURATION_TOLERANCE_SEC);
 const WRITE_BUFFER_BYTES = 1024 * 1024;
+
+// The library would print unstructured warnings about a damaged file into the server's JSON log.
+Logging.level = LogLevel.Silent;
 
 export interface RewriteTask {
   inputPath: string;
