@@ -10,13 +10,17 @@ import {
   markDelivered,
 } from '../../../test/factories';
 import { createAnsweredDm, playReply } from '../../../test/reply-factories';
+import { findTablesContaining } from '../../../test/stored-data';
 import { createTestContext } from '../../../test/test-context';
+import { runTransaction } from '../../infrastructure/database/database';
 import { requests } from '../../infrastructure/database/schema/requests';
 import { enqueueJob } from '../../infrastructure/jobs/queue';
+import { suspendUser } from '../moderation/suspension';
 import { updateUser } from '../users/users';
+import { getAppLink } from './app-link-page';
 import { sendReminders } from './send-reminders';
 
-const context = await createTestContext({ PUBLIC_BASE_URL: 'https://reach.example' });
+const context = await createTestContext();
 
 function getPushToken(account) {
   return `ExponentPushToken[${account.id}]`;
@@ -94,7 +98,7 @@ describe('request changes', () => {
 
     expect(getLatestEmailText(request.creator).split('\n\n')).toEqual([
       'Reply within 7 days to earn $50.',
-      `Open Reach: https://reach.example/open/requests/${request.id}`,
+      `Open Reach: reach://requests/${request.id}`,
       'To choose which emails you get, go to Account, then Notifications, in the app.',
     ]);
   });
@@ -315,6 +319,24 @@ describe('push tokens', () => {
     expect(listPushMessages(creator)).toEqual([]);
   });
 
+  test('suspension removes the token', async () => {
+    const creator = await createCreatorWithDevice();
+
+    await runTransaction(context.database, (transaction) =>
+      suspendUser(transaction, creator.id, context.clock.getNow()),
+    );
+
+    expect(await findTablesContaining(context, getPushToken(creator))).toEqual([]);
+  });
+
+  test('account deletion removes the token', async () => {
+    const creator = await createCreatorWithDevice();
+
+    await fetchResult(context, creator, 'DELETE /v1/me');
+
+    expect(await findTablesContaining(context, getPushToken(creator))).toEqual([]);
+  });
+
   test('a phone gets nothing for its previous account', async () => {
     const creator = await createCreatorWithDevice();
     await registerDevice(await createSeeker(context), getPushToken(creator));
@@ -372,6 +394,12 @@ describe('preferences', () => {
 });
 
 describe("an email's link", () => {
+  test('is a web address when PUBLIC_BASE_URL is set', () => {
+    const settings = { ...context.settings, PUBLIC_BASE_URL: 'https://reach.example' };
+
+    expect(getAppLink(settings, 'inbox')).toBe('https://reach.example/open/inbox');
+  });
+
   test('serves a page that opens the app', async () => {
     const response = await callApi(context, null, 'GET /open/inbox');
 
