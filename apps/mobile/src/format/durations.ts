@@ -14,13 +14,13 @@ export function getRemainingDayCount(deadline: Instant, now: Date): number {
   return Math.ceil(wholeMinutesMs / DAY_MS);
 }
 
-/** "5d 4h", "3h 12m" or "4 min". Rounds up to a whole minute. */
+/** "5d 4h", "7d", "3h 12m" or "4 min". Rounds up to a whole minute. */
 export function formatCountdown(durationMs: number): string {
   const minuteCount = Math.ceil(durationMs / MINUTE_MS);
   const hourCount = Math.floor(minuteCount / 60);
   const dayCount = Math.floor(hourCount / 24);
-  if (dayCount > 0) return `${dayCount}d ${hourCount % 24}h`;
-  if (hourCount > 0) return `${hourCount}h ${minuteCount % 60}m`;
+  if (dayCount > 0) return hourCount % 24 === 0 ? `${dayCount}d` : `${dayCount}d ${hourCount % 24}h`;
+  if (hourCount > 0) return minuteCount % 60 === 0 ? `${hourCount}h` : `${hourCount}h ${minuteCount % 60}m`;
   return `${minuteCount} min`;
 }
 

@@ -14,7 +14,8 @@ test.each([
 test.each([
   [446_400_000, '5d 4h'],
   [11_520_000, '3h 12m'],
-  [3_599_000, '1h 0m'],
+  [604_800_000, '7d'],
+  [3_599_000, '1h'],
   [240_000, '4 min'],
   [1, '1 min'],
 ])('formats a countdown of %d ms as "%s"', (durationMs, expectedText) => {

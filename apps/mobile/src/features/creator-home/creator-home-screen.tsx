@@ -19,6 +19,7 @@ import { Touchable } from '../../ui/touchable';
 import { NextCallCard } from '../calls/next-call-card';
 import { PushPermissionPrompt } from '../notifications/push-permission-prompt';
 import { useTimeSelector } from '../requests/use-time-selector';
+import { MissingHoursNotice } from './missing-hours-notice';
 import { ModeCards } from './mode-cards';
 import { PendingDmsCard } from './pending-dms-card';
 
@@ -68,6 +69,7 @@ export function CreatorHomeScreen(): ReactNode {
             <QueryView query={profileQuery} skeleton={<Skeleton height={72} />}>
               {(profile) => <ModeCards profile={profile} />}
             </QueryView>
+            {profileQuery.data?.callEnabled && <MissingHoursNotice />}
             <PushPermissionPrompt purpose="Never miss a DM or a call" />
             <ListCard>
               <ListRow

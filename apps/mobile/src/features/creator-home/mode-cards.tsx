@@ -1,7 +1,7 @@
 import type { OwnCreatorProfile } from '@reach/contracts/creators';
 import { formatPrice } from '@reach/contracts/money';
 import type { ReactNode } from 'react';
-import { PixelRatio } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useIsOffline } from '../../api/connection';
 import { Card } from '../../ui/card';
@@ -10,9 +10,6 @@ import { Stack } from '../../ui/stack';
 import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
 import { useUpdateProfile } from '../settings/use-update-profile';
-
-/** At the default text size. Below twice this width the cards are stacked. */
-const MIN_CARD_WIDTH = 160;
 
 interface ModeCardProps {
   title: string;
@@ -24,11 +21,9 @@ interface ModeCardProps {
 function ModeCard({ title, fee, isEnabled, onChange }: ModeCardProps): ReactNode {
   const isOffline = useIsOffline();
   return (
-    <Card
-      style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_CARD_WIDTH * PixelRatio.getFontScale(), paddingVertical: 13 }}
-    >
-      <Row gap={2}>
-        <Stack flex={1}>
+    <Card style={styles.card}>
+      <Row gap={2} justify="space-between">
+        <Stack style={styles.description}>
           <Text variant="label">{title}</Text>
           <Text variant="caption" color="textSecondary">
             {isEnabled ? 'Open' : 'Off'} · {formatPrice(fee)}
@@ -59,3 +54,9 @@ export function ModeCards({ profile }: { profile: OwnCreatorProfile }): ReactNod
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // The two cards share a line until the text of one needs more than half of it.
+  card: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', paddingVertical: 13 },
+  description: { flexShrink: 1 },
+});

@@ -10,6 +10,7 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { UploadStatus } from '../replies/upload-status';
 import { arePropsEqual } from '../requests/are-props-equal';
 import { ExpiryBadge } from '../requests/expiry-badge';
@@ -27,6 +28,7 @@ interface InboxRowProps {
 export const InboxRow = memo(function InboxRow({ request: cachedRequest, isExpanded }: InboxRowProps): ReactNode {
   const request = useEffectiveRequest(cachedRequest);
   const navigation = useStackNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { id, status, seeker, expiresAt } = request;
   const isPending = status === 'pending';
   return (
@@ -39,7 +41,8 @@ export const InboxRow = memo(function InboxRow({ request: cachedRequest, isExpan
               {seeker.displayName}
             </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {formatPrice(request.fee)} video reply
+              {formatPrice(request.fee)}
+              {!isNarrowScreen && ' video reply'}
             </Text>
           </Stack>
           {isPending && expiresAt ? <ExpiryBadge expiresAt={expiresAt} /> : <StatusBadge status={status} />}

@@ -98,6 +98,14 @@ describe('Creator Home', () => {
     expect(await screen.findByTestId('camera-view')).toBeOnTheScreen();
   });
 
+  test('asks for weekly hours when calls are switched on without any', async () => {
+    await renderApp({ account: await api.createCreator() });
+
+    fireEvent.press(await screen.findByRole('switch', { name: 'Calls' }));
+
+    expect(await screen.findByRole('button', { name: 'Set my hours' })).toBeOnTheScreen();
+  });
+
   test('switches DMs off', async () => {
     const creator = await api.createCreator();
     await renderApp({ account: creator });

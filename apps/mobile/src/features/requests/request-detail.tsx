@@ -6,12 +6,12 @@ import { useCurrentUser } from '../../api/session';
 import { CompactHeader } from '../../ui/compact-header';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { JoinButton } from '../calls/join-button';
 import { PushPermissionPrompt } from '../notifications/push-permission-prompt';
 import { UploadStatus } from '../replies/upload-status';
 import { useSubmittedRequestIds } from '../replies/use-reply-upload';
 import { RequestSafetyButton } from '../safety/request-safety-button';
 import { AnotherCardButton } from './another-card-button';
+import { JoinFooter } from './join-footer';
 import { MessageCard } from './message-card';
 import { OutcomeSummary } from './outcome-summary';
 import { PaymentCard } from './payment-card';
@@ -29,7 +29,7 @@ import { useEffectiveRequest } from './use-effective-request';
 
 function renderPrimaryAction(request: PaidRequest, role: Role, hasUpload: boolean): ReactNode {
   if (role === 'seeker' && request.needsAnotherCard) return <AnotherCardButton request={request} />;
-  if (request.status === 'scheduled') return <JoinButton request={request} />;
+  if (request.status === 'scheduled') return <JoinFooter request={request} />;
   if (role === 'creator' && request.status === 'pending') {
     return hasUpload ? <UploadStatus requestId={request.id} /> : <PendingDmActions request={request} />;
   }
@@ -65,7 +65,7 @@ export function RequestDetail({ request: cachedRequest, onRefresh }: RequestDeta
     >
       {isReplyShown ? <ReplySection request={request} /> : <OutcomeSummary request={request} />}
       {isReplyShown && needsAnotherCard && <Notice {...describeOutcome(request)[role]} />}
-      {role === 'seeker' && isActiveStatus(status) && (
+      {role === 'seeker' && isActiveStatus(status) && !needsAnotherCard && (
         <PushPermissionPrompt
           purpose={status === 'pending' ? 'Know when your reply arrives' : 'Get a reminder before your call'}
         />

@@ -8,9 +8,10 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
 import { useCurrentUser } from '../../api/session';
-import { formatDateTime } from '../../format/dates';
+import { formatDateTime, formatWeekdayDateTime } from '../../format/dates';
 import { Card } from '../../ui/card';
 import { Timeline, type TimelineStep } from '../../ui/timeline';
+import { getCallStart } from '../calls/call-phase';
 import { REFUND_REASON_LABELS, STATUS_APPEARANCES, TYPE_LABELS } from './request-labels';
 
 type HistoryEntry = PaidRequest['statusHistory'][number];
@@ -20,10 +21,15 @@ function toPastStep(request: PaidRequest, { status, changedAt }: HistoryEntry, r
   const subtitle = formatDateTime(changedAt);
   switch (status) {
     case 'pending':
-    case 'scheduled': {
-      const title = `${status === 'pending' ? 'Sent' : 'Booked'}, ${formatAmount(request.fee)} held`;
-      return { title, subtitle, icon: Check, tone: 'success' };
-    }
+      return { title: `Sent, ${formatAmount(request.fee)} held`, subtitle, icon: Check, tone: 'success' };
+    case 'scheduled':
+      return {
+        title: `Booked, ${formatAmount(request.fee)} held`,
+        // Once the call is closed, no other part of the screen gives its time.
+        subtitle: request.status === 'scheduled' ? subtitle : `For ${formatWeekdayDateTime(getCallStart(request))}`,
+        icon: Check,
+        tone: 'success',
+      };
     case 'answered':
     case 'completed':
       return { title: status === 'answered' ? 'Reply sent' : 'Call ended', subtitle, icon: Check, tone: 'success' };

@@ -1,0 +1,21 @@
+import type { PaidRequest } from '@reach/contracts/requests';
+import type { ReactNode } from 'react';
+
+import { Text } from '../../ui/text';
+import { getCallPhase } from '../calls/call-phase';
+import { JoinButton } from '../calls/join-button';
+import { useTimeSelector } from './use-time-selector';
+
+export function JoinFooter({ request }: { request: PaidRequest }): ReactNode {
+  const phase = useTimeSelector((now) => getCallPhase(request, now));
+  return (
+    <>
+      {phase === 'upcoming' && (
+        <Text variant="caption" color="textSecondary" align="center">
+          You can join from 5 minutes before the start.
+        </Text>
+      )}
+      <JoinButton request={request} />
+    </>
+  );
+}
