@@ -17,8 +17,13 @@ export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Ignores the screens below the current one, which stay in the document. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true }).first();
+}
+
 export async function captureWhenVisible(page: Page, text: string | RegExp, screenName: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await expect(getVisibleText(page, text)).toBeVisible();
   await captureScreen(page, screenName);
 }
 
