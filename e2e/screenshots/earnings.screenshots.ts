@@ -4,8 +4,6 @@ import type { TestApi } from '@reach/test-support/test-api';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 
-test.use({ hasDemoData: true });
-
 async function getDemoCreator(api: TestApi) {
   const email = 'creator@example.com';
   return { email, handle: 'mia_runs', user: await api.callRoute<User>({ email, user: null }, 'GET /v1/me') };
@@ -32,33 +30,37 @@ async function captureLoadingAndError(page: Page, urlPattern: string, name: stri
   await captureWhenVisible(page, 'Retry', `${name}-error`);
 }
 
-test('Earnings and payouts', async ({ api, openApp }) => {
-  const page = await openApp({ account: await getDemoCreator(api), path: '/earnings' });
-  await captureWhenVisible(page, /^INV-/, 'earnings');
+test.describe('with demo data', () => {
+  test.use({ hasDemoData: true });
 
-  await page.getByRole('button', { name: /^Payouts/ }).click();
-  await captureWhenVisible(page, /^\d+ \w+ \d{4}$/, 'earnings-payouts');
+  test('Earnings and payouts', async ({ api, openApp }) => {
+    const page = await openApp({ account: await getDemoCreator(api), path: '/earnings' });
+    await captureWhenVisible(page, /^INV-/, 'earnings');
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.context().setOffline(true);
-  await captureWhenVisible(page, /You're offline/, 'earnings-offline');
+    await page.getByRole('button', { name: /^Payouts/ }).click();
+    await captureWhenVisible(page, /^\d+ \w+ \d{4}$/, 'earnings-payouts');
 
-  await page.getByRole('button', { name: /^INV-/ }).first().click();
-  await captureWhenVisible(page, 'No connection', 'invoice-offline');
-});
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.context().setOffline(true);
+    await captureWhenVisible(page, /You're offline/, 'earnings-offline');
 
-test('report', async ({ api, openApp }) => {
-  const page = await openApp({ account: await getDemoCreator(api), path: '/earnings/report' });
-  await captureWhenVisible(page, 'Sales less credits', 'earnings-report-month');
+    await page.getByRole('button', { name: /^INV-/ }).first().click();
+    await captureWhenVisible(page, 'No connection', 'invoice-offline');
+  });
 
-  await page.getByRole('tab', { name: 'Tax year' }).click();
-  await captureWhenVisible(page, 'Sales less credits', 'earnings-report-year');
+  test('report', async ({ api, openApp }) => {
+    const page = await openApp({ account: await getDemoCreator(api), path: '/earnings/report' });
+    await captureWhenVisible(page, 'Sales less credits', 'earnings-report-month');
 
-  await page.route(/format=pdf/, () => undefined);
-  await page.getByRole('tab', { name: 'Quarter' }).click();
-  await page.getByRole('button', { name: 'Previous quarter' }).click();
-  await page.getByRole('button', { name: 'Share PDF' }).click();
-  await captureWhenVisible(page, 'Sales less credits', 'earnings-report-downloading');
+    await page.getByRole('tab', { name: 'Tax year' }).click();
+    await captureWhenVisible(page, 'Sales less credits', 'earnings-report-year');
+
+    await page.route(/format=pdf/, () => undefined);
+    await page.getByRole('tab', { name: 'Quarter' }).click();
+    await page.getByRole('button', { name: 'Previous quarter' }).click();
+    await page.getByRole('button', { name: 'Share PDF' }).click();
+    await captureWhenVisible(page, 'Sales less credits', 'earnings-report-downloading');
+  });
 });
 
 test('no earnings', async ({ api, openApp }) => {

@@ -25,8 +25,11 @@ const CSV_OPTIONS: Options = {
   quoted_match: /[\r\n;\t]/,
   escape_formulas: true,
   cast: {
-    // Formula escaping would turn a negative amount into text.
-    object: ({ minorUnits }) => ({ value: (Number(minorUnits) / 100).toFixed(2), escape_formulas: false }),
+    object: ({ minorUnits }) => {
+      const value = (Number(minorUnits) / 100).toFixed(2);
+      // Formula escaping would turn a negative amount into text. Only those get options, which are slow to validate.
+      return value.startsWith('-') ? { value, escape_formulas: false } : value;
+    },
   },
 };
 

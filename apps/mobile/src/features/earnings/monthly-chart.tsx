@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { MIN_TOUCH_SIZE, REDUCED_MAX_FONT_SCALE } from '../../ui/tokens';
+import { REDUCED_MAX_FONT_SCALE } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 const MAX_BAR_HEIGHT = 72;
@@ -59,8 +59,9 @@ export function MonthlyChart({ monthlyTotals, selectedMonth, onSelectMonth }: Mo
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chart: { marginHorizontal: -BAR_MARGIN },
-  column: { flex: 1, justifyContent: 'flex-end', gap: 6, minHeight: MIN_TOUCH_SIZE },
+  // On a 320-point screen, six touch targets are wider than the card's content and extend into its padding.
+  chart: { justifyContent: 'center', marginHorizontal: -BAR_MARGIN },
+  column: { flex: 1, justifyContent: 'flex-end', gap: 6 },
   bar: { marginHorizontal: BAR_MARGIN, borderRadius: 10, backgroundColor: colors.border },
   selectedBar: { backgroundColor: colors.accent },
 }));
