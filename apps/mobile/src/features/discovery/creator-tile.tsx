@@ -59,10 +59,10 @@ export const CreatorTile = memo(function CreatorTile({ creator }: { creator: Cre
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {CATEGORY_LABELS[creator.category].singular}
       </Text>
-      <Row gap={0} isWrapping style={styles.fees}>
+      <View style={styles.fees}>
         <ModeFee icon={MessageCircle} fee={creator.dmFee} isEnabled={creator.dmEnabled} />
         <ModeFee icon={Video} fee={creator.callFee} isEnabled={creator.callEnabled} />
-      </Row>
+      </View>
     </Touchable>
   );
 });
@@ -106,5 +106,5 @@ export function CreatorTileSkeleton(): ReactNode {
 const styles = StyleSheet.create({
   portrait: { marginBottom: 9 },
   badges: { position: 'absolute', right: 8, bottom: 8, left: 8 },
-  fees: { marginTop: 3, columnGap: 10 },
+  fees: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, marginTop: 3 },
 });

@@ -14,7 +14,7 @@ export function ProfileLayout({ portrait, children }: PropsWithChildren<{ portra
     <View>
       <View style={styles.portraitViewport}>
         <View style={styles.portrait}>{portrait}</View>
-        <LinearGradient colors={[`${background}66`, `${background}00`]} style={styles.statusBarScrim} />
+        <LinearGradient colors={[`${background}4D`, `${background}00`]} style={styles.statusBarScrim} />
       </View>
       <View style={styles.panel}>{children}</View>
     </View>
@@ -37,7 +37,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The panel covers the bottom of the square photo, so that the face stays below the status bar.
   portraitViewport: { width: '100%', aspectRatio: 1.32 },
   portrait: { position: 'absolute', width: '100%', aspectRatio: 1 },
-  statusBarScrim: { height: 110 },
+  statusBarScrim: { height: 90 },
   panel: {
     gap: 14,
     paddingTop: 20,

@@ -1,7 +1,7 @@
 import type { Availability, AvailabilityRange } from '@reach/contracts/availability';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../ui/chip';
 import { IconButton } from '../../ui/icon-button';
@@ -44,7 +44,7 @@ function WeekdayRow({ weekday, name, shortName, ranges, onSelect }: WeekdayRowPr
       <Text aria-label={name} variant="bodyStrong" style={styles.dayName}>
         {shortName}
       </Text>
-      <Row flex={1} gap={0} isWrapping style={styles.ranges}>
+      <View style={styles.ranges}>
         {ranges.length === 0 && <Text color="textSecondary">Unavailable</Text>}
         {ranges.map((range, index) => (
           <Chip
@@ -55,7 +55,7 @@ function WeekdayRow({ weekday, name, shortName, ranges, onSelect }: WeekdayRowPr
             onPress={() => onSelect({ range, isNew: false })}
           />
         ))}
-      </Row>
+      </View>
       <IconButton
         icon={Plus}
         label={`Add hours on ${name}`}
@@ -69,5 +69,5 @@ function WeekdayRow({ weekday, name, shortName, ranges, onSelect }: WeekdayRowPr
 const styles = StyleSheet.create({
   row: { marginRight: -12, paddingVertical: 4 },
   dayName: { minWidth: 46 },
-  ranges: { columnGap: 6 },
+  ranges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });
