@@ -128,7 +128,7 @@ describe('the room', () => {
 
     peer.sendMessage({ type: 'track-state', isCameraEnabled: false, isMicrophoneEnabled: true });
 
-    expect(await screen.findByText("Mia Runs's camera is off")).toBeOnTheScreen();
+    expect(await screen.findByText('Their camera is off')).toBeOnTheScreen();
   });
 
   test('reports the camera as off while the app is in the background', async () => {

@@ -23,7 +23,7 @@ import { useIsSmallScreen } from '../use-is-small-screen';
 import type { LocalMedia } from '../use-local-media';
 import { LastMinuteNotice } from './call-timer';
 import { NextCallNotice } from './next-call-notice';
-import { PeerPlaceholder } from './peer-placeholder';
+import { PeerPlaceholder, RETRYING_MESSAGE } from './peer-placeholder';
 import { RoomControls } from './room-controls';
 import { RoomHeader } from './room-header';
 import { useCallConnection } from './use-call-connection';
@@ -84,7 +84,7 @@ export function CallRoom(props: CallRoomProps): ReactNode {
             <Badge tone="media" icon={MicOff} label={`${peerName} is muted`} />
           </Row>
         )}
-        {status === 'retrying' && <Notice icon={WifiOff} message="Call unavailable, retrying" />}
+        {status === 'retrying' && visibleStreamId !== null && <Notice icon={WifiOff} message={RETRYING_MESSAGE} />}
         <LastMinuteNotice endsAt={endsAt} />
         <NextCallNotice currentCall={request} onJoin={onJoinNextCall} />
         <RoomControls localMedia={localMedia} />

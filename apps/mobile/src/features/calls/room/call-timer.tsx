@@ -46,7 +46,7 @@ export function LastMinuteNotice({ endsAt }: CallEndProps): ReactNode {
   useEffect(() => {
     if (isLastMinute) playHaptic('warning');
   }, [isLastMinute]);
-  return isLastMinute && <Notice icon={Timer} message="Less than a minute left. The call ends at 15:00." />;
+  return isLastMinute && <Notice icon={Timer} message="Less than a minute left. Time to wrap up." />;
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,9 @@ import type { CallState } from '../connection/call-connection';
 import { useIsSmallScreen } from '../use-is-small-screen';
 import { describeWait } from './wait-description';
 
-function getTitle({ status, room }: CallState, peerName: string): string | undefined {
+export const RETRYING_MESSAGE = 'Call unavailable, retrying';
+
+function getTitle({ status, room }: CallState, peerName: string): string {
   switch (status) {
     case 'joining':
       return 'Joining the call';
@@ -22,9 +24,9 @@ function getTitle({ status, room }: CallState, peerName: string): string | undef
     case 'connecting':
       return `Connecting to ${peerName}`;
     case 'connected':
-      return `${peerName}'s camera is off`;
+      return 'Their camera is off';
     case 'retrying':
-      return undefined;
+      return RETRYING_MESSAGE;
   }
 }
 
@@ -35,21 +37,20 @@ export function PeerPlaceholder({ request, callState }: { request: PaidRequest; 
   const { displayName, avatarUrl } = getOtherParty(request, role);
   const isSmallScreen = useIsSmallScreen();
   const title = getTitle(callState, displayName);
-  const waitDescription = useTimeSelector((now) =>
-    status === 'waiting' && room ? describeWait(request, role, room, now) : '',
-  );
+  const description = useTimeSelector((now) => {
+    if (status === 'retrying') return "We'll keep trying for 2 minutes. Another network may help.";
+    return status === 'waiting' && room ? describeWait(request, role, room, now) : '';
+  });
   useAnnouncement(title);
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <Avatar name={displayName} uri={avatarUrl} size={isSmallScreen ? 56 : 144} />
-      {title ? (
-        <Text role="heading" variant={isSmallScreen ? 'heading' : 'headline'} align="center">
-          {title}
-        </Text>
-      ) : null}
-      {waitDescription ? (
-        <Text variant={isSmallScreen ? 'caption' : 'body'} color="textSecondary" align="center">
-          {waitDescription}
+      <Avatar name={displayName} uri={avatarUrl} size={isSmallScreen ? 88 : 144} />
+      <Text role="heading" variant={isSmallScreen ? 'heading' : 'headline'} align="center">
+        {title}
+      </Text>
+      {description ? (
+        <Text color="textSecondary" align="center">
+          {description}
         </Text>
       ) : null}
       {status !== 'waiting' && status !== 'connected' && (
