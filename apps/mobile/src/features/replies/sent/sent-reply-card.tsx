@@ -56,7 +56,7 @@ export function SentReplyCard({ reply, replyExport, onPosterError }: SentReplyCa
         <Stack>
           <Text variant="label" numberOfLines={1}>{`To ${seekerName}`}</Text>
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.message}>
-            {reply.message.body ?? 'This message was deleted'}
+            {reply.message.body ?? 'This message has been deleted'}
           </Text>
           <DeletionBadge deleteAt={reply.deleteAt} />
         </Stack>
