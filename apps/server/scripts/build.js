@@ -1,8 +1,10 @@
-import { rm } from 'node:fs/promises';
+// Plain JavaScript, so that the build needs no development dependency.
+import { readFile, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
-import { dependencies } from '../package.json';
 
 const OUTPUT_DIRECTORY = 'dist';
+
+const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await build({
