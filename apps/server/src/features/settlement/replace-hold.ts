@@ -81,9 +81,12 @@ async function resolveReplacement(
       );
     }
     if (failure) {
-      if (failure.code === 'payment_declined' && !request.cardDeclinedAt)
+      // The stored failure decides, because the gateway also declines an attempt that another run has voided.
+      const resolvedAttempt = await failAttempt(transaction, attempt.id, failure);
+      if (resolvedAttempt.failureCode === 'payment_declined' && !request.cardDeclinedAt) {
         await askForAnotherCard(transaction, request, now);
-      return failAttempt(transaction, attempt.id, failure);
+      }
+      return resolvedAttempt;
     }
 
     const isAccepted = await acceptAttempt(transaction, attempt, hold, now);
