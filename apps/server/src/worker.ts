@@ -1,3 +1,4 @@
+import { DAY_MS } from '@reach/contracts/durations';
 import { parseCronItems, run, type Runner, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { ServerContext } from './context';
 import { FEATURES } from './feature-list';
@@ -8,6 +9,8 @@ import { serializeError } from './infrastructure/logger';
 
 const WORKER_CONCURRENCY = 5;
 const SCHEDULED_JOB_MAX_ATTEMPTS = 5;
+/** Ahead of the default of 0, so that a backlog of mail or gateway calls cannot delay a deadline. */
+const SCHEDULED_JOB_PRIORITY = -1;
 
 /** The queue logs and stores the message of a job's error, so it receives a redacted copy. */
 function throwRedactedError(error: unknown): never {
@@ -57,7 +60,13 @@ export async function startWorker(context: ServerContext): Promise<Runner> {
   const cronItems = Object.entries(JOB_SCHEDULES).map(([task, match]) => ({
     task,
     match,
-    options: { jobKey: task, maxAttempts: SCHEDULED_JOB_MAX_ATTEMPTS },
+    options: {
+      jobKey: task,
+      maxAttempts: SCHEDULED_JOB_MAX_ATTEMPTS,
+      priority: SCHEDULED_JOB_PRIORITY,
+      // If no worker was running at the daily job's time, the next worker to start runs it.
+      backfillPeriod: task === 'delete-expired-content' ? DAY_MS : 0,
+    },
   }));
   return run({ ...createRunnerOptions(context), parsedCronItems: parseCronItems(cronItems) });
 }

@@ -8,6 +8,7 @@ import type { PaymentProvider, PaymentProviderModule } from '../features/payment
 import { systemClock } from '../infrastructure/clock';
 import { createSmtpMailer } from '../infrastructure/mail/smtp-mailer';
 import type { ProductionSettings } from './production-settings';
+import { addProviderTimeouts } from './provider-timeouts';
 
 async function loadPaymentProvider(modulePath: string): Promise<PaymentProvider> {
   const providerModule: Partial<PaymentProviderModule> = await import(pathToFileURL(modulePath).href).catch(
@@ -18,7 +19,7 @@ async function loadPaymentProvider(modulePath: string): Promise<PaymentProvider>
   if (!providerModule.createPaymentProvider) {
     throw new StartupError(`PAYMENT_PROVIDER_MODULE does not export createPaymentProvider: path=${modulePath}`);
   }
-  return providerModule.createPaymentProvider(process.env);
+  return addProviderTimeouts(await providerModule.createPaymentProvider(process.env));
 }
 
 export async function createProductionContext(settings: ProductionSettings): Promise<ServerContext> {

@@ -7,6 +7,9 @@ import { definePreparedQuery } from './prepared-query';
 
 const CHANNEL = 'messages';
 const RECONNECT_DELAY_MS = 500;
+const CONNECTION_TIMEOUT_MS = 10_000;
+/** This connection sends nothing, so only keep-alive probes reveal a dead server. Linux waits 2 hours by default. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const RECONNECT_EVENT = Symbol('reconnect');
 
 const getNotifyQuery = definePreparedQuery((executor) =>
@@ -45,7 +48,12 @@ export class Subscriber {
   }
 
   async openConnection(): Promise<void> {
-    const client = new pg.Client({ connectionString: this.databaseUrl, keepAlive: true });
+    const client = new pg.Client({
+      connectionString: this.databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    });
     this.client = client;
     client.on('error', (err) => this.logger.warn({ err }, 'Subscriber connection lost'));
     client.once('end', () => this.scheduleReconnect());

@@ -54,6 +54,8 @@ export class MediaStore {
       await flushToDisk(temporaryPath);
       await mkdir(path.dirname(objectPath), { recursive: true });
       await rename(temporaryPath, objectPath);
+      // Without this, a power failure can undo the rename after a row that names `key` was committed.
+      await flushToDisk(path.dirname(objectPath));
       return result;
     });
   }
