@@ -4,9 +4,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@reach/contracts/durations';
 import type { Account, TestApi } from '@reach/test-support/test-api';
 import { test } from '../support/fixtures';
 import { confirmAction, enterEmailCode, openSection, signInAsOperator } from '../support/operator-console';
+import { LONGEST_PROFILE } from '../support/page-states';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
-const LONGEST_NAME = 'The Extraordinarily Long-Named Ultramarathon Coach';
 const SECTION_NAMES = ['Reports', 'Verification', 'Suspended', 'Failed payments', 'Payouts', 'Jobs', 'Audit log'];
 const VARIANTS = [
   { suffix: 'light', colorScheme: 'light', viewport: { width: 1200, height: 720 } },
@@ -79,7 +79,7 @@ async function arrangeReportedDm(api: TestApi) {
 }
 
 async function arrangeReportedProfile(api: TestApi) {
-  const creator = await api.createCreator({ displayName: LONGEST_NAME, handle: 'the_real_ultramarathon_coach_x' });
+  const creator = await api.createCreator({ ...LONGEST_PROFILE, handle: 'the_real_ultramarathon_coach_x' });
   const reason = `Pretending to be someone else\n${'This is not their account. '.repeat(33)}`;
   await api.callRoute(await api.createSeeker(), `POST /v1/creators/${creator.handle}/reports`, { reason });
   await api.callRoute(creator, 'POST /v1/me/verification', { url: `social.example.com/${'coach'.repeat(20)}` });

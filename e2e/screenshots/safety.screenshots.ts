@@ -1,8 +1,12 @@
-import { expect } from '@playwright/test';
-import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
+import {
+  captureLoadingAndError,
+  captureOffline,
+  captureWhenVisible,
+  LONGEST_PROFILE,
+  pressButton,
+} from '../support/page-states';
 
-const LONGEST_NAME = 'The Extraordinarily Long-Named Ultramarathon Coach';
 const BLOCKED_USERS_PATH = '/account/blocked-users';
 
 test('report and block as a Seeker', async ({ api, openApp }) => {
@@ -10,73 +14,60 @@ test('report and block as a Seeker', async ({ api, openApp }) => {
   const { id } = await api.sendDm(seeker, await api.createCreator());
   const page = await openApp({ account: seeker, path: `/requests/${id}` });
 
-  await page.getByRole('button', { name: 'Report or block' }).click();
-  await captureScreen(page, 'safety-menu');
+  await pressButton(page, 'Report or block');
+  await captureWhenVisible(page, 'Tell us what went wrong', 'safety-menu');
 
-  await page.getByRole('button', { name: 'Block Mia Runs' }).click();
-  await captureScreen(page, 'safety-block-seeker');
+  await pressButton(page, /^Block Mia Runs/);
+  await captureWhenVisible(page, 'Block Mia Runs?', 'safety-block-seeker');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
-  await page.getByRole('button', { name: 'Report or block' }).click();
-  await page.getByRole('button', { name: 'Tell us what went wrong' }).click();
-  await captureScreen(page, 'safety-report-reasons');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Report or block');
+  await pressButton(page, /Tell us what went wrong/);
+  await captureWhenVisible(page, 'What went wrong?', 'safety-report-reasons');
 
-  await page.getByRole('button', { name: 'Harassment or threats' }).click();
-  await captureScreen(page, 'safety-report');
+  await pressButton(page, 'Harassment or threats');
+  await captureWhenVisible(page, 'Details (optional)', 'safety-report');
 
-  await page.getByRole('button', { name: 'Change' }).click();
-  await page.getByRole('button', { name: 'Something else' }).click();
-  await page.getByRole('button', { name: 'Send report' }).click();
-  await expect(page.getByText('Tell us what happened')).toBeVisible();
-  await captureScreen(page, 'safety-report-invalid');
+  await pressButton(page, /Change$/);
+  await pressButton(page, 'Something else');
+  await pressButton(page, 'Send report');
+  await captureWhenVisible(page, 'Tell us what happened', 'safety-report-invalid');
 });
 
 test('block the longest name as a Creator', async ({ api, openApp }) => {
   const creator = await api.createCreator();
-  const { id } = await api.sendDm(await api.createSeeker({ displayName: LONGEST_NAME }), creator);
+  const { id } = await api.sendDm(await api.createSeeker({ displayName: LONGEST_PROFILE.displayName }), creator);
   const page = await openApp({ account: creator, path: `/requests/${id}` });
 
-  await page.getByRole('button', { name: 'Report or block' }).click();
-  await page.getByRole('button', { name: `Block ${LONGEST_NAME}` }).click();
-  await captureScreen(page, 'safety-block-creator');
+  await pressButton(page, 'Report or block');
+  await pressButton(page, /^Block /);
+  await captureWhenVisible(page, 'declined and refunded in full', 'safety-block-creator');
 });
 
-test('report a profile while offline', async ({ api, openApp, context }) => {
+test('report a profile', async ({ api, openApp }) => {
   const { handle } = await api.createCreator();
   const page = await openApp({ account: await api.createSeeker(), path: `/creators/${handle}` });
 
-  await page.getByRole('button', { name: 'Report profile' }).click();
-  await page.getByRole('button', { name: 'Pretending to be someone else' }).click();
-  await context.setOffline(true);
-  await expect(page.getByRole('button', { name: 'Send report' })).toBeDisabled();
-  await captureScreen(page, 'safety-report-profile-offline');
+  await pressButton(page, 'Report profile');
+  await captureWhenVisible(page, 'Report this profile', 'safety-report-profile');
+
+  await pressButton(page, 'Pretending to be someone else');
+  await captureOffline(page, 'safety-report-profile');
+});
+
+test('Blocked users without a block', async ({ api, openApp }) => {
+  const page = await openApp({ account: await api.createSeeker(), path: BLOCKED_USERS_PATH });
+  await captureWhenVisible(page, "You haven't blocked anyone", 'safety-blocked-users-empty');
+  await captureLoadingAndError(page, '**/v1/blocks*', 'safety-blocked-users');
 });
 
 test('Blocked users', async ({ api, openApp }) => {
   const creator = await api.createCreator();
-  const page = await openApp({ account: creator, path: BLOCKED_USERS_PATH });
-  await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
-  await captureScreen(page, 'safety-blocked-users-empty');
-
-  for (const displayName of [LONGEST_NAME, 'nightowl', 'trailkid']) {
+  for (const displayName of [LONGEST_PROFILE.displayName, 'nightowl', 'trailkid']) {
     const { id } = await api.sendDm(await api.createSeeker({ displayName }), creator);
     await api.callRoute(creator, `POST /v1/requests/${id}/block`);
   }
-  const listPage = await openApp({ account: creator, path: BLOCKED_USERS_PATH });
-  await expect(listPage.getByText('nightowl')).toBeVisible();
-  await captureScreen(listPage, 'safety-blocked-users');
-});
-
-test('Blocked users while loading', async ({ api, openApp, context }) => {
-  await context.route('**/v1/blocks*', () => undefined);
-  const page = await openApp({ account: await api.createSeeker(), path: BLOCKED_USERS_PATH });
-  await expect(page.getByRole('heading', { name: 'Blocked users' })).toBeVisible();
-  await captureScreen(page, 'safety-blocked-users-loading');
-});
-
-test('Blocked users after an error', async ({ api, openApp, context }) => {
-  await context.route('**/v1/blocks*', (route) => route.abort());
-  const page = await openApp({ account: await api.createSeeker(), path: BLOCKED_USERS_PATH });
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreen(page, 'safety-blocked-users-error');
+  const page = await openApp({ account: creator, path: BLOCKED_USERS_PATH });
+  await captureWhenVisible(page, 'nightowl', 'safety-blocked-users');
+  await captureOffline(page, 'safety-blocked-users');
 });

@@ -49,7 +49,7 @@ export function BlockedUserRow({ block }: { block: Block }): ReactNode {
     <Row gap={12} style={styles.row}>
       <Avatar name={block.displayName} uri={block.avatarUrl} size={AVATAR_SIZE} />
       <Stack flex={1}>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={1}>
           {block.displayName}
         </Text>
         <Text variant="caption" color="textSecondary">

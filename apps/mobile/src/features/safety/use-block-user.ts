@@ -13,13 +13,14 @@ import { useConfirmation } from '../../ui/use-confirmation';
 
 /** Returns the paragraphs that tell a user with `role` what a block does to open requests and their payments. */
 function listBlockConsequences(request: PaidRequest, role: Role): string[] {
+  const isCallInProgress = request.status === 'scheduled' && Boolean(request.call?.startedAt);
   if (role === 'seeker') {
     return [
+      ...(isCallInProgress ? ["Blocking doesn't hang up. Leave the call, and report it to ask for a refund."] : []),
       "You won't be able to send them DMs or book calls. Replies you've paid for stay playable.",
       'Calls at least 24 hours away are cancelled and refunded in full. Pending DMs and sooner calls stay open, and you pay if they reply or join.',
     ];
   }
-  const isCallInProgress = request.status === 'scheduled' && Boolean(request.call?.startedAt);
   const callConsequence = `This call ends now. If they've joined, you keep the ${formatPrice(request.fee)} and we review the call. If not, they're refunded.`;
   return [
     ...(isCallInProgress ? [callConsequence] : []),

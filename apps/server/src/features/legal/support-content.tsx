@@ -30,7 +30,7 @@ export function renderSupportContent(supportEmail: string | undefined): VNode {
       </p>
 
       <h2>Someone is pretending to be me</h2>
-      <p>Open their profile in the app and tap Report profile, or write to us with their handle.</p>
+      <p>Open their profile in the app and tap the flag to report it.</p>
 
       <h2>My sign-in code hasn't arrived</h2>
       <p>Check your spam folder, then ask for a new one. Only the newest code works, and you can ask for 5 an hour.</p>

@@ -1,4 +1,5 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { START_TIME } from '../../../test/fakes';
 import { createTestContext } from '../../../test/test-context';
 import { openConsole, verifyEmail, WebClient } from '../../../test/web-client';
 import { createServer } from '../../server';
@@ -138,7 +139,20 @@ describe('CSRF protection', () => {
   });
 });
 
-describe('invalid addresses', () => {
+describe('URLs', () => {
+  test.each([
+    ['/operator/verification', [START_TIME, UNKNOWN_ID]],
+    ['/operator/suspensions', [START_TIME, UNKNOWN_ID]],
+    ['/operator/payments', [START_TIME, UNKNOWN_ID]],
+    ['/operator/audit', [1]],
+  ])('a later page of %s links to the first', async (path, sortKey) => {
+    const client = await openConsole(context);
+
+    const page = await client.openPage(`${path}?cursor=${Buffer.from(JSON.stringify(sortKey)).toString('base64url')}`);
+
+    expect(page.text).toContain('First page');
+  });
+
   test.each(LIST_PATHS)('%s names an invalid cursor', async (path) => {
     const client = await openConsole(context);
 
