@@ -2,11 +2,11 @@ import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@reach/contracts/durations';
 import type { Account, TestApi } from '@reach/test-support/test-api';
+import { OUTPUT_DIRECTORY } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 import { confirmAction, enterEmailCode, openSection, signInAsOperator } from '../support/operator-console';
 import { LONGEST_PROFILE } from '../support/page-states';
 
-const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const SECTION_NAMES = ['Reports', 'Verification', 'Suspended', 'Failed payments', 'Payouts', 'Jobs', 'Audit log'];
 const VARIANTS = [
   { suffix: 'light', colorScheme: 'light', viewport: { width: 1200, height: 720 } },
