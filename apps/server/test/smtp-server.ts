@@ -9,11 +9,11 @@ export async function startSmtpServer(port = 0) {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, session, callback) {
-      messages.push({ to: session.envelope.rcptTo[0].address, source: await text(stream) });
+      messages.push({ to: session.envelope.rcptTo[0]!.address, source: await text(stream) });
       callback();
     },
   });
-  await new Promise((resolve) => smtpServer.listen(port, '127.0.0.1', resolve));
+  await new Promise<void>((resolve) => smtpServer.listen(port, '127.0.0.1', resolve));
   return {
     url: `smtp://127.0.0.1:${(smtpServer.server.address() as AddressInfo).port}`,
     messages,

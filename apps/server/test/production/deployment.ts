@@ -38,6 +38,7 @@ export async function createDeployment(databaseUrl: string) {
   };
 
   return {
+    sharedEnvironment,
     mediaDirectory,
     smtp,
     processor,

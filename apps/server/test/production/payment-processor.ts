@@ -8,10 +8,13 @@ export async function startPaymentProcessor() {
   const gateway = new TestPaymentGateway(systemClock);
   const tokenizer = new FakeCardTokenizer(new MemoryCollection<CardSetupRecord>());
   const app = fastify({ forceCloseConnections: true });
-  app.post('/:methodName', async ({ params: { methodName }, body }) => {
-    const target = methodName in gateway ? gateway : tokenizer;
-    return { result: await target[methodName](JSON.parse(body)) };
-  });
+  app.post<{ Params: { methodName: string }; Body: string }>(
+    '/:methodName',
+    async ({ params: { methodName }, body }) => {
+      const target = methodName in gateway ? gateway : tokenizer;
+      return { result: await Reflect.get(target, methodName).call(target, JSON.parse(body)) };
+    },
+  );
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
   return {

@@ -17,6 +17,7 @@ export class ServerProcess {
     private readonly environment: NodeJS.ProcessEnv,
     /** A command that replaces itself with its remaining arguments. */
     private readonly wrapperCommand: string[] = [],
+    private readonly mainPath = MAIN_PATH,
   ) {}
 
   getPid() {
@@ -25,7 +26,7 @@ export class ServerProcess {
 
   /** Resolves when the process is ready, and rejects with its error output if it ends before that. */
   startProcess() {
-    const [command, ...commandArguments] = [...this.wrapperCommand, process.execPath, MAIN_PATH];
+    const [command, ...commandArguments] = [...this.wrapperCommand, process.execPath, this.mainPath];
     const child = spawn(command, commandArguments, { env: { PATH: process.env.PATH, ...this.environment } });
     this.child = child;
     this.exitCode = new Promise((resolve) => child.once('close', resolve));
