@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    padding: 8,
     overflow: 'hidden',
     borderRadius: RADII.card,
     backgroundColor: DARK_COLORS.surfaceRaised,
