@@ -40,7 +40,7 @@ interface WeekdayRowProps {
 
 function WeekdayRow({ weekday, name, shortName, ranges, onSelect }: WeekdayRowProps): ReactNode {
   return (
-    <Row style={styles.row}>
+    <Row gap={0} style={styles.row}>
       <Text aria-label={name} variant="bodyStrong" style={styles.dayName}>
         {shortName}
       </Text>
@@ -68,6 +68,6 @@ function WeekdayRow({ weekday, name, shortName, ranges, onSelect }: WeekdayRowPr
 
 const styles = StyleSheet.create({
   row: { marginRight: -12, paddingVertical: 4 },
-  dayName: { minWidth: 46 },
+  dayName: { minWidth: 50, paddingRight: 8 },
   ranges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });
