@@ -15,8 +15,8 @@ interface EventSocket {
   /** Returns true while the server delivers events. */
   isReady: () => boolean;
   /** Replaces the connection immediately. */
-  reconnect: () => void;
-  close: () => void;
+  reopenSocket: () => void;
+  closeSocket: () => void;
 }
 
 /** Exponential backoff. The jitter spreads out the clients that one server restart disconnected. */
@@ -50,12 +50,12 @@ export function openEventSocket({ apiUrl, getToken, onEvent, onUnauthenticated }
 
   function handleClose(code: number | undefined): void {
     isReady = false;
-    reconnectTimeout = setTimeout(reconnect, calculateReconnectDelayMs(failureCount));
+    reconnectTimeout = setTimeout(reopenSocket, calculateReconnectDelayMs(failureCount));
     failureCount += 1;
     if (code === UNAUTHENTICATED_CLOSE_CODE) onUnauthenticated();
   }
 
-  function close(): void {
+  function closeSocket(): void {
     clearTimeout(reconnectTimeout);
     isReady = false;
     socket.onopen = null;
@@ -64,10 +64,10 @@ export function openEventSocket({ apiUrl, getToken, onEvent, onUnauthenticated }
     socket.close();
   }
 
-  function reconnect(): void {
-    close();
+  function reopenSocket(): void {
+    closeSocket();
     socket = createSocket();
   }
 
-  return { isReady: () => isReady, reconnect, close };
+  return { isReady: () => isReady, reopenSocket, closeSocket };
 }

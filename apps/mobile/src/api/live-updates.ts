@@ -42,7 +42,7 @@ export function startLiveUpdates({ apiClient, queryClient, getToken, updateSessi
 
   /** A connection that was suspended or lost its network can be dead without a close event. */
   function reconnectWhenActive(): void {
-    if (focusManager.isFocused() && onlineManager.isOnline()) socket.reconnect();
+    if (focusManager.isFocused() && onlineManager.isOnline()) socket.reopenSocket();
   }
 
   function pollWhileDisconnected(): void {
@@ -62,7 +62,7 @@ export function startLiveUpdates({ apiClient, queryClient, getToken, updateSessi
 
   return () => {
     isStopped = true;
-    socket.close();
+    socket.closeSocket();
     clearInterval(pollInterval);
     unsubscribeFromFocus();
     unsubscribeFromOnline();

@@ -12,13 +12,13 @@ import { useApiMutation } from '../../api/hooks';
 import { useCurrentUser, useSession } from '../../api/session';
 import { Button } from '../../ui/button';
 import { CompactHeader } from '../../ui/compact-header';
+import { FormHeading } from '../../ui/form-heading';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { SubmitError } from '../../ui/submit-error';
 import { showToast } from '../../ui/toast';
 import { useConfirmation } from '../../ui/use-confirmation';
-import { FormHeading } from '../auth/form-heading';
-import { SubmitError } from '../auth/submit-error';
 
 const CONSEQUENCES: Record<Role, { icon: LucideIcon; title: string; subtitle: string }[]> = {
   seeker: [

@@ -14,9 +14,9 @@ import { CompactHeader } from '../../ui/compact-header';
 import { FormTextField } from '../../ui/form-text-field';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { SubmitError } from '../../ui/submit-error';
 import { showToast } from '../../ui/toast';
 import { DISPLAY_NAME_HINTS } from '../auth/display-name-hints';
-import { SubmitError } from '../auth/submit-error';
 
 export function DisplayNameScreen(): ReactNode {
   const { displayName, role } = useCurrentUser();

@@ -2,7 +2,7 @@ import { sendSignInCodeEndpoint } from '@reach/contracts/auth';
 import { SECOND_MS } from '@reach/contracts/durations';
 import { useState, type ReactNode } from 'react';
 
-import { getErrorMessage } from '../../api/errors';
+import { showErrorToast } from '../../api/error-toast';
 import { useApiMutation } from '../../api/hooks';
 import { getServerTime, useServerTime } from '../../api/server-time';
 import { formatTimer } from '../../format/durations';
@@ -28,7 +28,7 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): Reac
       showToast('We sent you a new code');
       onSent();
     },
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   if (elapsedSec < RESEND_DELAY_SEC) {

@@ -6,12 +6,12 @@ import { useScreenParams } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { CodeInput } from '../../ui/code-input';
 import { CompactHeader } from '../../ui/compact-header';
+import { FormHeading } from '../../ui/form-heading';
 import { playHaptic } from '../../ui/haptics';
 import { Screen } from '../../ui/screen';
+import { SubmitError } from '../../ui/submit-error';
 import { Text } from '../../ui/text';
-import { FormHeading } from './form-heading';
 import { ResendCodeButton } from './resend-code-button';
-import { SubmitError } from './submit-error';
 import { useSignInMutation } from './use-sign-in-mutation';
 
 export function SignInCodeScreen(): ReactNode {

@@ -14,14 +14,14 @@ import { useSession } from '../../api/session';
 import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';
 import { CompactHeader } from '../../ui/compact-header';
+import { FormHeading } from '../../ui/form-heading';
 import { FormTextField } from '../../ui/form-text-field';
 import { OptionCard } from '../../ui/option-card';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
+import { SubmitError } from '../../ui/submit-error';
 import { DISPLAY_NAME_HINTS } from './display-name-hints';
-import { FormHeading } from './form-heading';
-import { SubmitError } from './submit-error';
 import { useConfirmedSignOut } from './use-confirmed-sign-out';
 import { useOpenWebPage } from './use-open-web-page';
 

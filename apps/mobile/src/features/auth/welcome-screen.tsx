@@ -4,7 +4,6 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { setFormErrors } from '../../api/form-errors';
 import { useApiClient } from '../../api/hooks';
@@ -13,21 +12,21 @@ import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form-text-field';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
+import { SubmitError } from '../../ui/submit-error';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/tokens';
 import { useBottomInset } from '../../ui/use-bottom-inset';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { PortraitCollage } from './portrait-collage';
-import { SubmitError } from './submit-error';
 
 /** The space kept between the caret and the keyboard, for an error and the button. */
 const KEYBOARD_OFFSET = 150;
-const MIN_DISPLAY_TYPE_WIDTH = 360;
 
 export function WelcomeScreen(): ReactNode {
   const apiClient = useApiClient();
   const navigation = useStackNavigation();
   const bottomInset = useBottomInset();
-  const isNarrow = useSafeAreaFrame().width < MIN_DISPLAY_TYPE_WIDTH;
+  const isNarrowScreen = useIsNarrowScreen();
   const form = useForm({ resolver: zodResolver(sendSignInCodeEndpoint.body), defaultValues: { email: '' } });
   const { errors, isSubmitting } = form.formState;
 
@@ -51,7 +50,7 @@ export function WelcomeScreen(): ReactNode {
         <PortraitCollage />
         <Stack gap={14} style={{ paddingHorizontal: SCREEN_MARGIN }}>
           <Stack gap={10} style={{ paddingBottom: 6 }}>
-            <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
+            <Text role="heading" variant={isNarrowScreen ? 'title' : 'display'}>
               {'Ask the people\nyou look up to.'}
             </Text>
             <Text variant="bodyLarge" color="textSecondary">

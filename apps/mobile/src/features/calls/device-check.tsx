@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 
 import { useIsOffline } from '../../api/connection';
 import { useCurrentUser } from '../../api/session';
+import { useTimeSelector } from '../../api/use-time-selector';
 import type { CaptureProtectionStatus } from '../../device/use-capture-protection';
 import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
@@ -25,7 +26,6 @@ import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { getOtherParty } from '../requests/request-party';
-import { useTimeSelector } from '../requests/use-time-selector';
 import { CallControls } from './call-controls';
 import { formatCallTiming, getCallPhase, isJoinable } from './call-phase';
 import { SelfView } from './self-view';

@@ -3,9 +3,9 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
 import { useIsOffline } from '../../api/connection';
+import { useTimeSelector } from '../../api/use-time-selector';
 import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
-import { useTimeSelector } from '../requests/use-time-selector';
 import { getCallPhase, isJoinable } from './call-phase';
 
 interface JoinButtonProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useTimeSelector } from '../../api/use-time-selector';
 import { Card } from '../../ui/card';
-import { useTimeSelector } from '../requests/use-time-selector';
 import { formatCallTiming } from './call-phase';
 import { CallSummary } from './call-summary';
 import { useNextCall } from './use-next-call';

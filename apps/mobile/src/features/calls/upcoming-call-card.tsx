@@ -5,6 +5,7 @@ import Video from 'lucide-react-native/icons/video';
 import { memo, type ReactNode } from 'react';
 
 import { useCurrentUser } from '../../api/session';
+import { useTimeSelector } from '../../api/use-time-selector';
 import { formatWeekdayDateTime } from '../../format/dates';
 import { formatCountdown, getRemainingMs } from '../../format/durations';
 import { Badge } from '../../ui/badge';
@@ -12,7 +13,6 @@ import { Card } from '../../ui/card';
 import { MessageText } from '../../ui/message-text';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
-import { useTimeSelector } from '../requests/use-time-selector';
 import { formatCallTiming, getCallPhase, getCallStart, isJoinable } from './call-phase';
 import { CallSummary } from './call-summary';
 

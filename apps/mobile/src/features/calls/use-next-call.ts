@@ -2,7 +2,7 @@ import type { listRequestsEndpoint, PaidRequest } from '@reach/contracts/request
 
 import type { ApiPagedQuery } from '../../api/hooks';
 import { useRequestListQuery } from '../../api/request-queries';
-import { useTimeSelector } from '../requests/use-time-selector';
+import { useTimeSelector } from '../../api/use-time-selector';
 import { getCallPhase, getCallStart } from './call-phase';
 
 /** Lists scheduled calls, soonest first. */

@@ -8,7 +8,8 @@ import {
 } from '@reach/contracts/payment-methods';
 import { useMutation, useQueryClient, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
 
-import { getErrorMessage, hasErrorCode } from '../../api/errors';
+import { showErrorToast } from '../../api/error-toast';
+import { hasErrorCode } from '../../api/errors';
 import {
   getQueryKey,
   useApiClient,
@@ -31,10 +32,6 @@ async function updateCachedCards(
     items: updateCards(page?.items ?? []),
     nextCursor: null,
   }));
-}
-
-function showErrorToast(error: Error): void {
-  showToast(getErrorMessage(error), 'error');
 }
 
 export function useCardsQuery(): ApiQuery<typeof listPaymentMethodsEndpoint> {

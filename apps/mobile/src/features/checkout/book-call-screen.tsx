@@ -34,7 +34,7 @@ export function BookCallScreen(): ReactNode {
   // A link can supply any text as `callStart`.
   const callStart = timestampSchema.safeParse(params.callStart).data;
   return (
-    <CheckoutLoader key={params.handle} type="call" handle={params.handle} callStart={callStart} header={HEADER}>
+    <CheckoutLoader type="call" handle={params.handle} callStart={callStart} header={HEADER}>
       {(input) => <BookCallForm {...input} />}
     </CheckoutLoader>
   );

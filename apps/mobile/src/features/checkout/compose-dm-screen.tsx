@@ -28,7 +28,7 @@ const HEADER = <CompactHeader title="New DM" leading="close" />;
 export function ComposeDmScreen(): ReactNode {
   const { handle, initialBody } = useScreenParams<'ComposeDm'>();
   return (
-    <CheckoutLoader key={handle} type="dm" handle={handle} initialBody={initialBody} header={HEADER}>
+    <CheckoutLoader type="dm" handle={handle} initialBody={initialBody} header={HEADER}>
       {(input) => <ComposeDmForm {...input} />}
     </CheckoutLoader>
   );

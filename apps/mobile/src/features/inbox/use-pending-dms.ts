@@ -2,7 +2,7 @@ import type { listRequestsEndpoint, PaidRequest } from '@reach/contracts/request
 
 import type { ApiPagedQuery } from '../../api/hooks';
 import { useRequestListQuery } from '../../api/request-queries';
-import { useSubmittedRequestIds } from '../replies/use-reply-upload';
+import { useNextDm } from '../replies/use-next-dm';
 import { useRefetchAtNextExpiry } from '../requests/use-refetch-at-next-expiry';
 
 interface PendingDms {
@@ -13,8 +13,8 @@ interface PendingDms {
 
 export function usePendingDms(): PendingDms {
   const query = useRequestListQuery({ status: 'pending' });
-  const submittedRequestIds = useSubmittedRequestIds();
+  const nextDm = useNextDm();
   useRefetchAtNextExpiry();
-  const nextDm = query.data?.pages.flatMap((page) => page.items).find((dm) => !submittedRequestIds.includes(dm.id));
+
   return { query, nextDm };
 }

@@ -5,14 +5,14 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 
 import { useIsOffline } from '../../api/connection';
-import { getErrorMessage, parseErrorResponse } from '../../api/errors';
+import { showErrorToast } from '../../api/error-toast';
+import { parseErrorResponse } from '../../api/errors';
 import { useApiClient } from '../../api/hooks';
 import { refetchOwnProfile } from '../../api/own-profile-query';
 import { useDeviceServices } from '../../device/device-services';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/stack';
-import { showToast } from '../../ui/toast';
 
 interface AvatarPickerProps {
   profile: OwnCreatorProfile;
@@ -41,7 +41,7 @@ export function AvatarPicker({ profile, size = 112 }: AvatarPickerProps): ReactN
 
   const mutation = useMutation({
     mutationFn: replaceAvatar,
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   return (

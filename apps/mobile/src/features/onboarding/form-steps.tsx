@@ -2,9 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 import { BackHandler } from 'react-native';
 
 import { Button } from '../../ui/button';
+import { FormHeading } from '../../ui/form-heading';
 import { Screen } from '../../ui/screen';
-import { FormHeading } from '../auth/form-heading';
-import { SubmitError } from '../auth/submit-error';
+import { SubmitError } from '../../ui/submit-error';
 import { useConfirmedSignOut } from '../auth/use-confirmed-sign-out';
 import { GstFields } from './gst-fields';
 import type { OnboardingDraft, StepName } from './onboarding-draft';

@@ -6,13 +6,13 @@ import type { ReactNode } from 'react';
 import { useOwnProfileQuery } from '../../api/own-profile-query';
 import { Button } from '../../ui/button';
 import { CardListSkeleton } from '../../ui/card-list-skeleton';
+import { FormHeading } from '../../ui/form-heading';
 import { InfoLine } from '../../ui/info-line';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
-import { FormHeading } from '../auth/form-heading';
 import { AvatarPicker } from './avatar-picker';
 import { OnboardingHeader } from './onboarding-header';
 

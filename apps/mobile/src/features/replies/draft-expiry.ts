@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import { hasErrorCode } from '../../api/errors';
 import { useRequestQuery } from '../../api/request-queries';
+import { useTimeSelector } from '../../api/use-time-selector';
 import { getRemainingMs } from '../../format/durations';
-import { useTimeSelector } from '../requests/use-time-selector';
 import { isInFlight } from './upload-state';
 import { useReplyUpload, useUploadManager } from './use-reply-upload';
 

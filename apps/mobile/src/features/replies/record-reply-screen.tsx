@@ -26,7 +26,7 @@ export function RecordReplyScreen(): ReactNode {
   return (
     <DarkThemeScope>
       {query.data ? (
-        <CurrentStep key={requestId} cachedRequest={query.data} upload={upload} />
+        <CurrentStep cachedRequest={query.data} upload={upload} />
       ) : (
         <RecorderScreen>
           <QueryFallback

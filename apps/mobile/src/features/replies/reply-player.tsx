@@ -2,9 +2,9 @@ import type { PaidRequest } from '@reach/contracts/requests';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
+import { useTimeSelector } from '../../api/use-time-selector';
 import { getRemainingMs } from '../../format/durations';
 import { Card } from '../../ui/card';
-import { useTimeSelector } from '../requests/use-time-selector';
 import { StatusMessage } from './status-message';
 import { ProtectedPlayer, UnavailableReply } from './player/protected-player';
 

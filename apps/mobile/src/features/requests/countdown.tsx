@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { useTimeSelector } from '../../api/use-time-selector';
 import type { Instant } from '../../format/dates';
 import { formatCountdown, getRemainingMs } from '../../format/durations';
-import { useTimeSelector } from './use-time-selector';
 
 /** The time until `deadline`, such as "5d 4h", for use inside a `Text`. A tick re-renders this component only. */
 export function Countdown({ deadline }: { deadline: Instant }): ReactNode {

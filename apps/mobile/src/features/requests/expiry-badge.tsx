@@ -2,10 +2,10 @@ import { DAY_MS } from '@reach/contracts/durations';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
+import { useTimeSelector } from '../../api/use-time-selector';
 import { formatCountdown, getRemainingMs } from '../../format/durations';
 import { Badge } from '../../ui/badge';
 import type { Tone } from '../../ui/tokens';
-import { useTimeSelector } from './use-time-selector';
 
 function getUrgencyTone(remainingMs: number): Tone {
   if (remainingMs < DAY_MS) return 'danger';

@@ -1,10 +1,10 @@
 import type { PaidRequest } from '@reach/contracts/requests';
 import type { ReactNode } from 'react';
 
+import { useTimeSelector } from '../../api/use-time-selector';
 import { Text } from '../../ui/text';
 import { getCallPhase } from '../calls/call-phase';
 import { JoinButton } from '../calls/join-button';
-import { useTimeSelector } from './use-time-selector';
 
 export function JoinFooter({ request }: { request: PaidRequest }): ReactNode {
   const phase = useTimeSelector((now) => getCallPhase(request, now));

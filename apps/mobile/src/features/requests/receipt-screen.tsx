@@ -1,3 +1,4 @@
+import { NO_GST_MESSAGE } from '@reach/contracts/earnings';
 import { formatAmount } from '@reach/contracts/money';
 import type { PaidRequest } from '@reach/contracts/requests';
 import Check from 'lucide-react-native/icons/check';
@@ -42,7 +43,7 @@ function Receipt({ request }: { request: PaidRequest }): ReactNode {
       </ListCard>
       <ListCard>
         {gstAmount > 0 && <ListRow title="Before GST" value={formatAmount(fee - gstAmount)} />}
-        <ListRow title="GST" value={gstAmount > 0 ? formatAmount(gstAmount) : 'No GST charged'} />
+        <ListRow title="GST" value={gstAmount > 0 ? formatAmount(gstAmount) : NO_GST_MESSAGE} />
         <ListRow title="Total" value={`${formatAmount(fee)} ${request.currency}`} />
       </ListCard>
       <InfoLine>

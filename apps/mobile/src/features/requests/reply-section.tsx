@@ -1,13 +1,13 @@
 import type { PaidRequest } from '@reach/contracts/requests';
 import type { ReactNode } from 'react';
 
+import { useTimeSelector } from '../../api/use-time-selector';
 import { formatCount } from '../../format/counts';
 import { getRemainingDayCount } from '../../format/durations';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { ReplyPlayer } from '../replies/reply-player';
 import { StatusBadge } from './status-badge';
-import { useTimeSelector } from './use-time-selector';
 
 function AvailabilityText({ deleteAt }: { deleteAt: string }): ReactNode {
   const dayCount = useTimeSelector((now) => getRemainingDayCount(deleteAt, now));

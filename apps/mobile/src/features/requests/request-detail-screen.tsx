@@ -16,8 +16,7 @@ export function RequestDetailScreen(): ReactNode {
   const navigation = useStackNavigation();
   const query = useRequestQuery(requestId);
 
-  // A notification can change `requestId` on this screen. The key discards the previous request's player and dialogs.
-  if (query.data) return <RequestDetail key={requestId} request={query.data} onRefresh={query.refetch} />;
+  if (query.data) return <RequestDetail request={query.data} onRefresh={query.refetch} />;
   return (
     <Screen header={<CompactHeader />}>
       {hasErrorCode(query.error, 'not_found', 'validation_failed') ? (

@@ -33,8 +33,10 @@ export const REFUND_REASON_LABELS: Record<RefundReason, string> = {
 
 export const TYPE_LABELS: Record<RequestType, string> = { dm: 'Video reply', call: '15-minute video call' };
 
+export const DELETED_BODY_MESSAGE = 'This message has been deleted';
+
 /** Returns the body of `request`, or a substitute when it is empty or deleted. */
 export function getBodyPreview({ body, type }: PaidRequest): string {
-  if (body === null) return 'This message has been deleted';
+  if (body === null) return DELETED_BODY_MESSAGE;
   return body || TYPE_LABELS[type];
 }

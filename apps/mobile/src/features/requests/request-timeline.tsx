@@ -16,7 +16,7 @@ import { REFUND_REASON_LABELS, STATUS_APPEARANCES, TYPE_LABELS } from './request
 
 type HistoryEntry = PaidRequest['statusHistory'][number];
 
-function toPastStep(request: PaidRequest, { status, changedAt }: HistoryEntry, role: Role): TimelineStep {
+function createPastStep(request: PaidRequest, { status, changedAt }: HistoryEntry, role: Role): TimelineStep {
   const { label, icon } = STATUS_APPEARANCES[status];
   const subtitle = formatDateTime(changedAt);
   switch (status) {
@@ -89,7 +89,7 @@ function listNextSteps({
 
 export function RequestTimeline({ request }: { request: PaidRequest }): ReactNode {
   const { role } = useCurrentUser();
-  const pastSteps = request.statusHistory.map((entry) => toPastStep(request, entry, role));
+  const pastSteps = request.statusHistory.map((entry) => createPastStep(request, entry, role));
   return (
     <Card>
       <Timeline steps={[...pastSteps, ...listNextSteps(request)]} />

@@ -2,11 +2,11 @@ import { getCancellationDeadline, type PaidRequest } from '@reach/contracts/requ
 import type { ReactNode } from 'react';
 
 import { useCurrentUser } from '../../api/session';
+import { useTimeSelector } from '../../api/use-time-selector';
 import { formatWeekdayDateTime } from '../../format/dates';
 import { InfoLine } from '../../ui/info-line';
 import { RefundActionButton } from './refund-action-button';
 import { createCancelAction, createDeclineAction } from './refund-actions';
-import { useTimeSelector } from './use-time-selector';
 
 /** Lets the Creator decline a call until it starts, and the Seeker cancel it until the deadline. */
 export function ScheduledCallActions({ request, callStart }: { request: PaidRequest; callStart: string }): ReactNode {

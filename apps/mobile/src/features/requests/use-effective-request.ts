@@ -1,6 +1,5 @@
 import type { PaidRequest } from '@reach/contracts/requests';
-
-import { useTimeSelector } from './use-time-selector';
+import { useTimeSelector } from '../../api/use-time-selector';
 
 /** Returns `request` as the server would report it now. No event announces that a pending DM reached `expiresAt`. */
 export function useEffectiveRequest(request: PaidRequest): PaidRequest {

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { refetchRequestQueries } from '../../api/request-cache';
 import { useRequestSummaryQuery } from '../../api/request-queries';
-import { useTimeSelector } from './use-time-selector';
+import { useTimeSelector } from '../../api/use-time-selector';
 
 /** The app's estimate of the server's time can be ahead by this much. */
 const CLOCK_SKEW_MS = SECOND_MS;

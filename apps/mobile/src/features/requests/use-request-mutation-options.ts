@@ -1,7 +1,7 @@
 import type { PaidRequest } from '@reach/contracts/requests';
 import { useQueryClient } from '@tanstack/react-query';
 
-import { getErrorMessage } from '../../api/errors';
+import { showErrorToast } from '../../api/error-toast';
 import { refetchRequestQueries, storeRequest } from '../../api/request-cache';
 import { showToast } from '../../ui/toast';
 
@@ -21,7 +21,7 @@ export function useRequestMutationOptions(successMessage: string): RequestMutati
     onError(error) {
       // A refusal can mean that the cached request is out of date.
       refetchRequestQueries(queryClient);
-      showToast(getErrorMessage(error), 'error');
+      showErrorToast(error);
     },
   };
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsOffline } from '../../api/connection';
-import { getErrorMessage } from '../../api/errors';
+import { showErrorToast } from '../../api/error-toast';
 import { getQueryKey, useApiMutation } from '../../api/hooks';
 import { useCurrentUser } from '../../api/session';
 import { formatDate } from '../../format/dates';
@@ -31,7 +31,7 @@ export function BlockedUserRow({ block }: { block: Block }): ReactNode {
   const requestConfirmation = useConfirmation();
   const mutation = useApiMutation(deleteBlockEndpoint, {
     onSuccess: () => showToast(`${block.displayName} is unblocked`),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
     onSettled: () => queryClient.invalidateQueries({ queryKey: getQueryKey(listBlocksEndpoint) }),
   });
 

@@ -11,9 +11,9 @@ import { FormTextField } from '../../ui/form-text-field';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
+import { SubmitError } from '../../ui/submit-error';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
-import { SubmitError } from '../auth/submit-error';
 import { OTHER_REASON } from './report-reasons';
 
 const MAX_DETAILS_LENGTH = 900;

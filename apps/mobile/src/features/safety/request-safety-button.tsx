@@ -9,6 +9,7 @@ import { useApiClient } from '../../api/hooks';
 import { useCurrentUser } from '../../api/session';
 import { ActionSheet, type SheetAction } from '../../ui/action-sheet';
 import { IconButton } from '../../ui/icon-button';
+import { getOtherParty } from '../requests/request-party';
 import { REQUEST_REPORT_REASONS } from './report-reasons';
 import { ReportSheet } from './report-sheet';
 import { useBlockUser } from './use-block-user';
@@ -23,7 +24,7 @@ interface RequestSafetyButtonProps {
 /** The flag button that reports or blocks the other party of `request`. */
 export function RequestSafetyButton({ request, isOverMedia }: RequestSafetyButtonProps): ReactNode {
   const { role } = useCurrentUser();
-  const { displayName } = role === 'seeker' ? request.creator : request.seeker;
+  const { displayName } = getOtherParty(request, role);
   const apiClient = useApiClient();
   const isOffline = useIsOffline();
   const { confirmBlock, isBlocking } = useBlockUser(request, displayName);

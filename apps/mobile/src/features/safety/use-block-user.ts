@@ -4,7 +4,7 @@ import type { PaidRequest } from '@reach/contracts/requests';
 import type { Role } from '@reach/contracts/users';
 import { useQueryClient } from '@tanstack/react-query';
 
-import { getErrorMessage } from '../../api/errors';
+import { showErrorToast } from '../../api/error-toast';
 import { getQueryKey, useApiMutation } from '../../api/hooks';
 import { refetchRequestQueries, storeRequest } from '../../api/request-cache';
 import { useCurrentUser } from '../../api/session';
@@ -42,7 +42,7 @@ export function useBlockUser(
       void queryClient.invalidateQueries({ queryKey: getQueryKey(listBlocksEndpoint) });
       showToast(`${displayName} is blocked`);
     },
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   async function confirmBlock(): Promise<void> {

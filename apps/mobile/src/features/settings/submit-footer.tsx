@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useIsOffline } from '../../api/connection';
 import { Button } from '../../ui/button';
-import { SubmitError } from '../auth/submit-error';
+import { SubmitError } from '../../ui/submit-error';
 
 interface SubmitFooterProps {
   label: string;

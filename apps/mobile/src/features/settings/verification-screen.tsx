@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { requestVerificationEndpoint, type OwnCreatorProfile } from '@reach/contracts/creators';
+import { formatDisplayUrl } from '@reach/contracts/promotion';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
@@ -12,6 +13,7 @@ import { useApiClient } from '../../api/hooks';
 import { CompactHeader } from '../../ui/compact-header';
 import { copyText } from '../../ui/copy-text';
 import { EmptyState } from '../../ui/empty-state';
+import { FormHeading } from '../../ui/form-heading';
 import { FormTextField } from '../../ui/form-text-field';
 import { IconButton } from '../../ui/icon-button';
 import { ListCard } from '../../ui/list-card';
@@ -20,7 +22,6 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { FormHeading } from '../auth/form-heading';
 import { OwnProfileLoader } from './own-profile-loader';
 import { SubmitFooter } from './submit-footer';
 import { useFinishEditing } from './use-finish-editing';
@@ -89,7 +90,7 @@ function VerificationForm({ profile }: { profile: OwnCreatorProfile }): ReactNod
         <Text variant="control">1. Put your profile link on a public account</Text>
         <ListCard>
           <ListRow
-            title={profile.profileUrl.replace(/^https?:\/\//, '')}
+            title={formatDisplayUrl(profile.profileUrl)}
             trailing={
               <IconButton
                 icon={Copy}

@@ -4,6 +4,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useTimeSelector } from '../../../api/use-time-selector';
 import { formatTimer, getRemainingMs } from '../../../format/durations';
 import { playHaptic } from '../../../ui/haptics';
 import { Icon } from '../../../ui/icon';
@@ -11,7 +12,6 @@ import { Notice } from '../../../ui/notice';
 import { Row } from '../../../ui/row';
 import { Text } from '../../../ui/text';
 import { DARK_COLORS, RADII, REDUCED_MAX_FONT_SCALE } from '../../../ui/tokens';
-import { useTimeSelector } from '../../requests/use-time-selector';
 
 interface CallEndProps {
   /** Null until the call starts. */

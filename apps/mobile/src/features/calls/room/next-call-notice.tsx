@@ -2,11 +2,11 @@ import type { PaidRequest } from '@reach/contracts/requests';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import type { ReactNode } from 'react';
 
+import { useTimeSelector } from '../../../api/use-time-selector';
 import { formatTime } from '../../../format/dates';
 import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
 import { useAnnouncement } from '../../../ui/use-announcement';
-import { useTimeSelector } from '../../requests/use-time-selector';
 import { getCallStart, getJoinDeadline } from '../call-phase';
 import { useNextCall } from '../use-next-call';
 

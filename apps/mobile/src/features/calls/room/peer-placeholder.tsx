@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import { useCurrentUser } from '../../../api/session';
+import { useTimeSelector } from '../../../api/use-time-selector';
 import { Avatar } from '../../../ui/avatar';
 import { Text } from '../../../ui/text';
 import { DARK_COLORS } from '../../../ui/tokens';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { getOtherParty } from '../../requests/request-party';
-import { useTimeSelector } from '../../requests/use-time-selector';
 import type { CallState } from '../connection/call-connection';
 import { useIsSmallScreen } from '../use-is-small-screen';
 import { describeWait } from './wait-description';

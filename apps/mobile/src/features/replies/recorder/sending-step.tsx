@@ -5,7 +5,6 @@ import Send from 'lucide-react-native/icons/send';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
-import { useRequestListQuery } from '../../../api/request-queries';
 import { useStackNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
@@ -13,7 +12,7 @@ import { Row } from '../../../ui/row';
 import { StatusMessage } from '../status-message';
 import { isInFlight, type UploadState } from '../upload-state';
 import { UploadStatus } from '../upload-status';
-import { useSubmittedRequestIds } from '../use-reply-upload';
+import { useNextDm } from '../use-next-dm';
 import { NextDmCard } from './next-dm-card';
 import { RecorderScreen } from './recorder-screen';
 
@@ -21,13 +20,6 @@ interface SendingStepProps {
   request: PaidRequest;
   /** Undefined once the reply has been delivered. */
   uploadStatus: UploadState['status'] | undefined;
-}
-
-/** Returns the pending DM that expires soonest, among those that have no reply on its way. */
-function useNextDm(currentRequestId: string): PaidRequest | undefined {
-  const skippedIds = [currentRequestId, ...useSubmittedRequestIds()];
-  const { data } = useRequestListQuery({ status: 'pending' });
-  return data?.pages.flatMap((page) => page.items).find((request) => !skippedIds.includes(request.id));
 }
 
 function SendingMessage({ request, uploadStatus }: SendingStepProps): ReactNode {

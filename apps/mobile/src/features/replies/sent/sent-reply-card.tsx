@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsOffline } from '../../../api/connection';
+import { useTimeSelector } from '../../../api/use-time-selector';
 import { formatCount } from '../../../format/counts';
 import { formatCountdown, formatTimer, getRemainingDayCount, getRemainingMs } from '../../../format/durations';
 import { useStackNavigation } from '../../../navigation/routes';
@@ -23,7 +24,7 @@ import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { ACCENT_GRADIENT } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
-import { useTimeSelector } from '../../requests/use-time-selector';
+import { DELETED_BODY_MESSAGE } from '../../requests/request-labels';
 import { ReplyPoster } from '../player/reply-poster';
 import type { ReplyExport } from './use-reply-export';
 
@@ -56,7 +57,7 @@ export function SentReplyCard({ reply, replyExport, onPosterError }: SentReplyCa
         <Stack>
           <Text variant="label" numberOfLines={1}>{`To ${seekerName}`}</Text>
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.message}>
-            {reply.message.body ?? 'This message has been deleted'}
+            {reply.message.body ?? DELETED_BODY_MESSAGE}
           </Text>
           <DeletionBadge deleteAt={reply.deleteAt} />
         </Stack>

@@ -1,7 +1,6 @@
 import { SECOND_MS } from '@reach/contracts/durations';
 import { useSyncExternalStore } from 'react';
-
-import { getServerTime } from '../../api/server-time';
+import { getServerTime } from './server-time';
 
 function subscribeToClock(onTick: () => void): () => void {
   const interval = setInterval(onTick, SECOND_MS);

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-
-import { Notice } from '../../ui/notice';
+import { Notice } from './notice';
 
 /** The error of a form submission that belongs to no field. */
 export function SubmitError({ message }: { message: string | undefined }): ReactNode {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-
-import { Stack } from '../../ui/stack';
-import { Text } from '../../ui/text';
+import { Stack } from './stack';
+import { Text } from './text';
 
 interface FormHeadingProps {
   title: string;
