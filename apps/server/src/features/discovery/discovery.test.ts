@@ -9,7 +9,7 @@ const seeker = await createSeeker(context);
 const runner = await createCreator(context, { handle: 'mia_runs', displayName: 'Mia Runs', callEnabled: true });
 const chef = await createCreator(context, { handle: 'oldchef', displayName: 'Chef Théo', category: 'content_creator' });
 await fetchResult(context, chef, 'PATCH /v1/me/creator-profile', { handle: 'bakes' });
-await createCreator(context, { handle: 'amira', displayName: '100% Amira', category: 'journalist' });
+await createCreator(context, { handle: 'amira', displayName: '100% Amira 田中太郎', category: 'journalist' });
 const suspendedCreator = await createCreator(context, { handle: 'mia_fake', displayName: 'Mia Runs' });
 await updateUser(context.database, suspendedCreator.id, { suspendedAt: context.clock.getNow() });
 
@@ -26,7 +26,9 @@ test.each([
   [{ query: 'theo' }, ['bakes']],
   [{ query: 'mir' }, ['amira']],
   [{ query: '00%' }, ['amira']],
-  [{ query: '%' }, []],
+  [{ query: '%' }, ['amira']],
+  [{ query: '_' }, ['mia_runs']],
+  [{ query: '太郎' }, ['amira']],
   [{ query: '___' }, []],
   [{ query: 'mia', category: 'journalist' }, []],
   [{ category: 'journalist' }, ['amira']],

@@ -11,15 +11,15 @@ import { creatorSummaryColumns, toCreatorSummary } from '../creators/creator-sum
 import { normalizeSearchText } from '../creators/search-text';
 import { isActiveUser } from '../users/users';
 
-const MIN_SUBSTRING_LENGTH = 3;
+const SHORT_WORD_PATTERN = /^[a-z\d]{1,2}$/;
 
 const cursorSchema = z.tuple([z.int32(), z.uuid()]);
 
-/** One or two characters match the start of the handle or of a word in the name. More match anywhere. */
+/** One or two Latin letters or digits match the start of the handle or of a word. Other text matches anywhere. */
 function createMatchCondition(query: string): SQL | undefined {
   const { handle, searchName } = creatorProfiles;
   const literal = query.replace(/[\\%_]/g, '\\$&');
-  return query.length < MIN_SUBSTRING_LENGTH
+  return SHORT_WORD_PATTERN.test(query)
     ? or(like(handle, `${literal}%`), like(searchName, `${literal}%`), like(searchName, `% ${literal}%`))
     : or(like(handle, `%${literal}%`), like(searchName, `%${literal}%`));
 }
