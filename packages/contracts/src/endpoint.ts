@@ -32,6 +32,7 @@ export const SERVER_TIME_HEADER = 'x-server-time';
 export const RENEWED_TOKEN_HEADER = 'x-session-token';
 
 export const timestampSchema = z.iso.datetime();
-export const idParamsSchema = z.object({ id: z.uuid('This is not a valid id') });
+/** PostgreSQL accepts a UUID in either case and returns it in lower case, so ids are comparable only in that form. */
+export const idParamsSchema = z.object({ id: z.uuid('This is not a valid id').toLowerCase() });
 export const signedUrlSchema = z.object({ url: z.string(), expiresAt: timestampSchema });
 export type SignedUrl = z.output<typeof signedUrlSchema>;

@@ -79,6 +79,16 @@ describe('a signal', () => {
     expect(await creator.waitForMessage('answer')).toEqual(answer);
   });
 
+  test('reaches a party who wrote the request id in upper case', async () => {
+    const request = await createCallAtMinute(context, 0);
+    const creator = await joinCall(context, { ...request, id: request.id.toUpperCase() }, 'creator');
+    const seeker = await joinCall(context, request, 'seeker');
+
+    seeker.sendMessage(OFFER_REQUEST);
+
+    expect(await creator.waitForMessage('offer-request')).toEqual(OFFER_REQUEST);
+  });
+
   test('arrives in the order sent', async () => {
     const { creator, seeker } = await createJoinedCall(context);
     const candidates = Array.from({ length: 20 }, (_, index) =>
