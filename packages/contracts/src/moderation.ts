@@ -3,12 +3,12 @@ import { handleParamsSchema } from './creators';
 import { defineEndpoint, idParamsSchema, timestampSchema } from './endpoint';
 import { createPageSchema, pageQuerySchema } from './pagination';
 import { getRequestEndpoint } from './requests';
-import { createTextSchema } from './text';
+import { createRequiredTextSchema } from './text';
 
 const MAX_REPORT_REASON_LENGTH = 1000;
 
 const newReportSchema = z.object({
-  reason: createTextSchema(MAX_REPORT_REASON_LENGTH).min(1, 'Tell us what happened'),
+  reason: createRequiredTextSchema(MAX_REPORT_REASON_LENGTH, 'Tell us what happened'),
 });
 
 const blockSchema = z.object({

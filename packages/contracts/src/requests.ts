@@ -4,7 +4,7 @@ import { addDuration } from './durations';
 import { defineEndpoint, idParamsSchema, timestampSchema } from './endpoint';
 import { CALL_CANCELLATION_NOTICE_MS, MAX_MESSAGE_LENGTH } from './limits';
 import { createPageSchema, pageQuerySchema } from './pagination';
-import { createTextSchema } from './text';
+import { createRequiredTextSchema, createTextSchema } from './text';
 
 export const INBOX_FULL_MESSAGE = "This creator's inbox is full";
 export const SLOT_CONFLICT_MESSAGE = 'Slot just taken';
@@ -80,7 +80,7 @@ const paidRequestSchema = z.object({
 });
 export type PaidRequest = z.output<typeof paidRequestSchema>;
 
-export const dmBodySchema = createTextSchema(MAX_MESSAGE_LENGTH).min(1, 'Write a message');
+export const dmBodySchema = createRequiredTextSchema(MAX_MESSAGE_LENGTH, 'Write a message');
 export const callNoteSchema = createTextSchema(MAX_MESSAGE_LENGTH);
 
 const paymentMethodIdSchema = z.uuid('Choose a card');

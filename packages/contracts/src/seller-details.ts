@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from './text';
+import { createRequiredTextSchema, createTextSchema } from './text';
 
 const ABN_WEIGHTS = [10, 1, 3, 5, 7, 9, 11, 13, 15, 17, 19];
 
@@ -32,7 +32,7 @@ export const abnSchema = createDigitsSchema(/^\d{11}$/, 'An ABN has 11 digits').
 export const sellerLegalNameSchema = createTextSchema(200);
 
 export const payoutDetailsSchema = z.object({
-  accountName: createTextSchema(100).min(1, 'Enter the account name'),
+  accountName: createRequiredTextSchema(100, 'Enter the account name'),
   bsb: createDigitsSchema(/^\d{6}$/, 'A BSB has 6 digits'),
   accountNumber: createDigitsSchema(/^\d{5,10}$/, 'An account number has 5 to 10 digits'),
 });

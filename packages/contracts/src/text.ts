@@ -3,6 +3,9 @@ import { z } from 'zod';
 // NUL and unpaired surrogates, which PostgreSQL cannot store. With the `u` flag a surrogate pair does not match.
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 
+// Whitespace, and the zero-width, directional and filler characters that `trim` keeps.
+const BLANK_TEXT = /^[\s\u00ad\u115f\u1160\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164\uffa0]*$/;
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
@@ -20,4 +23,9 @@ export function createTextSchema(maxLength: number): z.ZodString {
       error: `Use ${maxLength.toLocaleString('en-AU')} characters or fewer`,
       abort: true,
     });
+}
+
+/** Like `createTextSchema`, and refuses text without a visible character with `blankMessage`. */
+export function createRequiredTextSchema(maxLength: number, blankMessage: string): z.ZodString {
+  return createTextSchema(maxLength).refine((text) => !BLANK_TEXT.test(text), blankMessage);
 }

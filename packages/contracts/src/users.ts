@@ -2,14 +2,13 @@ import { findContactDetails } from '@reach/contact-masking';
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import { MAX_DISPLAY_NAME_LENGTH } from './limits';
-import { createTextSchema } from './text';
+import { createRequiredTextSchema } from './text';
 
 export const roleSchema = z.enum(['seeker', 'creator'], 'Choose a role');
 export type Role = z.output<typeof roleSchema>;
 
-export const displayNameSchema = createTextSchema(MAX_DISPLAY_NAME_LENGTH)
+export const displayNameSchema = createRequiredTextSchema(MAX_DISPLAY_NAME_LENGTH, 'Enter a display name')
   .overwrite((name) => name.replace(/\s+/g, ' '))
-  .min(1, 'Enter a display name')
   .refine((name) => findContactDetails(name).length === 0, "A display name can't contain contact details");
 
 export const userSchema = z.object({ id: z.string(), role: roleSchema, displayName: z.string(), email: z.string() });

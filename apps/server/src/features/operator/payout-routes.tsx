@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { idParamsSchema } from '@reach/contracts/endpoint';
 import { feeTextSchema, formatAmount } from '@reach/contracts/money';
 import { pageQuerySchema } from '@reach/contracts/pagination';
-import { createTextSchema } from '@reach/contracts/text';
+import { createRequiredTextSchema } from '@reach/contracts/text';
 import type { VNode } from 'preact';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
@@ -26,7 +26,7 @@ const payoutSchema = {
   body: z.object({
     id: z.uuid(),
     amount: amountTextSchema,
-    reference: createTextSchema(MAX_REFERENCE_LENGTH).min(1, 'Enter the bank reference'),
+    reference: createRequiredTextSchema(MAX_REFERENCE_LENGTH, 'Enter the bank reference'),
   }),
 };
 
