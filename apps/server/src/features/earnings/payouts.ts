@@ -11,6 +11,7 @@ import { creatorBalances } from '../../infrastructure/database/schema/invoices';
 import { payouts, type PayoutRow } from '../../infrastructure/database/schema/payouts';
 import { users } from '../../infrastructure/database/schema/users';
 import { createPage, decodeCursor, instantAndIdCursorSchema } from '../../infrastructure/http/pagination';
+import { CREATOR_NOT_FOUND_MESSAGE } from '../creators/public-creator';
 import { debitBalance, getPayableAmount } from '../invoices/balances';
 
 export interface PayableCreator {
@@ -79,6 +80,9 @@ async function assertSamePayout(transaction: Transaction, payout: PayoutRow): Pr
 export async function recordPayout(transaction: Transaction, payout: PayoutRow): Promise<{ isNew: boolean }> {
   if (!Number.isSafeInteger(payout.amount) || payout.amount <= 0) {
     throw createFieldError('amount', 'Enter an amount above $0');
+  }
+  if ((await transaction.$count(creatorProfiles, eq(creatorProfiles.userId, payout.creatorId))) === 0) {
+    throw new ApiError('not_found', CREATOR_NOT_FOUND_MESSAGE);
   }
   const { rowCount } = await transaction.insert(payouts).values(payout).onConflictDoNothing();
   if (rowCount === 0) {
