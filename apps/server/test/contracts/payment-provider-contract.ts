@@ -21,7 +21,7 @@ export function defineProviderContract(name: string, provider: PaymentProvider, 
     return tokenizer.createCardSetup({
       customerId: randomUUID(),
       returnUrl: RETURN_URL,
-      baseUrl: 'https://reach.test',
+      baseUrl: 'https://127.0.0.1',
     });
   }
 

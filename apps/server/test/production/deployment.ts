@@ -22,7 +22,7 @@ export async function createDeployment(databaseUrl: string) {
     DATABASE_POOL_SIZE: '4',
     HOST: '127.0.0.1',
     PORT: '0',
-    PUBLIC_BASE_URL: 'https://reach.test',
+    PUBLIC_BASE_URL: 'https://127.0.0.1',
     MEDIA_DIRECTORY: mediaDirectory,
     SIGNING_SECRET: randomBytes(32).toString('base64'),
     ENCRYPTION_SECRET: randomBytes(32).toString('base64'),

@@ -14,6 +14,7 @@ export interface ModelRequest {
   /** A DM's expiry or a call's start. */
   dueAtMs: number;
   outcome: Outcome;
+  answeredAtMs?: number;
   hasWorkingCard: boolean;
 }
 
@@ -44,11 +45,12 @@ export class Model {
     );
   }
 
-  /** No simulated Seeker plays a reply, so each of the Creator's replies is refunded. */
-  applyCreatorDeletion(creator: TestCreator) {
+  /** No simulated Seeker plays a reply, so each reply that is under 60 days old is refunded. */
+  applyCreatorDeletion(creator: TestCreator, nowMs: number) {
     this.closeRequests((request) => request.creator === creator);
     for (const request of this.requests) {
-      if (request.creator === creator && request.type === 'dm') returnFee(request);
+      const isPlayable = request.answeredAtMs !== undefined && nowMs < request.answeredAtMs + 60 * DAY_MS;
+      if (request.creator === creator && isPlayable) returnFee(request);
     }
   }
 
@@ -59,6 +61,10 @@ export class Model {
 
 export function isCancellable(request: ModelRequest, nowMs: number) {
   return request.type === 'call' && nowMs <= request.dueAtMs - DAY_MS;
+}
+
+export function applyAnswer(request: ModelRequest, nowMs: number) {
+  if (request.outcome === 'open') Object.assign(request, { outcome: 'delivered', answeredAtMs: nowMs });
 }
 
 export function returnFee(request: ModelRequest) {

@@ -90,6 +90,7 @@ test(
       seed: SEED,
       numRuns: Math.ceil(OPERATION_COUNT / OPERATIONS_PER_RUN),
       unbiased: true,
+      includeErrorInReport: true,
       // A failed run leaves unsettled payments behind, which would fail every shrunk run too.
       endOnFailure: true,
     });
