@@ -19,7 +19,7 @@ const test = appTest.extend<{ call: { seekerPage: Page; creatorPage: Page } }, {
         environment: { TURN_URLS: turnServer.turnUrl, TURN_SECRET: turnServer.turnSecret },
       });
       await provide(apiServer.apiUrl);
-      await Promise.all([apiServer.stop(), turnServer.stopServer()]);
+      await Promise.all([apiServer.stopServer(), turnServer.stopServer()]);
     },
     { scope: 'worker' },
   ],

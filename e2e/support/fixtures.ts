@@ -39,7 +39,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     async ({}, provide) => {
       const serverCache: WorkerFixtures['serverCache'] = {};
       await provide(serverCache);
-      await serverCache.server?.stop();
+      await serverCache.server?.stopServer();
     },
     { scope: 'worker' },
   ],
@@ -48,7 +48,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     async ({ serverCache, hasDemoData }, provide, testInfo) => {
       const key = `${testInfo.file}:${hasDemoData}`;
       if (!serverCache.server || serverCache.key !== key) {
-        await serverCache.server?.stop();
+        await serverCache.server?.stopServer();
         serverCache.server = await startDevServer({ hasDemoData });
         serverCache.key = key;
       }

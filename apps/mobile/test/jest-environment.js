@@ -29,7 +29,7 @@ module.exports = class AppEnvironment extends TestEnvironment {
   async teardown() {
     await super.teardown();
     const server = await this.serverPromise?.catch(() => undefined);
-    await server?.stop();
+    await server?.stopServer();
     this.timeouts.forEach(clearTimeout);
   }
 };

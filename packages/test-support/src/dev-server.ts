@@ -20,7 +20,7 @@ interface DevServerOptions {
 export interface DevServer {
   apiUrl: string;
   /** Ends the process, and deletes its database and media directory. */
-  stop: () => Promise<void>;
+  stopServer: () => Promise<void>;
 }
 
 /** Returns the URL of `databaseName` on the PostgreSQL server that `DATABASE_URL` names. */
@@ -79,7 +79,7 @@ export async function startDevServer({
   const killServer = (): boolean => serverProcess.kill('SIGKILL');
   process.once('exit', killServer);
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     process.off('exit', killServer);
     killServer();
     await processExit;
@@ -87,10 +87,10 @@ export async function startDevServer({
   }
 
   try {
-    return { apiUrl: await waitForApiUrl(serverProcess), stop };
+    return { apiUrl: await waitForApiUrl(serverProcess), stopServer };
   } catch (error) {
     // The start-up error names the cause, which can also make the clean-up fail.
-    await stop().catch(() => undefined);
+    await stopServer().catch(() => undefined);
     throw error;
   }
 }
