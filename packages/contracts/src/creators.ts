@@ -7,6 +7,8 @@ import { feeSchema } from './money';
 import { abnSchema, payoutDetailsSchema, sellerLegalNameSchema } from './seller-details';
 import { createTextSchema } from './text';
 
+export const NO_PROFILE_MESSAGE = 'Set up your creator profile first';
+
 export const categorySchema = z.enum(
   ['athlete', 'influencer', 'celebrity', 'content_creator', 'journalist', 'leader'],
   'Choose a category',

@@ -8,8 +8,7 @@ import { enqueueJob } from '../../infrastructure/jobs/queue';
 import { deleteIdentity } from '../auth/identities';
 import { applyDisplayNameChange } from '../creators/creator-profiles';
 import { cancelOpenRequests, isCancellableCall } from '../requests/end-open-requests';
-import { lockUser } from '../users/lock-user';
-import { updateUser } from '../users/users';
+import { lockUser, updateUser } from '../users/users';
 
 const DELETED_DISPLAY_NAME = 'Deleted account';
 

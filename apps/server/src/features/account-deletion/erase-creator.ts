@@ -5,7 +5,8 @@ import { runTransaction, type Database } from '../../infrastructure/database/dat
 import { creatorProfiles } from '../../infrastructure/database/schema/creators';
 import { replies } from '../../infrastructure/database/schema/replies';
 import { requests } from '../../infrastructure/database/schema/requests';
-import { deleteAvailability } from '../availability/delete-availability';
+import { getPromotionKey } from '../../infrastructure/media/media-keys';
+import { deleteAvailability } from '../availability/schedules';
 import { setCreatorProfileColumns } from '../creators/creator-profiles';
 import { getPayableAmount } from '../invoices/balances';
 import { removeReply } from '../replies/remove-reply';
@@ -41,7 +42,7 @@ export async function eraseCreatorContent(context: ServerContext, creatorId: str
   const [profile] = await database.select().from(creatorProfiles).where(eq(creatorProfiles.userId, creatorId));
   if (profile?.avatarKey) await mediaStore.deleteObject(profile.avatarKey);
   // Cached banners contain the photo and the display name.
-  await mediaStore.deleteObject(`promotion/${creatorId}`);
+  await mediaStore.deleteObject(getPromotionKey(creatorId));
   await setCreatorProfileColumns(database, creatorId, {
     avatarKey: null,
     bio: '',

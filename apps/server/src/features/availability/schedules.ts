@@ -1,4 +1,5 @@
 import type { Availability, AvailabilityRange } from '@reach/contracts/availability';
+import { NO_PROFILE_MESSAGE } from '@reach/contracts/creators';
 import { ApiError } from '@reach/contracts/errors';
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../infrastructure/database/database';
@@ -33,7 +34,7 @@ const getScheduleQuery = definePreparedQuery((executor) =>
 
 export async function getSchedule(executor: Executor, creatorId: string, now: Date): Promise<Schedule> {
   const [row] = await getScheduleQuery(executor).execute({ creatorId, now });
-  if (!row) throw new ApiError('not_found', 'Set up your creator profile first');
+  if (!row) throw new ApiError('not_found', NO_PROFILE_MESSAGE);
   return { ...row, ranges: row.ranges ?? [], excludedDates: row.excludedDates ?? [] };
 }
 
@@ -69,4 +70,8 @@ export async function replaceAvailability(
     .values({ creatorId, ...normalForm })
     .onConflictDoUpdate({ target: availabilities.creatorId, set: normalForm });
   return normalForm;
+}
+
+export async function deleteAvailability(executor: Executor, creatorId: string): Promise<void> {
+  await executor.delete(availabilities).where(eq(availabilities.creatorId, creatorId));
 }

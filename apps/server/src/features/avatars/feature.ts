@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Feature } from '../../context';
 import { addRoute } from '../../infrastructure/http/add-route';
 import { sendObject } from '../../infrastructure/http/send-object';
-import { getAvatarFileKey } from '../../infrastructure/media/avatar-keys';
+import { getAvatarFileKey, getAvatarKey } from '../../infrastructure/media/media-keys';
 import { addUploadRoute } from '../../infrastructure/media/upload-route';
 import { createAvatarUploadUrl, uploadAvatar } from './upload-avatar';
 
@@ -28,7 +28,7 @@ export const avatarsFeature: Feature = {
       '/media/avatars/:id',
       { schema: { hide: true, params: idParamsSchema, querystring: avatarQuerySchema } },
       ({ params, query }, response) => {
-        const key = getAvatarFileKey(`avatars/${params.id}`, query.size);
+        const key = getAvatarFileKey(getAvatarKey(params.id), query.size);
         return sendObject(response, context.mediaStore, { key, contentType: 'image/jpeg', isPublic: true });
       },
     );

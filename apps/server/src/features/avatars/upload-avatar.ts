@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { AVATAR_SIZES, LARGEST_AVATAR_SIZE } from '@reach/contracts/avatars';
+import { NO_PROFILE_MESSAGE } from '@reach/contracts/creators';
 import type { SignedUrl } from '@reach/contracts/endpoint';
 import { ApiError } from '@reach/contracts/errors';
 import { and, eq } from 'drizzle-orm';
@@ -8,11 +9,11 @@ import { runTransaction, type Executor } from '../../infrastructure/database/dat
 import { creatorProfiles } from '../../infrastructure/database/schema/creators';
 import { users } from '../../infrastructure/database/schema/users';
 import { createSignedUrl } from '../../infrastructure/http/signed-url';
-import { getAvatarFileKey } from '../../infrastructure/media/avatar-keys';
+import { getAvatarFileKey, getAvatarKey } from '../../infrastructure/media/media-keys';
 import { encodeJpeg, receiveImage } from '../../infrastructure/media/images';
 import { UPLOAD_URL_LIFETIME_MS, type BodyWriter } from '../../infrastructure/media/upload-route';
 import { setCreatorProfileColumns } from '../creators/creator-profiles';
-import { isActiveUser } from '../users/users';
+import { isActiveUser, lockUser } from '../users/users';
 
 /** Throws `not_found` if the Creator has no profile, or was suspended or deleted. */
 async function getCurrentAvatarKey(executor: Executor, creatorId: string): Promise<string | null> {
@@ -21,7 +22,7 @@ async function getCurrentAvatarKey(executor: Executor, creatorId: string): Promi
     .from(creatorProfiles)
     .innerJoin(users, eq(users.id, creatorProfiles.userId))
     .where(and(eq(creatorProfiles.userId, creatorId), isActiveUser));
-  if (!profile) throw new ApiError('not_found', 'Set up your creator profile first');
+  if (!profile) throw new ApiError('not_found', NO_PROFILE_MESSAGE);
   return profile.avatarKey;
 }
 
@@ -38,7 +39,7 @@ export async function createAvatarUploadUrl(
 /** Returns the previous key. The user's lock orders this with another upload and with account deletion. */
 function replaceAvatarKey(context: ServerContext, creatorId: string, avatarKey: string): Promise<string | null> {
   return runTransaction(context.database, async (transaction) => {
-    await transaction.select({ id: users.id }).from(users).where(eq(users.id, creatorId)).for('no key update');
+    await lockUser(transaction, creatorId);
     const previousKey = await getCurrentAvatarKey(transaction, creatorId);
     await setCreatorProfileColumns(transaction, creatorId, { avatarKey });
     return previousKey;
@@ -49,7 +50,7 @@ function replaceAvatarKey(context: ServerContext, creatorId: string, avatarKey: 
 export async function uploadAvatar(context: ServerContext, creatorId: string, writeBody: BodyWriter): Promise<void> {
   const { mediaStore } = context;
   const image = await receiveImage(mediaStore, writeBody, { width: LARGEST_AVATAR_SIZE, height: LARGEST_AVATAR_SIZE });
-  const avatarKey = `avatars/${randomUUID()}`;
+  const avatarKey = getAvatarKey(randomUUID());
   for (const size of AVATAR_SIZES) {
     await mediaStore.writeObject(getAvatarFileKey(avatarKey, size), await encodeJpeg(image.clone().resize(size)));
   }

@@ -7,13 +7,13 @@ import { isScheduledCall, requests, type RequestRow } from '../../infrastructure
 import { changeMatchingRequests } from '../requests/request-batches';
 import { publishRequestEvent } from '../requests/request-events';
 import { transitionRequest } from '../requests/request-store';
-import { decideOutcome, findStartTime, havePartiesMet, type CallRecord } from './call-rules';
+import { decideOutcome, findStartTime, type CallRecord } from './call-rules';
 import { listCallPresences, type StoredPresence } from './presences';
 
 export type StoredCall = Omit<CallRecord, 'presences'> & { presences: StoredPresence[]; isRelayOnly: boolean };
 
 /** Returns null unless `request` is a scheduled call. */
-export async function findScheduledCall(executor: Executor, request: RequestRow): Promise<StoredCall | null> {
+async function findScheduledCall(executor: Executor, request: RequestRow): Promise<StoredCall | null> {
   if (request.status !== 'scheduled' || !request.callStart) return null;
   const [session] = await executor.select().from(callSessions).where(eq(callSessions.requestId, request.id));
   return {
@@ -37,7 +37,13 @@ export async function saveCallSession(
     .onConflictDoUpdate({ target: callSessions.requestId, set: changes });
 }
 
-async function closeCall(transaction: Transaction, request: RequestRow, call: CallRecord, now: Date): Promise<void> {
+/** Stores the outcome of `call`, which closes its room. `request` must be locked by `transaction`. */
+export async function closeCall(
+  transaction: Transaction,
+  request: RequestRow,
+  call: CallRecord,
+  now: Date,
+): Promise<void> {
   const { refundReason, noShow } = decideOutcome(call);
   const closesAt = getRoomCloseTime(call.callStart, call.startedAt);
   await saveCallSession(transaction, request.id, { noShow, endedAt: now < closesAt ? now : closesAt });
@@ -71,23 +77,6 @@ export async function advanceCall(
   if (now < getRoomCloseTime(call.callStart, call.startedAt)) return call;
   await closeCall(transaction, request, call, now);
   return null;
-}
-
-/**
- * Completes a call in which the parties have met, because its Creator blocks its Seeker. `request` must be locked by
- * `transaction`. Returns whether it closed the request; if not, nothing has changed.
- */
-export async function completeCallOnCreatorBlock(
-  transaction: Transaction,
-  request: RequestRow,
-  now: Date,
-): Promise<boolean> {
-  const call = await findScheduledCall(transaction, request);
-  if (!call || !havePartiesMet(call)) return false;
-  // A block after the end, before the outcome has been stored, must not turn a refund into a charge.
-  const isDuringCall = now < getRoomCloseTime(call.callStart, call.startedAt);
-  await closeCall(transaction, request, { ...call, isBlockedByCreator: isDuringCall }, now);
-  return true;
 }
 
 /** Closes the calls that are due and that no connected room has closed. Returns how many there were. */

@@ -8,7 +8,7 @@ import { deleteUndeliveredSignals } from './signals';
 
 export const callsFeature: Feature = {
   registerRoutes(app, context, subscriber) {
-    addRoute(app, createCallTokenEndpoint, (call) => createCallToken(context, call.params.id, call));
+    addRoute(app, createCallTokenEndpoint, (apiCall) => createCallToken(context, apiCall.params.id, apiCall));
     registerSignalingRoute(app, context, subscriber);
   },
   scheduledJobs: {

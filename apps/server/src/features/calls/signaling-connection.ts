@@ -13,6 +13,7 @@ import { min } from 'date-fns';
 import type { RawData } from 'ws';
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../infrastructure/database/database';
+import { INTERNAL_ERROR_CLOSE_CODE, POLICY_VIOLATION_CLOSE_CODE } from '../../infrastructure/http/socket-close-codes';
 import { parseSocketMessage } from '../../infrastructure/http/socket-message';
 import { lockRequest } from '../requests/request-store';
 import { advanceCall } from './call-lifecycle';
@@ -26,8 +27,6 @@ const CLOCK_CHECK_INTERVAL_MS = SECOND_MS;
 /** Nothing is published when the other party's process dies, so the room is also read periodically. */
 const MAX_REFRESH_INTERVAL_MS = 15 * SECOND_MS;
 const MAX_MESSAGES_PER_HEARTBEAT = 200;
-const POLICY_VIOLATION_CLOSE_CODE = 1008;
-const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
 /** One party's signaling socket, from the upgrade until its presence has ended. */
 export class SignalingConnection {

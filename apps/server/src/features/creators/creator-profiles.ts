@@ -1,5 +1,10 @@
 import { maskContactDetails } from '@reach/contact-masking';
-import type { CreatorProfileChanges, NewCreatorProfile, OwnCreatorProfile } from '@reach/contracts/creators';
+import {
+  NO_PROFILE_MESSAGE,
+  type CreatorProfileChanges,
+  type NewCreatorProfile,
+  type OwnCreatorProfile,
+} from '@reach/contracts/creators';
 import { ApiError, createFieldError } from '@reach/contracts/errors';
 import { CURRENCY } from '@reach/contracts/money';
 import type { User } from '@reach/contracts/users';
@@ -10,10 +15,9 @@ import { creatorProfiles, type CreatorProfileRow } from '../../infrastructure/da
 import { users } from '../../infrastructure/database/schema/users';
 import { creatorSummaryColumns, toCreatorSummary } from './creator-summary';
 import { claimHandle } from './handles';
-import { decryptPayoutDetails, encryptPayoutDetails } from './payout-details';
+import { encryptPayoutDetails, getPayoutLastDigits } from './payout-details';
 import { normalizeSearchText } from './search-text';
 
-const NO_PROFILE_MESSAGE = 'Set up your creator profile first';
 const NO_VERIFICATION = { verifiedAt: null, verificationRequestedAt: null, verificationUrl: null };
 
 function assertGstDetails(profile: { gstRegistered: boolean; gstNumber?: string | null }): void {
@@ -38,7 +42,7 @@ export async function getOwnCreatorProfile(
     gstRegistered: row.gstRegistered,
     gstNumber: row.gstNumber,
     sellerLegalName: row.sellerLegalName,
-    payoutLastDigits: row.payoutRef && decryptPayoutDetails(context.keys, row.payoutRef).accountNumber.slice(-3),
+    payoutLastDigits: row.payoutRef && getPayoutLastDigits(context.keys, row.payoutRef),
     isVerificationPending: row.verificationRequestedAt !== null,
   };
 }

@@ -21,3 +21,8 @@ export function decryptPayoutDetails(keys: Keys, payoutRef: string): PayoutDetai
   const plaintext = Buffer.concat([decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()]);
   return JSON.parse(plaintext.toString()) as PayoutDetails;
 }
+
+/** Returns the end of the account number, which is all that the app and the console's pages show. */
+export function getPayoutLastDigits(keys: Keys, payoutRef: string): string {
+  return decryptPayoutDetails(keys, payoutRef).accountNumber.slice(-3);
+}

@@ -1,7 +1,6 @@
 import type { WebSocket } from '@fastify/websocket';
 import { UNAUTHENTICATED_CLOSE_CODE, type ServerEvent } from '@reach/contracts/events';
-
-const SERVICE_RESTART_CLOSE_CODE = 1012;
+import { SERVICE_RESTART_CLOSE_CODE } from '../../infrastructure/http/socket-close-codes';
 
 interface Connection {
   socket: WebSocket;

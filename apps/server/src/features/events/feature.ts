@@ -2,6 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import { authenticateMessageSchema, EVENTS_PATH, UNAUTHENTICATED_CLOSE_CODE } from '@reach/contracts/events';
 import type { RawData } from 'ws';
 import type { Feature } from '../../context';
+import { INTERNAL_ERROR_CLOSE_CODE, POLICY_VIOLATION_CLOSE_CODE } from '../../infrastructure/http/socket-close-codes';
 import { parseSocketMessage } from '../../infrastructure/http/socket-message';
 import { createSessionFinder, sessionRevokedTopic } from '../auth/sessions';
 import { requestEventTopic } from '../requests/request-events';
@@ -9,8 +10,6 @@ import { EventConnections } from './event-connections';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 30_000;
-const POLICY_VIOLATION_CLOSE_CODE = 1008;
-const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
 export const eventsFeature: Feature = {
   registerRoutes(app, context, subscriber) {

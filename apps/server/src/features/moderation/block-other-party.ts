@@ -4,7 +4,8 @@ import type { ServerContext } from '../../context';
 import { runTransaction, type Transaction } from '../../infrastructure/database/database';
 import { blocks } from '../../infrastructure/database/schema/moderation';
 import { requests, type RequestRow } from '../../infrastructure/database/schema/requests';
-import { advanceCall, completeCallOnCreatorBlock } from '../calls/call-lifecycle';
+import { advanceCall, closeCall } from '../calls/call-lifecycle';
+import { havePartiesMet } from '../calls/call-rules';
 import { cancelOpenRequests, isCancellableCall, lockOpenRequests } from '../requests/end-open-requests';
 import { getRequest, transitionRequest } from '../requests/request-store';
 import { lockParties } from '../users/users';
@@ -14,10 +15,11 @@ const BLOCKED_DURING_CALL_REASON = 'Blocked during a call\nThis report was filed
 
 async function endBlockedSeekerRequest(transaction: Transaction, request: RequestRow, now: Date): Promise<void> {
   // A call that was already over keeps the outcome that it had before the block.
-  const isCallOver = request.type === 'call' && (await advanceCall(transaction, request, now)) === null;
-  if (isCallOver) return;
+  const openCall = await advanceCall(transaction, request, now);
+  if (request.type === 'call' && !openCall) return;
 
-  if (await completeCallOnCreatorBlock(transaction, request, now)) {
+  if (openCall && havePartiesMet(openCall)) {
+    await closeCall(transaction, request, { ...openCall, isBlockedByCreator: true }, now);
     const { id: requestId, creatorId: reporterId, seekerId: reportedUserId } = request;
     await insertReport(transaction, { requestId, reporterId, reportedUserId, reason: BLOCKED_DURING_CALL_REASON }, now);
     return;

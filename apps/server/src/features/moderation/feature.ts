@@ -20,11 +20,11 @@ export const moderationFeature: Feature = {
     addRoute(app, reportProfileEndpoint, ({ params, body, user }) =>
       reportProfile(context, params.handle, { reporterId: user.id, reason: body.reason }),
     );
-    addRoute(app, blockUserEndpoint, async (call) => {
-      await blockOtherParty(context, call.params.id, call.user);
-      return getRequestView(context, call.params.id, call);
+    addRoute(app, blockUserEndpoint, async (apiCall) => {
+      await blockOtherParty(context, apiCall.params.id, apiCall.user);
+      return getRequestView(context, apiCall.params.id, apiCall);
     });
-    addRoute(app, listBlocksEndpoint, (call) => listBlocks(context.database, call.query, call));
+    addRoute(app, listBlocksEndpoint, (apiCall) => listBlocks(context.database, apiCall.query, apiCall));
     addRoute(app, deleteBlockEndpoint, ({ params, user }) => deleteBlock(context.database, params.id, user));
   },
 };

@@ -5,7 +5,7 @@ import { and, eq, gt, isNotNull, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../infrastructure/database/database';
 import { reports, type ReportRow, type ReportStatus } from '../../infrastructure/database/schema/moderation';
-import { CREATOR_NOT_FOUND_MESSAGE, findPublicCreator } from '../creators/public-creator';
+import { getPublicCreator } from '../creators/public-creator';
 import { getRequest } from '../requests/request-store';
 
 const MAX_REPORTS_PER_HOUR = 30;
@@ -48,8 +48,7 @@ export async function reportRequest(context: ServerContext, requestId: string, i
 }
 
 export async function reportProfile(context: ServerContext, handle: string, input: ReportInput): Promise<void> {
-  const creator = await findPublicCreator(context.database, handle, context.clock.getNow());
-  if (!creator) throw new ApiError('not_found', CREATOR_NOT_FOUND_MESSAGE);
+  const creator = await getPublicCreator(context, handle);
   if (creator.creatorId === input.reporterId) throw new ApiError('conflict', "You can't report your own profile");
   await submitReport(context, { ...input, requestId: null, reportedUserId: creator.creatorId });
 }

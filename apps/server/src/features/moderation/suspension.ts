@@ -5,8 +5,7 @@ import { sessions } from '../../infrastructure/database/schema/auth';
 import { revokeSessions } from '../auth/sessions';
 import { cancelOpenRequests } from '../requests/end-open-requests';
 import { PARTY_COLUMNS } from '../requests/request-view';
-import { lockUser } from '../users/lock-user';
-import { updateUser } from '../users/users';
+import { lockUser, updateUser } from '../users/users';
 
 /** Signs the user out everywhere, hides a Creator's profile, and refunds every open request. */
 export async function suspendUser(transaction: Transaction, userId: string, now: Date): Promise<void> {

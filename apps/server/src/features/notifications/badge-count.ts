@@ -1,7 +1,7 @@
 import type { Role } from '@reach/contracts/users';
-import { and, eq, exists, gt, isNotNull, isNull, or, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, isNull, or, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../infrastructure/database/database';
-import { replies } from '../../infrastructure/database/schema/replies';
+import { isRetainedReply, replies } from '../../infrastructure/database/schema/replies';
 import { isActiveDm, requests } from '../../infrastructure/database/schema/requests';
 
 /** Matches a request that waits for its Seeker: it has an unplayed reply, or needs another card. */
@@ -9,14 +9,7 @@ export function isActionableRequest(executor: Executor, now: Date | Placeholder)
   const unplayedReply = executor
     .select()
     .from(replies)
-    .where(
-      and(
-        eq(replies.requestId, requests.id),
-        isNull(replies.removedAt),
-        gt(replies.deleteAt, now),
-        isNull(replies.playedAt),
-      ),
-    );
+    .where(and(eq(replies.requestId, requests.id), isRetainedReply(now), isNull(replies.playedAt)));
   return and(isNull(requests.refundReason), or(isNotNull(requests.cardDeclinedAt), exists(unplayedReply)));
 }
 

@@ -1,11 +1,11 @@
 import { addDuration, DAY_MS } from '@reach/contracts/durations';
 import { formatDistanceStrict } from 'date-fns';
-import { and, count, eq, gt, lt, lte, isNull, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, lt, lte, notExists, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { BATCH_SIZE } from '../../infrastructure/database/batches';
 import { getOnlyRow, type Executor } from '../../infrastructure/database/database';
 import { notifications, type DigestKind } from '../../infrastructure/database/schema/notifications';
-import { replies } from '../../infrastructure/database/schema/replies';
+import { isRetainedReply, replies } from '../../infrastructure/database/schema/replies';
 import { isActiveDm, requests } from '../../infrastructure/database/schema/requests';
 import type { NewNotification } from './enqueue-notifications';
 import type { NotificationContent } from './notification-content';
@@ -42,7 +42,7 @@ const DIGESTS: Record<DigestKind, DigestDefinition> = {
     creatorId: replies.creatorId,
     deadline: replies.deleteAt,
     leadMs: 3 * DAY_MS,
-    isOpenItem: (now) => and(isNull(replies.removedAt), gt(replies.deleteAt, now)),
+    isOpenItem: isRetainedReply,
     composeContent: (itemCount, remainingTime) => ({
       topic: 'expiring_replies',
       title: `${itemCount} ${itemCount === 1 ? 'reply' : 'replies'} will be deleted soon`,

@@ -9,7 +9,7 @@ import { enqueueNotifications } from './enqueue-notifications';
 
 type RequestChange = JobPayloads['notify-request-change'];
 
-interface RequestEvent {
+interface NotificationEvent {
   kind: RequestNotificationKind;
   userId: string;
   /** Null when the event does not apply to the request. */
@@ -21,7 +21,7 @@ function findStatusTime(request: RequestRow, status: RequestStatus): Date | null
   return entry ? new Date(entry.changedAt) : null;
 }
 
-function listEvents(request: RequestRow, change: RequestChange['change']): RequestEvent[] {
+function listNotificationEvents(request: RequestRow, change: RequestChange['change']): NotificationEvent[] {
   const { seekerId, creatorId } = request;
   switch (change) {
     case 'created':
@@ -42,7 +42,7 @@ function listEvents(request: RequestRow, change: RequestChange['change']): Reque
 
 export async function notifyRequestChange(context: ServerContext, { requestId, change }: RequestChange): Promise<void> {
   const request = getOnlyRow(await context.database.select().from(requests).where(eq(requests.id, requestId)));
-  const candidates = listEvents(request, change).flatMap(({ kind, userId, eventAt }) =>
+  const candidates = listNotificationEvents(request, change).flatMap(({ kind, userId, eventAt }) =>
     eventAt ? [{ kind, userId, eventAt, requestId }] : [],
   );
   await enqueueNotifications(context.database, candidates);

@@ -7,7 +7,7 @@ import type { VNode } from 'preact';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { CSV_CONTENT_TYPE } from '../../infrastructure/csv';
-import { decryptPayoutDetails } from '../creators/payout-details';
+import { getPayoutLastDigits } from '../creators/payout-details';
 import { listPayableCreators, type PayableCreator } from '../earnings/payouts';
 import { sendConsolePage } from './components/console-page';
 import { ConfirmButton, PostButton } from './components/forms';
@@ -88,8 +88,7 @@ export function registerPayoutRoutes(app: ConsoleApp, context: ServerContext): v
           empty={{ title: 'Everyone is paid', message: 'A creator shows here once a reply or call is charged.' }}
           columns={{
             Creator: renderCreatorLabel,
-            Account: ({ payoutRef }) =>
-              payoutRef && `Ending in ${decryptPayoutDetails(context.keys, payoutRef).accountNumber.slice(-3)}`,
+            Account: ({ payoutRef }) => payoutRef && `Ending in ${getPayoutLastDigits(context.keys, payoutRef)}`,
             Owed: ({ payableAmount }) => <strong class="amount">{formatAmount(payableAmount)}</strong>,
           }}
           renderActions={renderMarkAsPaidButton}

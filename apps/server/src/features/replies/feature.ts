@@ -15,11 +15,13 @@ import { createReplyUploadUrls, uploadReplyPoster, uploadReplyVideo } from './up
 
 export const repliesFeature: Feature = {
   registerRoutes(app, context) {
-    addRoute(app, listSentRepliesEndpoint, (call) => listSentReplies(context, call.query, call));
-    addRoute(app, createReplyUploadUrlsEndpoint, (call) => createReplyUploadUrls(context, call.params.id, call));
-    addRoute(app, createReplyPlaybackUrlEndpoint, (call) => createPlaybackUrl(context, call.params.id, call));
-    addRoute(app, createReplyPosterUrlEndpoint, (call) => createPosterUrl(context, call.params.id, call));
-    addRoute(app, createReplyDownloadUrlEndpoint, (call) => createDownloadUrl(context, call.params.id, call));
+    addRoute(app, listSentRepliesEndpoint, (apiCall) => listSentReplies(context, apiCall.query, apiCall));
+    addRoute(app, createReplyUploadUrlsEndpoint, (apiCall) =>
+      createReplyUploadUrls(context, apiCall.params.id, apiCall),
+    );
+    addRoute(app, createReplyPlaybackUrlEndpoint, (apiCall) => createPlaybackUrl(context, apiCall.params.id, apiCall));
+    addRoute(app, createReplyPosterUrlEndpoint, (apiCall) => createPosterUrl(context, apiCall.params.id, apiCall));
+    addRoute(app, createReplyDownloadUrlEndpoint, (apiCall) => createDownloadUrl(context, apiCall.params.id, apiCall));
 
     addUploadRoute(app, context, '/media/replies/:id/video-upload', (requestId, writeBody) =>
       uploadReplyVideo(context, requestId, writeBody),

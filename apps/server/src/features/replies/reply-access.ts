@@ -9,7 +9,7 @@ import { definePreparedQuery } from '../../infrastructure/database/prepared-quer
 import { replies, type ReplyRow } from '../../infrastructure/database/schema/replies';
 import { requests } from '../../infrastructure/database/schema/requests';
 import { publishRequestEvent } from '../requests/request-events';
-import { getSeekerReplyAvailability, isReplyDeleted } from '../requests/request-rules';
+import { getReplyAvailability } from '../requests/request-rules';
 import { getRequest, lockRequest } from '../requests/request-store';
 import type { Viewer } from '../requests/request-view';
 import { signReplyUrl } from './reply-urls';
@@ -19,13 +19,14 @@ type AvailableReply = Pick<ReplyRow, 'videoKey' | 'posterKey' | 'playedAt'>;
 const getReplyQuery = definePreparedQuery((executor) =>
   executor
     .select({
-      videoKey: replies.videoKey,
-      posterKey: replies.posterKey,
-      playedAt: replies.playedAt,
-      deleteAt: replies.deleteAt,
-      removedAt: replies.removedAt,
-      paymentStatus: requests.paymentStatus,
-      refundReason: requests.refundReason,
+      reply: {
+        videoKey: replies.videoKey,
+        posterKey: replies.posterKey,
+        playedAt: replies.playedAt,
+        deleteAt: replies.deleteAt,
+        removedAt: replies.removedAt,
+      },
+      request: { paymentStatus: requests.paymentStatus, refundReason: requests.refundReason },
     })
     .from(replies)
     .innerJoin(requests, eq(requests.id, replies.requestId))
@@ -38,15 +39,13 @@ export async function getAvailableReply(
   requestId: string,
   role: Role,
 ): Promise<AvailableReply> {
-  const [reply] = await getReplyQuery(context.database).execute({ requestId });
-  if (!reply) throw new ApiError('reply_unavailable', "This request doesn't have a reply");
+  const [row] = await getReplyQuery(context.database).execute({ requestId });
+  if (!row) throw new ApiError('reply_unavailable', "This request doesn't have a reply");
 
-  const availability = role === 'seeker' ? getSeekerReplyAvailability(reply) : 'available';
-  if (availability === 'unavailable' || isReplyDeleted(reply, context.clock.getNow())) {
-    throw new ApiError('reply_unavailable', REPLY_UNAVAILABLE_MESSAGE);
-  }
+  const availability = getReplyAvailability(row.request, row.reply, role, context.clock.getNow());
+  if (availability === 'unavailable') throw new ApiError('reply_unavailable', REPLY_UNAVAILABLE_MESSAGE);
   if (availability === 'locked') throw new ApiError('reply_unavailable', 'Pay with another card to watch this reply');
-  return reply;
+  return row.reply;
 }
 
 /** Like `getAvailableReply`, and throws `not_found` if the request belongs to other people. */

@@ -1,13 +1,13 @@
-import { CONTENT_LIFETIME_MS } from '@reach/contracts/limits';
 import type { Page, PageQuery } from '@reach/contracts/pagination';
 import type { SentReply } from '@reach/contracts/replies';
-import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { definePreparedQuery } from '../../infrastructure/database/prepared-query';
-import { replies } from '../../infrastructure/database/schema/replies';
+import { isRetainedReply, replies } from '../../infrastructure/database/schema/replies';
 import { requests } from '../../infrastructure/database/schema/requests';
 import { users } from '../../infrastructure/database/schema/users';
 import { createPage, decodeCursor, instantAndIdCursorSchema } from '../../infrastructure/http/pagination';
+import { getEffectiveBody } from '../requests/request-rules';
 import type { Viewer } from '../requests/request-view';
 import { signReplyUrl } from './reply-urls';
 
@@ -16,15 +16,18 @@ const isAfterCursor = sql`(${replies.deleteAt}, ${replies.id}) < ${cursor}`;
 
 const getListQuery = definePreparedQuery((executor, { hasCursor }: { hasCursor: boolean }) =>
   executor
-    .select({ reply: replies, seekerName: users.displayName, body: requests.body, askedAt: requests.createdAt })
+    .select({
+      reply: replies,
+      seekerName: users.displayName,
+      message: { body: requests.body, createdAt: requests.createdAt },
+    })
     .from(replies)
     .innerJoin(requests, eq(requests.id, replies.requestId))
     .innerJoin(users, eq(users.id, requests.seekerId))
     .where(
       and(
         eq(replies.creatorId, sql.placeholder('creatorId')),
-        isNull(replies.removedAt),
-        gt(replies.deleteAt, sql.placeholder('now')),
+        isRetainedReply(sql.placeholder('now')),
         hasCursor ? isAfterCursor : undefined,
       ),
     )
@@ -50,13 +53,10 @@ export async function listSentReplies(
   return createPage(rows, {
     limit: query.limit,
     getSortKey: ({ reply }) => [reply.deleteAt, reply.id],
-    toItem: ({ reply: { requestId, ...reply }, seekerName, body, askedAt }) => ({
+    toItem: ({ reply: { requestId, ...reply }, seekerName, message }) => ({
       requestId,
       seekerName,
-      message: {
-        body: now.getTime() - askedAt.getTime() < CONTENT_LIFETIME_MS ? body : null,
-        createdAt: askedAt.toISOString(),
-      },
+      message: { body: getEffectiveBody(message, now), createdAt: message.createdAt.toISOString() },
       durationSec: reply.durationSec,
       createdAt: reply.createdAt.toISOString(),
       deleteAt: reply.deleteAt.toISOString(),

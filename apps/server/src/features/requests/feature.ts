@@ -21,25 +21,25 @@ import { getRequestView, type Viewer } from './request-view';
 /** Locks the caller's request, applies `changeRequest` to it, and returns the result. */
 async function applyAction(
   context: ServerContext,
-  call: Viewer & { params: { id: string } },
+  apiCall: Viewer & { params: { id: string } },
   changeRequest: (transaction: Transaction, request: RequestRow, now: Date) => Promise<void>,
 ): Promise<PaidRequest> {
   await runTransaction(context.database, async (transaction) => {
-    const request = await lockRequest(transaction, call.params.id, call.user.id);
+    const request = await lockRequest(transaction, apiCall.params.id, apiCall.user.id);
     await changeRequest(transaction, request, context.clock.getNow());
   });
-  return getRequestView(context, call.params.id, call);
+  return getRequestView(context, apiCall.params.id, apiCall);
 }
 
 export const requestsFeature: Feature = {
   registerRoutes(app, context) {
-    addRoute(app, listRequestsEndpoint, (call) => listRequests(context, call.query, call));
+    addRoute(app, listRequestsEndpoint, (apiCall) => listRequests(context, apiCall.query, apiCall));
     addRoute(app, getRequestSummaryEndpoint, ({ user }) => getRequestSummary(context, user));
-    addRoute(app, getRequestEndpoint, (call) => getRequestView(context, call.params.id, call));
-    addRoute(app, declineRequestEndpoint, (call) => applyAction(context, call, declineRequest));
-    addRoute(app, cancelRequestEndpoint, (call) => applyAction(context, call, cancelCall));
-    addRoute(app, refundRequestEndpoint, (call) =>
-      applyAction(context, call, (transaction, request, now) =>
+    addRoute(app, getRequestEndpoint, (apiCall) => getRequestView(context, apiCall.params.id, apiCall));
+    addRoute(app, declineRequestEndpoint, (apiCall) => applyAction(context, apiCall, declineRequest));
+    addRoute(app, cancelRequestEndpoint, (apiCall) => applyAction(context, apiCall, cancelCall));
+    addRoute(app, refundRequestEndpoint, (apiCall) =>
+      applyAction(context, apiCall, (transaction, request, now) =>
         requestRefund(transaction, request, 'creator_refund', now),
       ),
     );

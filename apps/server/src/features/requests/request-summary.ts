@@ -1,11 +1,11 @@
 import { addDuration, DAY_MS } from '@reach/contracts/durations';
 import type { RequestSummary } from '@reach/contracts/requests';
 import type { Role, User } from '@reach/contracts/users';
-import { and, count, eq, gt, isNull, lte, min, sql } from 'drizzle-orm';
+import { and, count, eq, lte, min, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { getOnlyRow } from '../../infrastructure/database/database';
 import { definePreparedQuery } from '../../infrastructure/database/prepared-query';
-import { replies } from '../../infrastructure/database/schema/replies';
+import { isRetainedReply, replies } from '../../infrastructure/database/schema/replies';
 import { isActiveDm, isScheduledCall, requests } from '../../infrastructure/database/schema/requests';
 import { isActionableRequest } from '../notifications/badge-count';
 import { PARTY_COLUMNS } from './request-view';
@@ -16,7 +16,6 @@ const getSummaryQuery = definePreparedQuery((executor, { role }: { role: Role })
   const userId = sql.placeholder('userId');
   const now = sql.placeholder('now');
   const isOwnRequest = eq(PARTY_COLUMNS[role], userId);
-  const isStoredReply = and(isNull(replies.removedAt), gt(replies.deleteAt, now));
 
   return executor
     .select({
@@ -30,7 +29,7 @@ const getSummaryQuery = definePreparedQuery((executor, { role }: { role: Role })
       ),
       expiringReplyCount: executor.$count(
         replies,
-        and(eq(replies.creatorId, userId), isStoredReply, lte(replies.deleteAt, sql.placeholder('windowEnd'))),
+        and(eq(replies.creatorId, userId), isRetainedReply(now), lte(replies.deleteAt, sql.placeholder('windowEnd'))),
       ),
     })
     .from(requests)

@@ -1,6 +1,6 @@
 import { addDuration } from '@reach/contracts/durations';
 import { ApiError } from '@reach/contracts/errors';
-import { CALL_DURATION_MS, CONTENT_LIFETIME_MS } from '@reach/contracts/limits';
+import { CALL_DURATION_MS } from '@reach/contracts/limits';
 import type { PaidRequest } from '@reach/contracts/requests';
 import type { Role, User } from '@reach/contracts/users';
 import { and, eq, sql, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
@@ -14,7 +14,7 @@ import { replies } from '../../infrastructure/database/schema/replies';
 import { requests } from '../../infrastructure/database/schema/requests';
 import { users } from '../../infrastructure/database/schema/users';
 import { getAvatarUrl } from '../users/public-urls';
-import { getEffectiveStatus, getSeekerReplyAvailability, isReplyDeleted } from './request-rules';
+import { getEffectiveBody, getEffectiveStatus, getReplyAvailability } from './request-rules';
 import { REQUEST_NOT_FOUND_MESSAGE } from './request-store';
 
 /** The party for whom a request is rendered. */
@@ -83,9 +83,8 @@ export function buildRequestViewQuery(
 function toReplyView(request: RequestViewRow, role: Role, now: Date): PaidRequest['reply'] {
   const { reply } = request;
   if (!reply) return null;
-  const availability = role === 'seeker' ? getSeekerReplyAvailability(request) : 'available';
   return {
-    availability: isReplyDeleted(reply, now) ? 'unavailable' : availability,
+    availability: getReplyAvailability(request, reply, role, now),
     durationSec: reply.durationSec,
     deleteAt: reply.deleteAt.toISOString(),
     isPlayed: reply.playedAt !== null,
@@ -110,7 +109,7 @@ export function toPaidRequest(row: RequestViewRow, viewer: Viewer, now: Date): P
     type: row.type,
     status,
     statusHistory: isAwaitingExpiryJob ? [...row.statusHistory, { status, changedAt: expiresAt }] : row.statusHistory,
-    body: now.getTime() - row.createdAt.getTime() < CONTENT_LIFETIME_MS ? row.body : null,
+    body: getEffectiveBody(row, now),
     fee: row.fee,
     currency: row.currency,
     gstAmount: row.gstAmount,

@@ -33,6 +33,13 @@ export async function lockParties(
   return { areBothActive: rows.every((row) => row.isActive) };
 }
 
+/** Takes the lock of `lockParties` on one user, and returns the row. */
+export async function lockUser(transaction: Transaction, userId: string): Promise<typeof users.$inferSelect> {
+  const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
+  if (!user) throw new ApiError('not_found', "We couldn't find this account");
+  return user;
+}
+
 /** Returns the new user's id. */
 export async function createUser(
   executor: Executor,

@@ -1,4 +1,4 @@
-import type { ReportSummary } from './report-queries';
+import type { ReportListItem } from './report-queries';
 
 export const REPORT_STATUSES = {
   open: {
@@ -21,16 +21,16 @@ export const REPORT_STATUSES = {
 const SUBJECT_LABELS = { dm: 'DM', call: 'Call', profile: 'Profile' };
 const MAX_HEADLINE_LENGTH = 80;
 
-export function getSubjectLabel({ requestType }: ReportSummary): string {
+export function getSubjectLabel({ requestType }: ReportListItem): string {
   return SUBJECT_LABELS[requestType ?? 'profile'];
 }
 
-export function getReasonText({ reason }: ReportSummary): string {
+export function getReasonText({ reason }: ReportListItem): string {
   return reason ?? 'The text of this report has been deleted';
 }
 
 /** Returns the first line of the reason, which the app fills with the preset reason. */
-export function getReasonHeadline(report: ReportSummary): string {
+export function getReasonHeadline(report: ReportListItem): string {
   const [firstLine = ''] = getReasonText(report).split('\n');
   const characters = Array.from(firstLine);
   return characters.length > MAX_HEADLINE_LENGTH ? `${characters.slice(0, MAX_HEADLINE_LENGTH).join('')}…` : firstLine;

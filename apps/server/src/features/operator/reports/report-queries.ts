@@ -11,21 +11,21 @@ import { requests, type RequestRow } from '../../../infrastructure/database/sche
 import { createPage, decodeCursor, instantAndIdCursorSchema } from '../../../infrastructure/http/pagination';
 import { selectUserSummary, type UserSummary } from '../user-summary';
 
-export interface ReportSummary extends ReportRow {
+export interface ReportListItem extends ReportRow {
   reporter: UserSummary;
   reportedUser: UserSummary;
   /** Null for a report of a profile. */
   requestType: RequestType | null;
 }
 
-export interface ReportDetail extends ReportSummary {
+export interface ReportDetail extends ReportListItem {
   request: RequestRow | null;
   reply: ReplyRow | null;
   callSession: CallSessionRow | null;
   reportedUserBio: string | null;
 }
 
-const summaryColumns = {
+const listItemColumns = {
   ...getTableColumns(reports),
   reporter: selectUserSummary(reports.reporterId),
   reportedUser: selectUserSummary(reports.reportedUserId),
@@ -40,12 +40,12 @@ export function getReportPath(reportId: string): string {
 export async function listReports(
   executor: Executor,
   { status, cursor, limit }: PageQuery & { status: ReportStatus },
-): Promise<Page<ReportSummary>> {
+): Promise<Page<ReportListItem>> {
   const sortKey = decodeCursor(cursor, instantAndIdCursorSchema);
   const isAscending = status === 'open';
   const comparison = isAscending ? sql`>` : sql`<`;
   const rows = await executor
-    .select(summaryColumns)
+    .select(listItemColumns)
     .from(reports)
     .leftJoin(requests, eq(requests.id, reports.requestId))
     .where(
@@ -60,7 +60,7 @@ export async function listReports(
 export async function getReportDetail(executor: Executor, reportId: string): Promise<ReportDetail> {
   const [report] = await executor
     .select({
-      ...summaryColumns,
+      ...listItemColumns,
       request: requests,
       reply: replies,
       callSession: callSessions,

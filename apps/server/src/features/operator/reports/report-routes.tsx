@@ -12,12 +12,12 @@ import { CONSOLE_PATH, redirectAfterAction, type ConsoleApp } from '../console-a
 import { applyReportAction } from './report-actions';
 import { getReasonHeadline, getSubjectLabel, REPORT_STATUSES } from './report-labels';
 import { sendReportPage } from './report-page';
-import { getReportDetail, getReportPath, listReports, type ReportSummary } from './report-queries';
+import { getReportDetail, getReportPath, listReports, type ReportListItem } from './report-queries';
 
 const listQuerySchema = pageQuerySchema.extend({ status: z.enum(['open', 'actioned', 'dismissed']).default('open') });
 const actionParamsSchema = idParamsSchema.extend({ actionName: z.string() });
 
-function ReportLabel({ report, now }: { report: ReportSummary; now: Date }): VNode {
+function ReportLabel({ report, now }: { report: ReportListItem; now: Date }): VNode {
   return (
     <>
       <strong class="user-text">{getReasonHeadline(report)}</strong>

@@ -1,5 +1,3 @@
-import { addDuration } from '@reach/contracts/durations';
-import { CONTENT_LIFETIME_MS } from '@reach/contracts/limits';
 import { formatAmount } from '@reach/contracts/money';
 import { REPLY_UNAVAILABLE_MESSAGE } from '@reach/contracts/replies';
 import type { ComponentChildren, VNode } from 'preact';
@@ -9,7 +7,7 @@ import type { ReplyRow } from '../../../infrastructure/database/schema/replies';
 import type { RequestRow } from '../../../infrastructure/database/schema/requests';
 import { listCallPresences, type StoredPresence } from '../../calls/presences';
 import { signReplyUrl } from '../../replies/reply-urls';
-import { getEffectiveStatus, isReplyDeleted } from '../../requests/request-rules';
+import { getEffectiveBody, getEffectiveStatus, isReplyDeleted } from '../../requests/request-rules';
 import { getAvatarUrl } from '../../users/public-urls';
 import { formatTimeOfDay, Timestamp } from '../components/timestamps';
 import type { ReportDetail } from './report-queries';
@@ -46,7 +44,7 @@ function ProfileCard({ report }: { report: ReportDetail }): VNode {
 }
 
 function RequestCard({ request, now }: { request: RequestRow; now: Date }): VNode {
-  const body = now < addDuration(request.createdAt, CONTENT_LIFETIME_MS) ? request.body : null;
+  const body = getEffectiveBody(request, now);
   return (
     <section class="card">
       <h2>{request.type === 'dm' ? "The seeker's message" : "The seeker's call note"}</h2>

@@ -1,16 +1,15 @@
 import { LARGEST_AVATAR_SIZE } from '@reach/contracts/avatars';
 import { handleParamsSchema } from '@reach/contracts/creators';
-import { ApiError } from '@reach/contracts/errors';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../../../context';
 import { sendObject } from '../../../infrastructure/http/send-object';
 import { KeyedMutex } from '../../../infrastructure/keyed-mutex';
-import { getAvatarFileKey } from '../../../infrastructure/media/avatar-keys';
+import { getAvatarFileKey, getPromotionKey } from '../../../infrastructure/media/media-keys';
 import type { MediaStore } from '../../../infrastructure/media/media-store';
 import { createWorkerPool } from '../../../infrastructure/worker-pool';
 import { toCreatorSummary } from '../../creators/creator-summary';
-import { CREATOR_NOT_FOUND_MESSAGE, findPublicCreator } from '../../creators/public-creator';
+import { getPublicCreator } from '../../creators/public-creator';
 import { calculateImageVersion, getImageUrl, imageNameSchema, toImageContent } from './image-content';
 import type { RenderTask } from './render-promotion-image.worker';
 
@@ -27,19 +26,19 @@ function ensureImageStored(mediaStore: MediaStore, key: string, task: RenderTask
   });
 }
 
-export function registerImageRoute(app: FastifyInstance, { database, clock, mediaStore }: ServerContext): void {
+export function registerImageRoute(app: FastifyInstance, context: ServerContext): void {
+  const { mediaStore } = context;
   app.get<{ Params: z.output<typeof imageParamsSchema> }>(
     '/media/promotion/:handle/:version/:name.png',
     { schema: { hide: true, params: imageParamsSchema } },
     async ({ params: { handle, version, name }, baseUrl }, reply) => {
-      const creator = await findPublicCreator(database, handle, clock.getNow());
-      if (!creator) throw new ApiError('not_found', CREATOR_NOT_FOUND_MESSAGE);
+      const creator = await getPublicCreator(context, handle);
 
       const content = toImageContent(toCreatorSummary(creator, baseUrl));
       // Link previews and the app's offline cache keep URLs of earlier versions.
       if (version !== calculateImageVersion(content)) return reply.redirect(getImageUrl(baseUrl, content, name));
 
-      const key = `promotion/${creator.creatorId}/${version}-${name}.png`;
+      const key = `${getPromotionKey(creator.creatorId)}/${version}-${name}.png`;
       const photoPath =
         creator.avatarKey && mediaStore.getPath(getAvatarFileKey(creator.avatarKey, LARGEST_AVATAR_SIZE));
       await ensureImageStored(mediaStore, key, { name, content, photoPath });

@@ -2,7 +2,7 @@ import type { Category } from '@reach/contracts/creators';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
-import { users } from './users';
+import { createUserIdColumn, users } from './users';
 
 export const creatorProfiles = pgTable(
   'creator_profiles',
@@ -55,7 +55,5 @@ export type CreatorProfileRow = typeof creatorProfiles.$inferSelect;
 /** Every handle ever taken. Rows are never deleted, so a handle is never reassigned. */
 export const handles = pgTable('handles', {
   handle: text('handle').primaryKey(),
-  creatorId: uuid('creator_id')
-    .notNull()
-    .references(() => users.id),
+  creatorId: createUserIdColumn('creator_id'),
 });

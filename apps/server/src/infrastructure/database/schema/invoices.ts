@@ -17,7 +17,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { requests } from './requests';
-import { users } from './users';
+import { createUserIdColumn, users } from './users';
 
 /** Holds everything that the document prints. A trigger refuses updates and deletes. */
 export const invoices = pgTable(
@@ -26,9 +26,7 @@ export const invoices = pgTable(
     id: uuid('id').primaryKey().defaultRandom(),
     /** Orders the documents of one date. */
     sequence: bigint('sequence', { mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
-    creatorId: uuid('creator_id')
-      .notNull()
-      .references(() => users.id),
+    creatorId: createUserIdColumn('creator_id'),
     requestId: uuid('request_id')
       .notNull()
       .references(() => requests.id),
@@ -65,9 +63,7 @@ export type InvoiceRow = typeof invoices.$inferSelect;
 export const invoiceCounters = pgTable(
   'invoice_counters',
   {
-    creatorId: uuid('creator_id')
-      .notNull()
-      .references(() => users.id),
+    creatorId: createUserIdColumn('creator_id'),
     kind: text('kind').$type<InvoiceKind>().notNull(),
     lastNumber: integer('last_number').notNull(),
   },
@@ -79,9 +75,7 @@ export const monthlyTotals = pgTable(
   'monthly_totals',
   {
     id: uuid('id').primaryKey().defaultRandom(),
-    creatorId: uuid('creator_id')
-      .notNull()
-      .references(() => users.id),
+    creatorId: createUserIdColumn('creator_id'),
     month: text('month').notNull(),
     salesCount: integer('sales_count').notNull(),
     salesGst: bigint('sales_gst', { mode: 'number' }).notNull(),

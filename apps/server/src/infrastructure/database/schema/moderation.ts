@@ -3,18 +3,14 @@ import { sql } from 'drizzle-orm';
 import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { requests } from './requests';
-import { users } from './users';
+import { createUserIdColumn } from './users';
 
 export const blocks = pgTable(
   'blocks',
   {
     id: uuid('id').primaryKey().defaultRandom(),
-    seekerId: uuid('seeker_id')
-      .notNull()
-      .references(() => users.id),
-    creatorId: uuid('creator_id')
-      .notNull()
-      .references(() => users.id),
+    seekerId: createUserIdColumn('seeker_id'),
+    creatorId: createUserIdColumn('creator_id'),
     blockedBy: text('blocked_by').$type<Role>().notNull(),
     createdAt: instant('created_at').notNull(),
   },
@@ -29,12 +25,8 @@ export const reports = pgTable(
     id: uuid('id').primaryKey().defaultRandom(),
     /** Null for a report of a profile. */
     requestId: uuid('request_id').references(() => requests.id),
-    reporterId: uuid('reporter_id')
-      .notNull()
-      .references(() => users.id),
-    reportedUserId: uuid('reported_user_id')
-      .notNull()
-      .references(() => users.id),
+    reporterId: createUserIdColumn('reporter_id'),
+    reportedUserId: createUserIdColumn('reported_user_id'),
     /** Masked before storage. Null once deleted. */
     reason: text('reason'),
     status: text('status').$type<ReportStatus>().notNull().default('open'),

@@ -3,7 +3,7 @@ import { index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-c
 import { identities, sessions } from './auth';
 import { instant } from './columns';
 import { requests } from './requests';
-import { users } from './users';
+import { createUserIdColumn } from './users';
 
 /** A notification about one request. */
 export type RequestNotificationKind =
@@ -17,9 +17,7 @@ export const notifications = pgTable(
   'notifications',
   {
     id: uuid('id').primaryKey().defaultRandom(),
-    userId: uuid('user_id')
-      .notNull()
-      .references(() => users.id),
+    userId: createUserIdColumn('user_id'),
     kind: text('kind').$type<RequestNotificationKind | DigestKind>().notNull(),
     /** The instant of the reported change, or the call's start, or a digest's earliest deadline. */
     eventAt: instant('event_at').notNull(),

@@ -2,15 +2,13 @@ import type { ErrorCode } from '@reach/contracts/errors';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { bigint, check, index, integer, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
-import { users } from './users';
+import { createUserIdColumn } from './users';
 
 export const cardSetups = pgTable(
   'card_setups',
   {
     id: uuid('id').primaryKey().defaultRandom(),
-    seekerId: uuid('seeker_id')
-      .notNull()
-      .references(() => users.id),
+    seekerId: createUserIdColumn('seeker_id'),
     setupRef: text('setup_ref').notNull(),
   },
   (table) => [index().on(table.seekerId)],
@@ -21,9 +19,7 @@ export const paymentMethods = pgTable(
   {
     /** The id of the card setup that saved the card. */
     id: uuid('id').primaryKey(),
-    seekerId: uuid('seeker_id')
-      .notNull()
-      .references(() => users.id),
+    seekerId: createUserIdColumn('seeker_id'),
     cardToken: text('card_token').notNull(),
     brand: text('brand').notNull(),
     lastFour: text('last_four').notNull(),
@@ -53,12 +49,8 @@ export const paymentAttempts = pgTable(
     requestId: uuid('request_id').notNull(),
     purpose: text('purpose').$type<AttemptPurpose>().notNull(),
     status: text('status').$type<AttemptStatus>().notNull().default('in_flight'),
-    seekerId: uuid('seeker_id')
-      .notNull()
-      .references(() => users.id),
-    creatorId: uuid('creator_id')
-      .notNull()
-      .references(() => users.id),
+    seekerId: createUserIdColumn('seeker_id'),
+    creatorId: createUserIdColumn('creator_id'),
     /** Not a foreign key: attempts outlive cards. */
     paymentMethodId: uuid('payment_method_id').notNull(),
     amount: integer('amount').notNull(),

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { bigint, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
-import { users } from './users';
+import { createUserIdColumn } from './users';
 
 /** A bank transfer to a Creator, as recorded by the Operator. */
 export const payouts = pgTable(
@@ -9,9 +9,7 @@ export const payouts = pgTable(
   {
     /** Chosen by the caller, so that it serves as the idempotency key. */
     id: uuid('id').primaryKey(),
-    creatorId: uuid('creator_id')
-      .notNull()
-      .references(() => users.id),
+    creatorId: createUserIdColumn('creator_id'),
     amount: bigint('amount', { mode: 'number' }).notNull(),
     /** The reference on the bank statement. The Creator sees it. */
     reference: text('reference').notNull(),

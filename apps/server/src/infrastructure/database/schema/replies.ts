@@ -1,8 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { requests } from './requests';
-import { users } from './users';
+import { createUserIdColumn } from './users';
 
 export const replies = pgTable(
   'replies',
@@ -12,9 +12,7 @@ export const replies = pgTable(
       .notNull()
       .unique()
       .references(() => requests.id),
-    creatorId: uuid('creator_id')
-      .notNull()
-      .references(() => users.id),
+    creatorId: createUserIdColumn('creator_id'),
     videoKey: text('video_key').notNull().unique(),
     posterKey: text('poster_key').unique(),
     durationSec: integer('duration_sec').notNull(),
@@ -34,3 +32,8 @@ export const replies = pgTable(
   ],
 );
 export type ReplyRow = typeof replies.$inferSelect;
+
+/** Matches a reply that is neither removed nor due for deletion at `now`. */
+export function isRetainedReply(now: Date | Placeholder): SQL {
+  return sql`(${replies.removedAt} is null and ${replies.deleteAt} > ${now})`;
+}

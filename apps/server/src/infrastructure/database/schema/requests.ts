@@ -3,19 +3,15 @@ import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { paymentAttempts } from './payments';
-import { users } from './users';
+import { createUserIdColumn } from './users';
 
 export const requests = pgTable(
   'requests',
   {
     id: uuid('id').primaryKey(),
     type: text('type').$type<RequestType>().notNull(),
-    seekerId: uuid('seeker_id')
-      .notNull()
-      .references(() => users.id),
-    creatorId: uuid('creator_id')
-      .notNull()
-      .references(() => users.id),
+    seekerId: createUserIdColumn('seeker_id'),
+    creatorId: createUserIdColumn('creator_id'),
     /** Masked before storage. Null once deleted. */
     body: text('body'),
     status: text('status').$type<RequestStatus>().notNull(),

@@ -1,6 +1,6 @@
 import type { Role } from '@reach/contracts/users';
-import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql, type NotNull } from 'drizzle-orm';
+import { index, integer, pgTable, text, uuid, type PgUUIDBuilderInitial } from 'drizzle-orm/pg-core';
 import { identities } from './auth';
 import { instant } from './columns';
 
@@ -26,3 +26,10 @@ export const users = pgTable(
       .where(sql`suspended_at is not null`),
   ],
 );
+
+/** Returns a required column with a foreign key to `users`. */
+export function createUserIdColumn(name: string): NotNull<PgUUIDBuilderInitial<string>> {
+  return uuid(name)
+    .notNull()
+    .references(() => users.id);
+}
