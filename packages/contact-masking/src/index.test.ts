@@ -50,6 +50,17 @@ describe('phone numbers', () => {
     expect(maskContactDetails('ring me on 55504471')).toBe('ring me on [hidden]');
   });
 
+  test.each([
+    ['just in case', '3125550147'],
+    ['for your reference', '3125550147'],
+    ['to order', '0491570006'],
+    ['Booking:', '07700900123'],
+    ["i'm a student", '0491570006'],
+    ['my whatsapp id is', '98765 04321'],
+  ])('masks a number after "%s", which is not a label', (textBefore, phoneNumber) => {
+    expect(maskContactDetails(`${textBefore} ${phoneNumber}`)).toBe(`${textBefore} [hidden]`);
+  });
+
   test('masks adjacent numbers separately', () => {
     expect(maskContactDetails('0491 571 266 0491 571 491')).toBe('[hidden] [hidden]');
   });
@@ -60,6 +71,8 @@ describe('phone numbers', () => {
 
   test.each([
     'order number 4029183756 has not shipped',
+    'booking number 0429183756 was cancelled',
+    'my account 4029183756 is locked',
     'the video has 7350912846 views',
     'seen you in 2016 2018 2019',
     'can we call on 12 03 2027',
@@ -79,6 +92,7 @@ describe('email addresses', () => {
     'b r y n n 4 2 @ g m a i l . c o m',
     'harkin＠example．com',
     'zadie_k@gmail',
+    'corvin at live.com.au',
   ])('masks %s', (emailAddress) => {
     expect(maskContactDetails(`hello ${emailAddress} thanks`)).toBe('hello [hidden] thanks');
   });
@@ -110,6 +124,7 @@ describe('postal addresses', () => {
     'HG2 7QX',
     'Flat 302, Sai Krupa Apartments, Shivaji Nagar, Pune 411005',
     'B-204, Sector 62',
+    '304, Shanti Apartments, Linking Road',
     'corner of High St and Union Rd',
   ])('masks %j', (address) => {
     expect(maskContactDetails(`hello! ${address} thanks`)).toBe('hello! [hidden] thanks');

@@ -30,6 +30,8 @@ const COMPONENT = new RegExp(
 );
 const INDIAN_KEYWORD = new RegExp(String.raw`\b(?:${INDIAN_AREA_TYPE}|sector|(?<=\d(?:st|nd|rd|th) )(?:cross|main))\b`);
 
+const RESIDENTIAL_BUILDING = /\b(?:apartments|apts|society|mansions)\b/;
+
 const MAX_COMPONENT_COUNT = 6;
 const MIN_ADDRESS_SCORE = 3;
 
@@ -56,6 +58,7 @@ function readAddress(text: string, dwellingMatch: RegExpExecArray): Span | undef
   let score = components.length + Math.min(scoreContext(text, span), components.length);
   if (hasLabel || hasBlockLetter) score += 2;
   if (hasIndianKeyword) score += 2;
+  if (RESIDENTIAL_BUILDING.test(text.slice(span.start, span.end))) score += 1;
   if (measureLocality(text, span.end) > 0) score += 2;
   return score >= MIN_ADDRESS_SCORE ? span : undefined;
 }

@@ -1,5 +1,5 @@
 import type { NormalizedText } from '../text/normalize-text';
-import { findMatches } from '../text/patterns';
+import { createAlternation, findMatches } from '../text/patterns';
 import { getMatchSpan, type Span } from '../text/span';
 import { isMailboxName, isName, readLocalPart, type LocalPart } from './local-part';
 import { findProviderAddresses } from './provider-addresses';
@@ -8,6 +8,11 @@ import { EXPLICIT_AT, KNOWN_TLD, LOOSE_TLDS, MAIL_PROVIDER, PLAIN_AT, WRITTEN_DO
 /** A domain label. It is not a time or a load, as in "doors@7pm" and "5x5@80kg". */
 const LABEL = String.raw`(?!\d{1,3}(?:[ap]m|kg|lbs?)\b|\d{1,2}\b|dot\b)[a-z\d][a-z\d-]{0,62}`;
 const SUBDOMAINS = String.raw`(?:(?:\.| \. | dash |${WRITTEN_DOT})${LABEL}){0,4}`;
+
+/** Mail domains whose names are also words or companies, so that they mean a mailbox only with a top-level domain. */
+const AMBIGUOUS_PROVIDER = createAlternation(
+  'live me mac msn mail sky comcast verizon att rogers shaw telus sympatico tpg',
+);
 
 /** `pattern` matches from the "@" to the end of the domain. */
 type DomainRule = { pattern: RegExp; acceptsLocalPart: (localPart: LocalPart) => boolean };
@@ -22,6 +27,8 @@ const DOMAIN_RULES: DomainRule[] = [
     source: `${PLAIN_AT}(?!${MAIL_PROVIDER} )${LABEL}(?: (?!at |the dot)${LABEL}){0,2}?${SUBDOMAINS}(?=${WRITTEN_DOT}| dotcom)${LOOSE_TLDS}`,
     acceptsLocalPart: isName,
   },
+  // name at live.com
+  { source: String.raw`${PLAIN_AT}${AMBIGUOUS_PROVIDER}(?=\.(?:co|net|ca))${LOOSE_TLDS}`, acceptsLocalPart: isName },
   // name99 at example.org, name99 @example.org
   {
     source: String.raw`(?:${PLAIN_AT}| @| [~#] )${LABEL}${SUBDOMAINS}(?= ?\.)${LOOSE_TLDS}`,

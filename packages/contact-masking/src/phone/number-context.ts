@@ -15,10 +15,12 @@ const PHONE_CUE = createAlternation(String.raw`
   (?:my|our|his|her|their|new|home|work|office|mera|s)\s(?:number|numba|num|no|line)
 `);
 const IDENTIFIER_LABEL = createAlternation(`
-  order invoice inv receipt ref reference booking confirmation tracking consignment parcel ticket serial barcode isbn
-  abn acn tfn pnr imei sku member(?:ship)? policy claim case account acct transaction txn utr id uid licen[cs]e
-  passport registration roll student customer patent model batch seed score (?<!area.|country.)code
+  invoice inv receipt ref confirmation tracking consignment parcel ticket serial barcode isbn abn acn tfn pnr imei sku
+  membership policy acct transaction txn utr uid licen[cs]e passport registration patent batch seed score
+  (?<!to.)order (?<!for.|for.your.)reference (?<!app.|telegram.)id (?<!area.|country.)code
 `);
+/** Ordinary words that are labels only in "booking number" or "case #", and not in "for booking" or "a student". */
+const AMBIGUOUS_LABEL = createAlternation('booking member claim account roll student customer model (?<!in.)case');
 const STATISTIC_CUE = createAlternation(`
   scores? scored bowled lifted rank(?:ed|ing)? elo pop watts prize jackpot scorecard shot innings splits? laps? reps? sets? stats figures averages? ratings? rated marks grades
   riff tabs? frets? chords? tuning pattern sequence lotto lottery powerball odds population pi ages aged sizes?
@@ -26,10 +28,11 @@ const STATISTIC_CUE = createAlternation(`
 `);
 
 const STATISTIC_CUE_BEFORE = new RegExp(
-  String.raw`\b(?:${STATISTIC_CUE}|${IDENTIFIER_LABEL})(?: [a-z']+){0,3}[^a-z!?]+$`,
+  String.raw`\b(?:${STATISTIC_CUE}|${IDENTIFIER_LABEL}|${AMBIGUOUS_LABEL})(?: [a-z']+){0,3}[^a-z!?]+$`,
 );
+const LABEL_SUFFIX = '(?: (?:number|num|no|id)| ?#)';
 const LABEL_BEFORE = new RegExp(
-  String.raw`(?:\b${IDENTIFIER_LABEL}(?: (?:number|num|no|id))?(?: is| was)?[ .:#-]{0,4}|\$ ?|\b(?:rs|inr)\.? ?|\b(?:1|one) in )$`,
+  String.raw`(?:\b(?:${IDENTIFIER_LABEL}${LABEL_SUFFIX}?|${AMBIGUOUS_LABEL}${LABEL_SUFFIX})(?: is| was)?[ .:#-]{0,4}|\$ ?|\b(?:rs|inr)\.? ?|\b(?:1|one) in )$`,
 );
 const UNIT_AFTER = new RegExp(String.raw`^ ?(?!(?:am|pm|day|days|night|nights|yo)\b)${MEASUREMENT_UNIT}\b`);
 const RESULT_AFTER = /^ ?(?:= ?[\d?]|equals|to (?:1|one)\b)/;
@@ -37,7 +40,7 @@ const PHONE_CUE_AFTER = new RegExp(
   String.raw`^\W{1,4}(?:(?:is|that'?s) (?:me\b|(?:my |the |our )?${PHONE_CUE}\b)|(?:call|te?xt|ring|whatsapp) (?:me|us)\b|on whatsapp)`,
 );
 const PHONE_CUE_BEFORE = new RegExp(
-  String.raw`(?<![a-z])${PHONE_CUE}(?:[^a-z\d]{1,3}(?:me|us|him|her|them|back|on|at|is|its|it's|number|no|(?:the|my|our) [a-z]+|[a-z]+ on)){0,3}[^a-z\d]{0,5}$`,
+  String.raw`(?<![a-z])${PHONE_CUE}(?:[^a-z\d]{1,3}(?:me|us|him|her|them|back|on|at|is|its|it's|number|no|id|(?:the|my|our) [a-z]+|[a-z]+ on)){0,3}[^a-z\d]{0,5}$`,
 );
 
 /** Classifies the number at `span`. */
