@@ -20,12 +20,16 @@ import { RefundActionButton } from './refund-action-button';
 import { createCreatorRefundAction } from './refund-actions';
 import { ReplySection } from './reply-section';
 import { describeOutcome } from './request-outcome';
-import { getOtherParty } from './request-party';
+import { getOtherParty, isCreatorDeleted } from './request-party';
 import { hasCharge, isActiveStatus, isDeliveredStatus } from './request-rules';
 import { RequestTimeline } from './request-timeline';
 import { ScheduledCallActions } from './scheduled-call-actions';
 import { SendAgainButton } from './send-again-button';
 import { useEffectiveRequest } from './use-effective-request';
+
+function canSendAgain(request: PaidRequest, role: Role): boolean {
+  return role === 'seeker' && !request.needsAnotherCard && !isCreatorDeleted(request);
+}
 
 function renderPrimaryAction(request: PaidRequest, role: Role, hasUpload: boolean): ReactNode {
   if (role === 'seeker' && request.needsAnotherCard) return <AnotherCardButton request={request} />;
@@ -33,7 +37,7 @@ function renderPrimaryAction(request: PaidRequest, role: Role, hasUpload: boolea
   if (role === 'creator' && request.status === 'pending') {
     return hasUpload ? <UploadStatus requestId={request.id} /> : <PendingDmActions request={request} />;
   }
-  if (role === 'seeker' && (request.refundReason || request.status === 'completed')) {
+  if (canSendAgain(request, role) && (request.refundReason || request.status === 'completed')) {
     return <SendAgainButton request={request} />;
   }
   return null;
@@ -75,7 +79,7 @@ export function RequestDetail({ request: cachedRequest, onRefresh }: RequestDeta
       <RequestTimeline request={request} />
       {status === 'scheduled' && callStart && <ScheduledCallActions request={request} callStart={callStart} />}
       {isRefundable && <RefundActionButton action={createCreatorRefundAction(request)} isCompact />}
-      {isReplyShown && role === 'seeker' && !needsAnotherCard && <SendAgainButton request={request} />}
+      {isReplyShown && canSendAgain(request, role) && <SendAgainButton request={request} />}
     </Screen>
   );
 }

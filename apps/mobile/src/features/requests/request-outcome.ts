@@ -3,6 +3,7 @@ import { getCancellationDeadline, type PaidRequest, type RefundReason } from '@r
 import type { Role } from '@reach/contracts/users';
 
 import { formatWeekdayDateTime } from '../../format/dates';
+import { isCreatorDeleted } from './request-party';
 
 /** Where a request stands, and what happens to its money. */
 interface Outcome {
@@ -49,9 +50,12 @@ function describeRefund(request: PaidRequest, reason: RefundReason): OutcomesByR
     refunded: { titles: { seeker: 'You were refunded', creator: 'The fee was refunded' }, action: 'we refunded' },
   }[request.paymentStatus];
   const causes = describeRefundCause(request, reason);
+  const seekerCause = isCreatorDeleted(request)
+    ? 'This creator has deleted their account, and'
+    : `${causes.seeker}, so`;
   const amount = formatAmount(request.fee);
   return {
-    seeker: { title: titles.seeker, message: `${causes.seeker}, so ${action} your ${amount} in full.` },
+    seeker: { title: titles.seeker, message: `${seekerCause} ${action} your ${amount} in full.` },
     creator: { title: titles.creator, message: `${causes.creator}, so ${action} their ${amount} in full.` },
   };
 }

@@ -152,6 +152,31 @@ describe('Request Detail', () => {
   });
 });
 
+describe('a request whose Creator has deleted their account', () => {
+  async function openRefundedReply() {
+    const { seeker, creator, id, initialUrl } = await createDm();
+    await api.answerDm(creator, id);
+    await api.callRoute(creator, 'DELETE /v1/me');
+    await api.runJobs();
+    await renderApp({ account: seeker, initialUrl });
+    await screen.findByText('You were refunded');
+  }
+
+  test('explains the refund', async () => {
+    await openRefundedReply();
+
+    expect(
+      screen.getByText('This creator has deleted their account, and we refunded your $50.00 in full.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('offers neither a new DM nor the profile', async () => {
+    await openRefundedReply();
+
+    expect(screen.queryByRole('button', { name: /^Send|profile$/ })).toBeNull();
+  });
+});
+
 describe('Receipt', () => {
   test("shows the net amount and GST, without the Creator's ABN or legal name", async () => {
     const gstDetails = { gstRegistered: true, gstNumber: '51824753556', sellerLegalName: 'Example Holdings' };

@@ -1,3 +1,4 @@
+import { DELETED_DISPLAY_NAME } from '@reach/contracts/moderation';
 import { and, eq, or } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { runTransaction, type Transaction } from '../../infrastructure/database/database';
@@ -9,8 +10,6 @@ import { deleteIdentity } from '../auth/identities';
 import { applyDisplayNameChange } from '../creators/creator-profiles';
 import { cancelOpenRequests, isCancellableCall } from '../requests/end-open-requests';
 import { lockUser, updateUser } from '../users/users';
-
-const DELETED_DISPLAY_NAME = 'Deleted account';
 
 async function closeUserAccount(transaction: Transaction, userId: string, now: Date): Promise<void> {
   const { role, deletedAt } = await lockUser(transaction, userId);
