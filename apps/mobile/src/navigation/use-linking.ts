@@ -1,5 +1,10 @@
 import { APP_SCHEME } from '@reach/contracts/brand';
-import { getStateFromPath, type LinkingOptions, type NavigationContainerRef } from '@react-navigation/native';
+import {
+  getActionFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
 import { getInitialURL } from 'expo-linking';
 import { useCallback, useMemo, useRef } from 'react';
 
@@ -26,7 +31,7 @@ export function useLinking(navigation: NavigationContainerRef<RootStackParamList
   const isSignedIn = useIsSignedIn();
   const deferredStateRef = useRef<LinkState>(undefined);
 
-  const linking = useMemo(
+  const linking = useMemo<LinkingOptions<RootStackParamList>>(
     () => ({
       prefixes: [`${APP_SCHEME}://`, apiUrl],
       config: LINKING_CONFIG,
@@ -37,8 +42,12 @@ export function useLinking(navigation: NavigationContainerRef<RootStackParamList
         deferredStateRef.current = parseLinkPath(path) ?? deferredStateRef.current;
         return undefined;
       },
+      // Without an action the link resets the stack. The room then asks before it closes, instead of staying
+      // connected, with its camera and microphone on, under the linked screen.
+      getActionFromState: (state, config) =>
+        navigation.getCurrentRoute()?.name === 'CallRoom' ? undefined : getActionFromState(state, config),
     }),
-    [apiUrl, isSignedIn],
+    [apiUrl, isSignedIn, navigation],
   );
 
   const openDeferredLink = useCallback(() => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { bookCall, joinAsPeer, setCallMinute } from '../../../test/call-setup';
 import { createFakeDeviceServices } from '../../../test/fake-device-services';
@@ -137,6 +137,43 @@ describe('the room', () => {
     changeAppState('background');
 
     expect(await peer.waitForMessage({ isCameraEnabled: false })).toMatchObject({ isMicrophoneEnabled: true });
+  });
+
+  test('restarts the camera on return from the background', async () => {
+    const { callMedia } = await enterRoom('seeker');
+    changeAppState('background');
+
+    changeAppState('active');
+
+    expect(callMedia.localStream.setCameraEnabled.mock.calls).toEqual([[false], [true]]);
+  });
+
+  test('keeps a disabled camera off on return from the background', async () => {
+    const { callMedia } = await enterRoom('seeker');
+    await pressButton('Turn camera off');
+    changeAppState('background');
+
+    changeAppState('active');
+
+    expect(callMedia.localStream.setCameraEnabled.mock.calls).toEqual([[false]]);
+  });
+
+  test('asks before a notification tap leaves the call', async () => {
+    const { call, notifications } = await enterRoom('creator');
+
+    act(() => notifications.emitTap({ path: `requests/${call.id}` }));
+
+    expect(await screen.findByText('Leave this call?')).toBeOnTheScreen();
+  });
+
+  test('releases the camera when a confirmed notification tap opens its screen', async () => {
+    const { callMedia, notifications } = await enterRoom('creator');
+    act(() => notifications.emitTap({ path: 'replies' }));
+
+    await pressButton('Leave');
+
+    await screen.findByText('No replies yet');
+    expect(callMedia.localStream.close).toHaveBeenCalled();
   });
 
   test('resumes with the same timer after the network returns', async () => {

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { LocalStream } from '../../device/call-media';
@@ -34,6 +35,12 @@ export function useLocalMedia(): LocalMedia {
     });
     return () => void streamPromise.then((openedStream) => openedStream?.close());
   }, [callMedia, hasFailed]);
+
+  // Android takes the camera from a background app, and capture restarts only when the track is enabled again.
+  useEffect(() => {
+    if (!isCameraEnabled) return;
+    return focusManager.subscribe((isInForeground) => stream?.setCameraEnabled(isInForeground));
+  }, [isCameraEnabled, stream]);
 
   useEffect(() => {
     void callMedia.setKeepAwakeEnabled(true);

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@reach/contracts/durations';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDeviceServices } from '../../../test/fake-device-services';
 import { network } from '../../../test/network';
@@ -93,6 +93,16 @@ describe('recording', () => {
     expect(await screen.findByRole('button', { name: 'Send reply' })).toBeEnabled();
   });
 
+  test('keeps what was recorded when a notification tap opens another screen', async () => {
+    const { notifications } = await openRecorder();
+    await pressButton('Start recording');
+
+    act(() => notifications.emitTap({ path: 'replies' }));
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Send reply' })).toBeEnabled();
+  });
+
   test('asks before closing during a recording', async () => {
     await openRecorder();
     await pressButton('Start recording');
@@ -122,6 +132,14 @@ describe('recording', () => {
 });
 
 describe('an unsent recording', () => {
+  test('is paused before the question about a re-take', async () => {
+    const { player } = await openPreview();
+
+    await pressButton('Re-take');
+
+    expect(player.video.pause).toHaveBeenCalledTimes(1);
+  });
+
   test('is deleted by a confirmed re-take', async () => {
     const { files } = await openPreview();
 

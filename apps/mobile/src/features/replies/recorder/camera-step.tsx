@@ -35,11 +35,13 @@ export function CameraStep({ request }: { request: PaidRequest }): ReactNode {
   const [facing, setFacing] = useState<CameraFacing>('front');
   const { isRecording, elapsedSec, startRecording, stopRecording } = useRecording(cameraRef, request.id);
   useRecordingGuard(isRecording);
+  // A screen above this one can need the camera. Unmounting it before `recordVideo` settles would lose the file.
+  const isCameraMounted = isFocused || isRecording;
+  if (!isCameraMounted && cameraStatus === 'ready') setCameraStatus('starting');
 
   if (cameraStatus === 'failed') return <CameraFailure onRetry={() => setCameraStatus('starting')} />;
 
-  // A screen above this one, such as a call, needs the camera.
-  const camera = isFocused && (
+  const camera = isCameraMounted && (
     <CameraView
       ref={cameraRef}
       facing={facing}

@@ -40,6 +40,8 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
   useRecordingGuard(true, discardDraft);
 
   async function confirmRetake(): Promise<void> {
+    // Pausing resets the iOS audio mode to playback, so it must happen before the camera takes the microphone.
+    videoRef.current?.pause();
     if (await requestConfirmation(RETAKE_CONFIRMATION)) discardDraft();
   }
 

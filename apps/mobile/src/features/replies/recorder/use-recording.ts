@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@reach/contracts/durations';
 import { MAX_REPLY_DURATION_SEC } from '@reach/contracts/replies';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { AppState } from 'react-native';
 
@@ -22,6 +23,7 @@ interface Recording {
 export function useRecording(cameraRef: RefObject<CameraHandle | null>, requestId: string): Recording {
   const { files } = useDeviceServices();
   const uploadManager = useUploadManager();
+  const navigation = useNavigation();
   const [isRecording, setIsRecording] = useState(false);
   const [elapsedSec, setElapsedSec] = useState(0);
   const isMountedRef = useRef(false);
@@ -39,15 +41,21 @@ export function useRecording(cameraRef: RefObject<CameraHandle | null>, requestI
     const interval = setInterval(() => {
       setElapsedSec(Math.min(Math.floor((performance.now() - startedAtMs) / SECOND_MS), MAX_REPLY_DURATION_SEC));
     }, TIMER_INTERVAL_MS);
-    // The system takes the camera from a background app. Stopping first keeps what has been recorded.
+    return () => clearInterval(interval);
+  }, [isRecording]);
+
+  // The camera is lost in the background and under another screen. Stopping first keeps what has been recorded.
+  useEffect(() => {
+    if (!isRecording) return;
+    const removeBlurListener = navigation.addListener('blur', () => cameraRef.current?.stopRecording());
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'background') cameraRef.current?.stopRecording();
     });
     return () => {
-      clearInterval(interval);
+      removeBlurListener();
       subscription.remove();
     };
-  }, [cameraRef, isRecording]);
+  }, [cameraRef, isRecording, navigation]);
 
   async function startRecording(): Promise<void> {
     const camera = cameraRef.current;
