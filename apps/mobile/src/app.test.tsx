@@ -1,6 +1,7 @@
 import { DAY_MS } from '@reach/contracts/durations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { network } from '../test/network';
 import { api, changeAppState, openUrl, renderApp } from '../test/render-app';
@@ -129,6 +130,17 @@ describe('session', () => {
     await waitFor(async () => expect(await deviceServices.files.listDrafts()).toEqual([]));
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
     expect(deviceServices.secureStorage.valuesByKey.size).toBe(0);
+  });
+
+  test('sign-out erases the cached images', async () => {
+    const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+    const clearMemoryCache = jest.spyOn(Image, 'clearMemoryCache');
+    await renderCachedInbox();
+
+    await signOutAsCreator();
+
+    await waitFor(() => expect(clearMemoryCache).toHaveBeenCalledTimes(1));
+    expect(clearDiskCache).toHaveBeenCalledTimes(1);
   });
 
   test('revokes the token of an offline sign-out when the network returns', async () => {

@@ -40,6 +40,7 @@ async function eraseDeviceData({ files, notifications, secureStorage }: DeviceSe
     files.listDrafts().then((drafts) => Promise.all(drafts.map((draft) => files.deleteFile(draft.uri)))),
     notifications.setBadgeCount(0),
     Image.clearDiskCache(),
+    Image.clearMemoryCache(),
   ]);
 }
 

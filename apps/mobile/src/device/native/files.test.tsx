@@ -5,7 +5,7 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import { files } from './files';
+import { deleteStaleDownloads, files } from './files';
 import { mediaLibrary } from './media-library';
 import { pdfViewer } from './pdf-viewer';
 import { sharing } from './sharing';
@@ -242,4 +242,12 @@ describe('PdfView', () => {
 
     expect(onError).toHaveBeenCalledWith(new Error('PDF failed to render: uri=file:///a.pdf'));
   });
+});
+
+test('deleteStaleDownloads deletes downloads and no other file', () => {
+  mockFileUris.add('file:///cache/downloads/1/INV-000001.pdf');
+
+  deleteStaleDownloads();
+
+  expect([...mockFileUris]).toEqual(['file:///cache/recording.mov']);
 });

@@ -4,6 +4,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { calculateProgress, type DraftFile, type FileService } from '../files';
 import { getMimeType } from '../mime-types';
 
+const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+
 function ensureDirectory(parentDirectory: Directory, ...pathSegments: string[]): Directory {
   const directory = new Directory(parentDirectory, ...pathSegments);
   directory.create({ idempotent: true, intermediates: true });
@@ -26,6 +28,11 @@ async function deleteFile(uri: string): Promise<void> {
   if (file.exists) {
     file.delete();
   }
+}
+
+/** Deletes the replies, invoices and reports that were downloaded before the app last terminated. */
+export function deleteStaleDownloads(): void {
+  ensureDirectory(Paths.cache, DOWNLOAD_DIRECTORY_NAME).delete();
 }
 
 export const files: FileService = {
@@ -55,7 +62,7 @@ export const files: FileService = {
 
   async downloadFile({ url, fileName, headers = {}, onProgress, signal }) {
     // One directory per download, so that concurrent downloads can have the same `fileName`.
-    const directory = ensureDirectory(Paths.cache, 'downloads', randomUUID());
+    const directory = ensureDirectory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, randomUUID());
     try {
       const { uri } = await File.downloadFileAsync(url, new File(directory, fileName), {
         headers,

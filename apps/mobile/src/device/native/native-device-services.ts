@@ -2,7 +2,7 @@ import type { DeviceServices } from '../device-services';
 import { callMedia } from './call-media';
 import { createCaptureProtection } from './capture-protection';
 import { cardPage } from './card-page';
-import { files } from './files';
+import { deleteStaleDownloads, files } from './files';
 import { imagePicker } from './image-picker';
 import { mediaLibrary } from './media-library';
 import { createNotifications } from './notifications';
@@ -14,6 +14,7 @@ import { secureStorage } from './secure-storage';
 import { sharing } from './sharing';
 
 export function createNativeDeviceServices(): DeviceServices {
+  deleteStaleDownloads();
   return {
     callMedia,
     captureProtection: createCaptureProtection(),
