@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useIsSignedIn, useSessionStage } from '../api/session';
 import { AccountScreen } from '../features/account/account-screen';
@@ -37,7 +38,8 @@ import { VerificationScreen } from '../features/settings/verification-screen';
 import { CreatorTabs, SeekerTabs } from './role-tabs';
 import type { RootStackParamList } from './routes';
 
-const SLIDE_UP_OPTIONS = { animation: 'slide_from_bottom' } as const;
+// From iOS 26 a back swipe can start anywhere by default, which conflicts with dragging the playback position.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -60,10 +62,11 @@ function renderScreenLayout({ route, children }: PropsWithChildren<{ route: { pa
 export function RootStack(): ReactNode {
   const stage = useSessionStage();
   const isSignedIn = useIsSignedIn();
+  const slideUpOptions = { animation: useReducedMotion() ? 'fade' : 'slide_from_bottom' } as const;
   return (
     <Stack.Navigator
       screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
       layout={isSignedIn ? renderSignedInLayout : undefined}
     >
       {stage === 'signedOut' && (
@@ -80,7 +83,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Tabs" component={stage === 'creator' ? CreatorTabs : SeekerTabs} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
-          <Stack.Screen name="CallRoom" component={CallRoomScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="CallRoom" component={CallRoomScreen} options={slideUpOptions} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
           <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
           <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
@@ -89,15 +92,15 @@ export function RootStack(): ReactNode {
       )}
       {stage === 'seeker' && (
         <>
-          <Stack.Screen name="ComposeDm" component={ComposeDmScreen} options={SLIDE_UP_OPTIONS} />
-          <Stack.Screen name="BookCall" component={BookCallScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="ComposeDm" component={ComposeDmScreen} options={slideUpOptions} />
+          <Stack.Screen name="BookCall" component={BookCallScreen} options={slideUpOptions} />
           <Stack.Screen name="Cards" component={CardsScreen} />
           <Stack.Screen name="Receipt" component={ReceiptScreen} />
         </>
       )}
       {stage === 'creator' && (
         <>
-          <Stack.Screen name="RecordReply" component={RecordReplyScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="RecordReply" component={RecordReplyScreen} options={slideUpOptions} />
           <Stack.Screen name="MyReplies" component={MyRepliesScreen} />
           <Stack.Screen name="EarningsReport" component={EarningsReportScreen} />
           <Stack.Screen name="Payouts" component={PayoutsScreen} />

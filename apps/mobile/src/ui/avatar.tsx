@@ -3,7 +3,7 @@ import { selectPortraitGradient } from '@reach/contracts/palette';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { RADII } from './tokens';
 
@@ -30,13 +30,13 @@ export function Avatar({ name, uri, variant = 'circle', size = 48 }: AvatarProps
   const fallbackUri = uri && variant === 'fill' ? getUriForWidth(uri, NOMINAL_WIDTHS.tile) : undefined;
   const sourceUri = [sizedUri, fallbackUri].find((candidate) => candidate && !failedUris.includes(candidate));
   return (
-    <LinearGradient
-      aria-hidden
-      colors={selectPortraitGradient(name)}
-      start={{ x: 0.2, y: 0 }}
-      end={{ x: 0.8, y: 1 }}
-      style={[styles.avatar, styles[variant], isCircle && { width: size, height: size }]}
-    >
+    <View aria-hidden style={[styles.avatar, styles[variant], isCircle && { width: size, height: size }]}>
+      <LinearGradient
+        colors={selectPortraitGradient(name)}
+        start={{ x: 0.2, y: 0 }}
+        end={{ x: 0.8, y: 1 }}
+        style={styles.fill}
+      />
       {sourceUri ? (
         <Image
           source={{ uri: sourceUri }}
@@ -58,7 +58,7 @@ export function Avatar({ name, uri, variant = 'circle', size = 48 }: AvatarProps
           {getInitial(name)}
         </Text>
       )}
-    </LinearGradient>
+    </View>
   );
 }
 

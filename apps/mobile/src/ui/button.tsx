@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { playHaptic } from './haptics';
 import { Icon } from './icon';
+import { Spinner } from './spinner';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { RADII, type ColorName } from './tokens';
@@ -69,7 +70,7 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {isLoading && <Spinner color={foreground} />}
       {!isLoading && icon && <Icon icon={icon} size={18} color={foreground} />}
       <Text variant={isCompact ? 'control' : 'label'} color={foreground} align="center">
         {label}

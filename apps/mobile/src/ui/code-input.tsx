@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { FieldError } from './field-error';
 import { useFieldStyles } from './field-styles';
 import { Row } from './row';
@@ -67,9 +67,9 @@ export function CodeInput({
           onBlur={() => setIsFocused(false)}
           readOnly={isDisabled}
           autoFocus
-          caretHidden
           inputMode="numeric"
-          autoComplete="one-time-code"
+          // Android maps `one-time-code` to codes that arrive by SMS.
+          autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
@@ -89,5 +89,6 @@ function extractCode(text: string, previousCode: string): string {
 const styles = StyleSheet.create({
   cell: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center' },
   // iOS sends no touches to a view with an opacity of 0.01 or less.
+  // The opacity also hides the caret: `caretHidden` would disable Android's Paste menu.
   input: { opacity: 0.02, color: 'transparent', fontSize: 16 },
 });

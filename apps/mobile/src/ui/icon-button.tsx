@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
+import { Spinner } from './spinner';
 import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, RADII, type ColorName } from './tokens';
 import { Touchable } from './touchable';
@@ -48,7 +49,7 @@ export function IconButton({
       style={[styles.button, { width: size, height: size }, background && { backgroundColor: colors[background] }]}
     >
       {isLoading ? (
-        <ActivityIndicator aria-hidden color={colors[foreground]} />
+        <Spinner color={foreground} />
       ) : (
         <Icon icon={icon} size={Math.round(size * 0.45)} color={foreground} />
       )}

@@ -1,5 +1,8 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { CodeInput } from './code-input';
+import { Screen } from './screen';
+import { Text } from './text';
 import { TextField } from './text-field';
 import { splitTextByRanges } from './text-segments';
 
@@ -29,6 +32,21 @@ describe('CodeInput', () => {
     expect(onChangeText).toHaveBeenCalledWith('048213');
   });
 
+  test('keeps the caret, without which Android shows no Paste menu', () => {
+    renderCodeInput('');
+
+    expect(screen.getByLabelText('Code')).not.toHaveProp('caretHidden', true);
+  });
+
+  test('requests autofill of an emailed code', () => {
+    renderCodeInput('');
+
+    expect(screen.getByLabelText('Code')).toHaveProp(
+      'autoComplete',
+      Platform.select({ android: 'email-otp', ios: 'one-time-code' }),
+    );
+  });
+
   test('does not complete with five digits', () => {
     const { onComplete } = renderCodeInput('0482');
 
@@ -50,6 +68,23 @@ describe('TextField', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('That handle is taken');
     expect(screen.queryByText('Letters and digits')).toBeNull();
+  });
+});
+
+describe('Screen', () => {
+  test.each([
+    [82, true],
+    [390, false],
+  ])('a footer of height %d follows the keyboard: %s', (height, isSticky) => {
+    render(
+      <Screen footer={<Text>Pay</Text>}>
+        <TextField label="Note" value="" />
+      </Screen>,
+    );
+
+    fireEvent(screen.getByText('Pay'), 'layout', { nativeEvent: { layout: { height } } });
+
+    expect(within(screen.UNSAFE_getByProps({ enabled: isSticky })).getByText('Pay')).toBeOnTheScreen();
   });
 });
 

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { Button } from './button';
+import { Spinner } from './spinner';
 import { Stack } from './stack';
 import { Text } from './text';
-import { useTheme } from './theme';
 import type { NextPageState } from './use-next-page';
 
 export function NextPageFooter({ query }: { query: NextPageState }): ReactNode {
-  const { colors } = useTheme();
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label="Loading more" color={colors.textSecondary} style={{ padding: 16 }} />;
+    return (
+      <Stack style={{ padding: 16 }}>
+        <Spinner label="Loading more" />
+      </Stack>
+    );
   }
   if (!query.isFetchNextPageError) return null;
   return (

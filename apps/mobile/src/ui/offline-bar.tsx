@@ -7,6 +7,8 @@ import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { SCREEN_MARGIN } from './tokens';
 
+export const OFFLINE_MESSAGE = "You're offline";
+
 export function OfflineBar({ updatedAtMs }: { updatedAtMs?: number }): ReactNode {
   const styles = useStyles();
   const [nowMs, setNowMs] = useState(Date.now);
@@ -17,10 +19,10 @@ export function OfflineBar({ updatedAtMs }: { updatedAtMs?: number }): ReactNode
   }, []);
 
   return (
-    <Row accessible role="status" aria-live="polite" justify="center" isWrapping style={styles.bar}>
+    <Row accessible role="status" justify="center" isWrapping style={styles.bar}>
       <Icon icon={WifiOff} size={16} color="warning" />
       <Text variant="captionStrong" color="warning">
-        {"You're offline"}
+        {OFFLINE_MESSAGE}
       </Text>
       {updatedAtMs ? (
         <Text variant="caption" color="warning">{`Updated ${formatAge(nowMs - updatedAtMs)}`}</Text>

@@ -1,7 +1,10 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { Button } from './button';
+import { OfflineContext } from './offline-context';
 import { Sheet } from './sheet';
+import { Spinner } from './spinner';
+import { TabList } from './tab-list';
 import { Text } from './text';
 import { showToast } from './toast';
 import { UiProvider } from './ui-provider';
@@ -114,5 +117,32 @@ describe('showToast', () => {
     act(() => showToast('Reply sent'));
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Reply sent');
+  });
+});
+
+describe('screen readers', () => {
+  test('are told when the phone goes offline', () => {
+    render(
+      <OfflineContext value={{ isOffline: true }}>
+        <UiProvider />
+      </OfflineContext>,
+    );
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("You're offline");
+  });
+
+  test('can focus a labelled spinner', () => {
+    render(<Spinner label="Searching" />);
+
+    expect(screen.getByLabelText('Searching')).toHaveProp('accessible', true);
+  });
+
+  test("get the platform's role for a list of tabs", () => {
+    render(<TabList aria-label="Show" />);
+
+    expect(screen.getByLabelText('Show')).toHaveProp(
+      'accessibilityRole',
+      Platform.select({ android: 'tablist', ios: 'tabbar' }),
+    );
   });
 });

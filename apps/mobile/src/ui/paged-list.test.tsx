@@ -1,6 +1,7 @@
 import { onlineManager, QueryClient, useInfiniteQuery } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, ScrollView } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { PagedList } from './paged-list';
 import { Text } from './text';
 
@@ -129,4 +130,13 @@ test('keeps the items when a refresh fails', async () => {
   await refreshList();
 
   expect(screen.getByText('Mia')).toBeOnTheScreen();
+});
+
+test('keeps the empty state above the keyboard', async () => {
+  jest.mocked(useKeyboardState).mockImplementation((selectValue) => selectValue({ height: 336 }));
+
+  renderList(async () => createPage([]));
+
+  await screen.findByText('No names');
+  expect(screen.UNSAFE_getByType(ScrollView).props.contentContainerStyle).toMatchObject({ paddingBottom: 348 });
 });

@@ -1,6 +1,7 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CardListSkeleton } from './card-list-skeleton';
 import { GroupedCell } from './grouped-cell';
 import { NextPageFooter } from './next-page-footer';
@@ -46,6 +47,7 @@ export function PagedList<Item>({
   isGrouped,
 }: PagedListProps<Item>): ReactNode {
   const bottomInset = useBottomInset();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const refreshControl = useRefreshControl(query.refetch);
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   const requestNextPage = useNextPage(query);
@@ -81,7 +83,7 @@ export function PagedList<Item>({
       contentContainerStyle={{
         flexGrow: 1,
         paddingHorizontal: SCREEN_MARGIN - CELL_PADDING,
-        paddingBottom: bottomInset + 12,
+        paddingBottom: Math.max(bottomInset, keyboardHeight) + 12,
       }}
       ListHeaderComponent={
         header ? (

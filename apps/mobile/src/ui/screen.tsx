@@ -2,7 +2,7 @@ import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBar } from './offline-bar';
 import { OfflineContext } from './offline-context';
 import { createThemedStyles } from './theme';
@@ -13,13 +13,15 @@ import { useRefreshControl } from './use-refresh-control';
 const FOOTER_PADDING = 14;
 /** The space kept below the caret for the field's frame and its error. */
 const CARET_MARGIN = 56;
+/** A taller footer, as with large text, would leave no space for the focused field above the keyboard. */
+const MAX_STICKY_FOOTER_FRACTION = 0.3;
 /** The scroll offset after which an edge-to-edge header is opaque, so that text stays clear of the status bar. */
 const OPAQUE_HEADER_OFFSET = 140;
 
 interface ScreenProps {
   /** A `LargeHeader` or a `CompactHeader`. It does not scroll. */
   header?: ReactNode;
-  /** Stays above the keyboard and the home indicator. */
+  /** Stays above the home indicator and, while it leaves space for the content, above the keyboard. */
   footer?: ReactNode;
   /** `scroll` adds margins, gaps and keyboard avoidance. `fixed` adds none, for a `PagedList` or media. */
   layout?: 'scroll' | 'fixed';
@@ -40,6 +42,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top;
+  const screenHeight = useSafeAreaFrame().height;
   const bottomInset = useBottomInset();
   const tabBarHeight = useContext(TabBarLayoutContext)?.height ?? 0;
   const { isOffline, updatedAtMs } = useContext(OfflineContext);
@@ -47,6 +50,7 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   const footerInset = Math.max(0, bottomInset - FOOTER_PADDING);
+  const hasStickyFooter = Boolean(footer) && footerHeight <= screenHeight * MAX_STICKY_FOOTER_FRACTION;
 
   function updateHeaderBackground(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     setIsHeaderOpaque(event.nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET);
@@ -62,7 +66,7 @@ export function Screen({
       </View>
       {layout === 'scroll' ? (
         <KeyboardAwareScrollView
-          bottomOffset={(footer ? footerHeight : 0) + CARET_MARGIN}
+          bottomOffset={(hasStickyFooter ? footerHeight : 0) + CARET_MARGIN}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           onScroll={isEdgeToEdge ? updateHeaderBackground : undefined}
@@ -80,6 +84,7 @@ export function Screen({
       )}
       {footer ? (
         <KeyboardStickyView
+          enabled={hasStickyFooter}
           offset={{ opened: footerInset + tabBarHeight }}
           style={[styles.footer, { paddingBottom: footerInset }]}
         >

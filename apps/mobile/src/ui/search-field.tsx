@@ -1,11 +1,10 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { IconButton } from './icon-button';
 import { Row } from './row';
+import { Spinner } from './spinner';
 import { TextField } from './text-field';
-import { useTheme } from './theme';
 
 interface SearchFieldProps {
   /** The accessible name. */
@@ -18,10 +17,9 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ isSearching, ...fieldProps }: SearchFieldProps): ReactNode {
-  const { colors } = useTheme();
   const trailing = fieldProps.value !== '' && (
     <Row gap={0}>
-      {isSearching && <ActivityIndicator aria-label="Searching" color={colors.textSecondary} />}
+      {isSearching && <Spinner label="Searching" />}
       <IconButton icon={CircleX} label="Clear search" variant="plain" onPress={() => fieldProps.onChangeText('')} />
     </Row>
   );

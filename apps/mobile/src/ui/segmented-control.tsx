@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SingleSelectProps } from './option';
+import { TabList } from './tab-list';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { RADII, REDUCED_MAX_FONT_SCALE } from './tokens';
@@ -9,7 +10,7 @@ import { Touchable } from './touchable';
 export function SegmentedControl<Value>({ label, options, value, onChange }: SingleSelectProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <TabList aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -33,7 +34,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Sin
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

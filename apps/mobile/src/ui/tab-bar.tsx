@@ -1,7 +1,7 @@
 import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { TabBarItem } from './tab-bar-item';
+import { TabList } from './tab-list';
 import { createThemedStyles } from './theme';
 
 /** Reads each route's `title`, `tabBarIcon` and `tabBarBadge` options. */
@@ -15,8 +15,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   }
 
   return (
-    <View
-      role="tablist"
+    <TabList
       onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}
     >
@@ -28,7 +27,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           onPress={() => selectRoute(route, index === state.index)}
         />
       ))}
-    </View>
+    </TabList>
   );
 }
 

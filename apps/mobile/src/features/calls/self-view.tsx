@@ -1,9 +1,10 @@
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useDeviceServices } from '../../device/device-services';
 import { Icon } from '../../ui/icon';
+import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { DARK_COLORS, RADII } from '../../ui/tokens';
 import type { LocalMedia } from './use-local-media';
@@ -18,7 +19,7 @@ export function SelfView({ localMedia, style }: { localMedia: LocalMedia; style:
       aria-label={isCameraEnabled ? 'Your video' : 'Your camera is off'}
       style={[styles.frame, style]}
     >
-      {!stream && <ActivityIndicator aria-hidden color={DARK_COLORS.textSecondary} />}
+      {!stream && <Spinner />}
       {stream && isCameraEnabled && (
         <StreamView
           testID="self-video"

@@ -95,7 +95,7 @@ describe('the reply player', () => {
     const { player } = await openPlayer();
     await playUntil(5);
 
-    fireEvent(screen.getByLabelText('Playback position'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name: 'Playback position' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 

@@ -1,12 +1,12 @@
 import type { PaidRequest } from '@reach/contracts/requests';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useCurrentUser } from '../../../api/session';
 import { useTimeSelector } from '../../../api/use-time-selector';
 import { Avatar } from '../../../ui/avatar';
+import { Spinner } from '../../../ui/spinner';
 import { Text } from '../../../ui/text';
-import { DARK_COLORS } from '../../../ui/tokens';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { getOtherParty } from '../../requests/request-party';
 import type { CallState } from '../connection/call-connection';
@@ -53,9 +53,7 @@ export function PeerPlaceholder({ request, callState }: { request: PaidRequest; 
           {description}
         </Text>
       ) : null}
-      {status !== 'waiting' && status !== 'connected' && (
-        <ActivityIndicator aria-hidden color={DARK_COLORS.textSecondary} />
-      )}
+      {status !== 'waiting' && status !== 'connected' && <Spinner />}
     </ScrollView>
   );
 }

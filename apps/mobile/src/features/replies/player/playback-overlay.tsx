@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { PlaybackStatus } from '../../../device/player';
 import { Icon } from '../../../ui/icon';
-import { createThemedStyles, useTheme } from '../../../ui/theme';
+import { Spinner } from '../../../ui/spinner';
+import { createThemedStyles } from '../../../ui/theme';
 import { RADII } from '../../../ui/tokens';
 import { PLAYBACK_BUTTONS } from './player-controls';
 
@@ -15,14 +16,13 @@ interface PlaybackOverlayProps {
 /** Makes the whole picture toggle playback. Screen readers use the button in `PlayerControls` instead. */
 export function PlaybackOverlay({ status, onPress }: PlaybackOverlayProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { icon, isFilled } = PLAYBACK_BUTTONS[status];
 
   if (status === 'loading') {
     return (
       <View style={[StyleSheet.absoluteFill, styles.centered]}>
         <View style={[styles.circle, styles.centered]}>
-          <ActivityIndicator aria-label="Loading the video" color={colors.onMedia} />
+          <Spinner label="Loading the video" color="onMedia" />
         </View>
       </View>
     );

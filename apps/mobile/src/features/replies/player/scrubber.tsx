@@ -49,7 +49,8 @@ export function Scrubber({ positionSec, durationSec, onSeek }: ScrubberProps): R
       <GestureDetector gesture={Gesture.Race(drag, tap)}>
         <View
           accessible
-          role="slider"
+          // On iOS `role="slider"` sets no trait, so VoiceOver would send no increment or decrement.
+          accessibilityRole="adjustable"
           aria-label="Playback position"
           aria-valuetext={`${formatTimer(displayedSec)} of ${formatTimer(durationSec)}`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
