@@ -8,10 +8,16 @@ export async function startSmtpServer(port = 0) {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    async onData(stream, session, callback) {
-      messages.push({ to: session.envelope.rcptTo[0]!.address, source: await text(stream) });
-      callback();
+    onData(stream, session, callback) {
+      text(stream).then((source) => {
+        messages.push({ to: session.envelope.rcptTo[0]!.address, source });
+        callback();
+      }, callback);
     },
+  });
+  // Fault tests kill clients in the middle of a message.
+  smtpServer.on('error', (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ECONNRESET' && error.code !== 'EPIPE') throw error;
   });
   await new Promise<void>((resolve) => smtpServer.listen(port, '127.0.0.1', resolve));
   return {

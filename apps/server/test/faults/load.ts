@@ -61,9 +61,15 @@ export async function startLoad(deployment: Deployment, servers: ServerProcess[]
       }
     }),
   );
-  await vi.waitUntil(() => acknowledgedDms.length >= 2 * CLIENT_COUNT, RETRY_OPTIONS);
 
+  async function waitForMoreDms(dmCount: number) {
+    const expectedCount = acknowledgedDms.length + dmCount;
+    await vi.waitUntil(() => acknowledgedDms.length >= expectedCount, RETRY_OPTIONS);
+  }
+
+  await waitForMoreDms(2 * CLIENT_COUNT);
   return {
+    waitForMoreDms,
     /** Lets each client finish its current DM, and returns every acknowledged one. */
     async stopLoad() {
       isStopping = true;

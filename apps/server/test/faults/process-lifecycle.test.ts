@@ -8,6 +8,7 @@ import {
   fetchRequest,
   fetchUploadUrl,
   joinParties,
+  openEventSocket,
   playReply,
   sendDm,
   setRequestColumns,
@@ -163,6 +164,13 @@ describe('SIGTERM', () => {
     const { rows } = await deployment.database.execute('select left_at is not null as "hasLeft" from call_presences');
     expect(rows).toEqual([{ hasLeft: true }, { hasLeft: true }]);
     expect(exitCode).toBe(0);
+  });
+
+  test('does not wait for a client that has stopped reading its socket', async ({ server, parties, expect }) => {
+    const { socket } = await openEventSocket(server, parties.seeker);
+    socket.pause();
+
+    expect(await server.stopProcess('SIGTERM')).toBe(0);
   });
 
   test('ends the process with exit code 1 when an upload stalls', async ({ deployment, server, parties, expect }) => {

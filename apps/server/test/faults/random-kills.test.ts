@@ -3,11 +3,13 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { test, waitUntilSettled } from './fixtures';
 import { listLosses, LOAD_ENVIRONMENT, startLoad } from './load';
 
-const MAX_UPTIME_MS = 4000;
+const MAX_KILL_DELAY_MS = 1000;
 
-async function killAtRandomMoments(server, killCount) {
+/** Waits for the clients' progress before each kill, so that a slow machine is not down all the time. */
+async function killAtRandomMoments(load, server, killCount) {
   for (let killIndex = 0; killIndex < killCount; killIndex += 1) {
-    await delay(randomInt(MAX_UPTIME_MS));
+    await load.waitForMoreDms(4);
+    await delay(randomInt(MAX_KILL_DELAY_MS));
     await server.stopProcess('SIGKILL');
     await server.startProcess();
   }
@@ -19,7 +21,11 @@ test('50 kills at random moments under load lose no acknowledged request', async
   );
   const load = await startLoad(deployment, [combined, api]);
 
-  await Promise.all([killAtRandomMoments(combined, 16), killAtRandomMoments(api, 16), killAtRandomMoments(worker, 18)]);
+  await Promise.all([
+    killAtRandomMoments(load, combined, 16),
+    killAtRandomMoments(load, api, 16),
+    killAtRandomMoments(load, worker, 18),
+  ]);
   const acknowledgedDms = await load.stopLoad();
   await waitUntilSettled(deployment);
 

@@ -11,6 +11,7 @@ export async function openClientSocket(url: string, options?: ClientOptions) {
   const closeCode = new Promise<number>((resolve) => socket.once('close', resolve));
   await once(socket, 'open');
   return {
+    socket,
     closeCode,
     sendMessage: (message: unknown) => socket.send(JSON.stringify(message)),
     /** Returns the latest message of `type`, once there is one. */

@@ -35,6 +35,8 @@ export class ServerProcess {
       let errorOutput = '';
       child.stderr.on('data', (chunk) => (errorOutput += chunk));
       child.once('error', reject);
+      // Another program can take the port, so no client may keep calling it.
+      child.once('exit', () => (this.apiUrl = ''));
       child.once('close', (exitCode) => reject(new Error(`Server ended: exitCode=${exitCode}\n${errorOutput}`)));
       createInterface(child.stdout).on('line', (line) => {
         const entry = JSON.parse(line);

@@ -12,6 +12,9 @@ import { z } from 'zod';
 import type { Clock } from '../clock';
 import { sendError } from './error-handler';
 
+// A phone that is offline never answers a close frame. The default wait of 30 seconds outlasts a shutdown.
+const WEBSOCKET_OPTIONS = { maxPayload: MAX_JSON_BYTES, closeTimeout: 5000 };
+
 interface AppOptions {
   logger: FastifyBaseLogger;
   clock: Clock;
@@ -65,7 +68,7 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     done();
   });
 
-  await app.register(websocket, { options: { maxPayload: MAX_JSON_BYTES } });
+  await app.register(websocket, { options: WEBSOCKET_OPTIONS });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
