@@ -4,7 +4,6 @@ import type { StyleProp, ViewStyle } from 'react-native';
 export interface PdfViewProps {
   /** A local file, as returned by `FileService.downloadFile`. */
   uri: string;
-  onLoad?: () => void;
   onError: (error: Error) => void;
   style?: StyleProp<ViewStyle>;
 }

@@ -11,17 +11,16 @@ interface CheckboxProps {
   value: boolean;
   onChange: (value: boolean) => void;
   error?: string;
-  isDisabled?: boolean;
 }
 
-export function Checkbox({ label, value, onChange, error, isDisabled }: CheckboxProps): ReactNode {
+export function Checkbox({ label, value, onChange, error }: CheckboxProps): ReactNode {
   return (
     <Stack gap={4}>
       <Touchable
         role="checkbox"
         aria-label={label}
         aria-checked={value}
-        isDisabled={isDisabled}
+
         onPress={() => onChange(!value)}
         style={styles.row}
       >

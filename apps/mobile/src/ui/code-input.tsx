@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { FieldError } from './field-error';
 import { useFieldStyles } from './field-styles';
@@ -16,20 +16,10 @@ interface CodeInputProps {
   /** Called when an edit results in a new six-digit code. */
   onComplete?: (code: string) => void;
   error?: string;
-  isDisabled?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 /** Six cells under one invisible input, so that autofill, paste and screen readers see a single field. */
-export function CodeInput({
-  label,
-  value,
-  onChangeText,
-  onComplete,
-  error,
-  isDisabled,
-  ref,
-}: CodeInputProps): ReactNode {
+export function CodeInput({ label, value, onChangeText, onComplete, error }: CodeInputProps): ReactNode {
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
@@ -59,13 +49,12 @@ export function CodeInput({
           ))}
         </Row>
         <TextInput
-          ref={ref}
           aria-label={label}
           value={value}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          readOnly={isDisabled}
+
           autoFocus
           inputMode="numeric"
           // Android maps `one-time-code` to codes that arrive by SMS.

@@ -2,13 +2,13 @@ import type { PdfViewerService, PdfViewProps } from '@reach/mobile/src/device/pd
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-function PdfView({ uri, onLoad, style }: PdfViewProps): ReactElement {
+function PdfView({ uri, style }: PdfViewProps): ReactElement {
   return (
     <View style={style} testID="pdf-view">
       <iframe
         title="PDF document"
         src={`${uri}#toolbar=0&view=FitH`}
-        onLoad={() => onLoad?.()}
+
         style={{ position: 'absolute', width: '100%', height: '100%', border: 0 }}
       />
     </View>

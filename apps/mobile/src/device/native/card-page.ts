@@ -9,7 +9,6 @@ export const cardPage: CardPageService = {
   returnUrl: RETURN_URL,
   async openCardPage(url) {
     // An ephemeral session shares no cookies with Safari, so iOS omits its "wants to sign in" alert.
-    const result = await openAuthSessionAsync(url, RETURN_URL, { preferEphemeralSession: true });
-    return result.type === 'success' ? { type: 'redirected', url: result.url } : { type: 'dismissed' };
+    await openAuthSessionAsync(url, RETURN_URL, { preferEphemeralSession: true });
   },
 };

@@ -5,13 +5,13 @@ import type { PdfViewerService, PdfViewProps } from '../pdf-viewer';
 
 const FIT_WIDTH_POLICY = 0;
 
-function PdfView({ uri, onLoad, onError, style }: PdfViewProps): ReactElement {
+function PdfView({ uri, onError, style }: PdfViewProps): ReactElement {
   return (
     <Pdf
       source={{ uri }}
       trustAllCerts={false}
       fitPolicy={FIT_WIDTH_POLICY}
-      onLoadComplete={() => onLoad?.()}
+
       onError={(cause) => onError(new Error(`PDF failed to render: uri=${uri}`, { cause }))}
       style={style}
     />

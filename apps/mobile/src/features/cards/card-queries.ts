@@ -48,7 +48,7 @@ export function useAddCardMutation(
 
   async function addCard(): Promise<PaymentMethod | null> {
     const setup = await apiClient.callEndpoint(createCardSetupEndpoint, { body: { returnUrl: cardPage.returnUrl } });
-    // The result is not read, because the user can dismiss the page between saving a card and the redirect.
+    // Only the server knows the result, because the user can dismiss the page between saving a card and the redirect.
     await cardPage.openCardPage(setup.url);
     try {
       return await apiClient.callEndpoint(completeCardSetupEndpoint, { params: { id: setup.id } });

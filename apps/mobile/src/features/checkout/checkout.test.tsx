@@ -58,17 +58,24 @@ function enterCardOnCardPage({ cardPage }) {
   cardPage.openCardPage.mockImplementation(async (url) => {
     const headers = { 'content-type': 'application/x-www-form-urlencoded' };
     await fetch(url, { method: 'POST', headers, body: 'behavior=approve', redirect: 'manual' });
-    return { type: 'redirected', url: cardPage.returnUrl };
   });
 }
 
 describe('Compose DM', () => {
-  test('holds the fee and opens Request Detail', async () => {
-    const { seeker } = await composeDm();
+  test('opens Request Detail after the payment', async () => {
+    await composeDm();
 
     await pressButton(PAY_LABEL);
 
     expect(await screen.findByRole('button', { name: 'Report or block' })).toBeOnTheScreen();
+  });
+
+  test('holds the fee', async () => {
+    const { seeker } = await composeDm();
+
+    await pressButton(PAY_LABEL);
+
+    await screen.findByText('DM sent');
     expect(await listHolds(seeker)).toMatchObject([{ amount: 5000, status: 'held' }]);
   });
 

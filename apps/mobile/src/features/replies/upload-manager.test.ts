@@ -96,14 +96,26 @@ test('resendFailedDrafts sends a failed draft', async () => {
   expect(await files.listDrafts()).toEqual([]);
 });
 
-test('cancelling aborts the transfer and keeps the recording', async () => {
+async function startStalledUpload() {
   const { manager, uploadVideo } = await createManagerWithDraft();
   uploadVideo.mockReturnValue(new Promise(() => undefined));
   await sendDraft(manager);
+  return { manager, uploadVideo };
+}
+
+test('cancelling aborts the transfer', async () => {
+  const { manager, uploadVideo } = await startStalledUpload();
 
   manager.cancelUpload(REQUEST_ID);
 
   expect(uploadVideo.mock.calls[0][0].signal.aborted).toBe(true);
+});
+
+test('cancelling keeps the recording', async () => {
+  const { manager } = await startStalledUpload();
+
+  manager.cancelUpload(REQUEST_ID);
+
   expect(getStatus(manager)).toBe('recorded');
 });
 

@@ -178,16 +178,25 @@ describe('a request whose Creator has deleted their account', () => {
 });
 
 describe('Receipt', () => {
-  test("shows the net amount and GST, without the Creator's ABN or legal name", async () => {
+  async function openGstReceipt() {
     const gstDetails = { gstRegistered: true, gstNumber: '51824753556', sellerLegalName: 'Example Holdings' };
     const { seeker, creator, id, initialUrl } = await createDm({ dmFee: 11_000, ...gstDetails });
     await api.answerDm(creator, id);
     await renderApp({ account: seeker, initialUrl });
-
     await pressButton(/\$110\.00 charged/);
+    await screen.findByText('Before GST');
+  }
 
-    expect(await screen.findByText('$100.00')).toBeOnTheScreen();
+  test('shows the net amount and GST', async () => {
+    await openGstReceipt();
+
+    expect(screen.getByText('$100.00')).toBeOnTheScreen();
     expect(screen.getByText('$10.00')).toBeOnTheScreen();
+  });
+
+  test("omits the Creator's ABN and legal name", async () => {
+    await openGstReceipt();
+
     expect(screen.queryByText(/Example Holdings|51 ?824 ?753/)).toBeNull();
   });
 
