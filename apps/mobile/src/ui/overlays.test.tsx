@@ -1,5 +1,7 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import Toast from 'react-native-toast-message';
 import { Button } from './button';
 import { OfflineContext } from './offline-context';
 import { Sheet } from './sheet';
@@ -9,6 +11,12 @@ import { Text } from './text';
 import { showToast } from './toast';
 import { UiProvider } from './ui-provider';
 import { useConfirmation } from './use-confirmation';
+
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
@@ -145,4 +153,12 @@ describe('screen readers', () => {
       Platform.select({ android: 'tablist', ios: 'tabbar' }),
     );
   });
+});
+
+test('toasts do not slide when motion is reduced', () => {
+  jest.mocked(useReducedMotion).mockReturnValue(true);
+
+  render(<UiProvider />);
+
+  expect(screen.UNSAFE_getByType(Toast).props.animationConfig).toEqual({ type: 'timing', duration: 0 });
 });

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { ToastCard } from './toast-card';
+
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TOAST_CONFIG: ToastConfig = {
   success: ({ text1, isVisible }) => <ToastCard type="success" message={text1} isVisible={isVisible} />,
@@ -11,5 +14,6 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 4} />;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return <Toast config={TOAST_CONFIG} animationConfig={animationConfig} topOffset={insets.top + 4} />;
 }

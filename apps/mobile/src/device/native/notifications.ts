@@ -47,7 +47,8 @@ function addTapListener(listener: NotificationTapListener): () => void {
 }
 
 export function createNotifications(): NotificationService {
-  // Applies to notifications that arrive while the app is in the foreground.
+  // Applies to notifications that arrive in the foreground, where the microphone of a recording or a call would pick
+  // up a sound. Without a sound, Android lists the notification but shows no banner.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@reach/contracts/durations';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { StatusBar } from 'expo-status-bar';
 
 import { createFakeDeviceServices } from '../../../test/fake-device-services';
 import { network } from '../../../test/network';
@@ -101,6 +102,16 @@ describe('recording', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: 'Send reply' })).toBeEnabled();
+  });
+
+  test('restores the status bar for a light screen that covers the camera', async () => {
+    const { notifications } = await openRecorder();
+    await screen.findByTestId('camera-view');
+
+    act(() => notifications.emitTap({ path: 'replies' }));
+
+    await screen.findByText('No replies yet');
+    expect(screen.UNSAFE_getAllByType(StatusBar).map(({ props }) => props.style)).toEqual(['dark']);
   });
 
   test('asks before closing during a recording', async () => {
