@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import type { Invoice } from '@reach/contracts/earnings';
 import { extractText } from 'unpdf';
+import { recordPayout } from '../src/features/earnings/payouts';
 import { settlePayment } from '../src/features/settlement/settle-payment';
+import { runTransaction } from '../src/infrastructure/database/database';
 import { fetchResult } from './api-client';
 import {
   createPendingDm,
@@ -41,4 +44,9 @@ export async function listDocuments(context: TestContext, creator: TestCreator):
 export async function readPdfPages(pdf: ArrayBuffer | Buffer) {
   const { text } = await extractText(new Uint8Array(pdf));
   return text.map((pageText) => pageText.replace(/\s+/g, ' '));
+}
+
+export function payCreator(context: TestContext, creator: TestCreator, amount: number, id: string = randomUUID()) {
+  const payout = { id, creatorId: creator.id, amount, reference: 'January', paidAt: context.clock.getNow() };
+  return runTransaction(context.database, (transaction) => recordPayout(transaction, payout));
 }

@@ -7,6 +7,7 @@ import { saveTestCard } from '../dev/fakes/save-test-card';
 import type { CardBehavior } from '../dev/fakes/test-cards';
 import { createTokenVerifier } from '../src/features/auth/session-tokens';
 import { createSession } from '../src/features/auth/sessions';
+import { suspendUser } from '../src/features/moderation/suspension';
 import { lockRequest, transitionRequest } from '../src/features/requests/request-store';
 import { runTransaction } from '../src/infrastructure/database/database';
 import { paymentAttempts } from '../src/infrastructure/database/schema/payments';
@@ -132,4 +133,10 @@ export async function listHoldStatuses(context: TestContext, seeker: { id: strin
   const references = new Set(attempts.map((attempt) => attempt.id));
   const holds = await context.paymentGateway.listHolds();
   return holds.filter((hold) => references.has(hold.reference)).map((hold) => hold.status);
+}
+
+export function suspendAccount(context: TestContext, account: { id: string }) {
+  return runTransaction(context.database, (transaction) =>
+    suspendUser(transaction, account.id, context.clock.getNow()),
+  );
 }

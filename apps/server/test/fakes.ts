@@ -98,10 +98,16 @@ export class TestMailer implements Mailer {
     return this.messages.filter((message) => message.to === recipient);
   }
 
-  getLatestCode(recipient: string) {
+  listSubjects(recipient: string, pattern = /./) {
     return this.listMessages(recipient)
-      .findLast((message) => /^\d{6} /.test(message.subject))!
-      .subject.slice(0, 6);
+      .map((message) => message.subject)
+      .filter((subject) => pattern.test(subject));
+  }
+
+  getLatestCode(recipient: string) {
+    return this.listSubjects(recipient, /^\d{6} /)
+      .at(-1)!
+      .slice(0, 6);
   }
 }
 

@@ -30,7 +30,7 @@ const CREATOR_SECRETS = [
 const MESSAGE_TEXT = 'A confidential question';
 
 /** Calls every route that can show `account` something about its requests or about `handle`. */
-async function readEverything(account, handle, requestIds) {
+async function fetchVisibleData(account, handle, requestIds) {
   const routes = [
     'GET /v1/requests',
     'GET /v1/creators',
@@ -47,7 +47,7 @@ async function readEverything(account, handle, requestIds) {
 }
 
 /** Runs a DM, a call, a refund and a block. Returns the parties, and everything that `role` received, as text. */
-async function runFullExchange(role) {
+async function runFullScenario(role) {
   const parties = {
     seeker: await createSeeker(context),
     creator: await createCreator(context, { callEnabled: true, gstRegistered: true, ...SELLER_DETAILS }),
@@ -75,7 +75,7 @@ async function runFullExchange(role) {
   await fetchResult(context, account, `POST /v1/requests/${dm.id}/block`);
 
   const receivedText = JSON.stringify([
-    await readEverything(account, parties.creator.handle, [dm.id, call.id]),
+    await fetchVisibleData(account, parties.creator.handle, [dm.id, call.id]),
     eventSocket.messages,
     callSockets[role].messages,
     context.mailer.listMessages(account.email),
@@ -90,7 +90,7 @@ function findOccurrences(text, searchTerms) {
 }
 
 test("a Seeker receives none of the Creator's private details", async () => {
-  const { creator, receivedText } = await runFullExchange('seeker');
+  const { creator, receivedText } = await runFullScenario('seeker');
 
   expect(findOccurrences(receivedText, ['Mia Runs', creator.email, creator.id, ...CREATOR_SECRETS])).toEqual([
     'Mia Runs',
@@ -98,7 +98,7 @@ test("a Seeker receives none of the Creator's private details", async () => {
 });
 
 test("a Creator receives none of the Seeker's private details", async () => {
-  const { seeker, receivedText } = await runFullExchange('creator');
+  const { seeker, receivedText } = await runFullScenario('creator');
 
   expect(findOccurrences(receivedText, ['trailkid', seeker.email, seeker.id, seeker.paymentMethodId])).toEqual([
     'trailkid',
@@ -106,7 +106,7 @@ test("a Creator receives none of the Seeker's private details", async () => {
 });
 
 test('the logs hold no private detail, credential or message text', async () => {
-  const { seeker, creator } = await runFullExchange('seeker');
+  const { seeker, creator } = await runFullScenario('seeker');
   await fetchResult(context, null, 'POST /v1/auth/codes', { email: seeker.email });
   const code = context.mailer.getLatestCode(seeker.email);
   const { token } = await fetchResult(context, null, 'POST /v1/auth/sessions', { email: seeker.email, code });

@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import { paymentMethods } from '../src/infrastructure/database/schema/payments';
 import { replies } from '../src/infrastructure/database/schema/replies';
 import type { TestContext } from './test-context';
 
@@ -18,11 +19,10 @@ export async function findTablesContaining({ database }: TestContext, text: stri
   return tableNames;
 }
 
-/** Returns the key of every stored file whose key contains `text`. */
-export async function findKeysContaining({ mediaStore }: TestContext, text: string) {
+export async function listStoredKeys({ mediaStore }: TestContext) {
   const keys: string[] = [];
   for await (const { key } of mediaStore.listObjects()) keys.push(key);
-  return keys.filter((key) => key.includes(text));
+  return keys;
 }
 
 /** Returns whether the video and the poster of the request's reply are on disk. */
@@ -32,4 +32,9 @@ export async function checkReplyFiles({ database, mediaStore }: TestContext, req
     hasVideo: await mediaStore.hasObject(reply!.videoKey),
     hasPoster: await mediaStore.hasObject(reply!.posterKey!),
   };
+}
+
+/** Counts the Seeker's stored cards, including removed ones. */
+export function countCards({ database }: TestContext, seeker: { id: string }) {
+  return database.$count(paymentMethods, eq(paymentMethods.seekerId, seeker.id));
 }

@@ -72,3 +72,7 @@ export async function openConsole(context: TestContext) {
   await client.openPage('/operator');
   return client;
 }
+
+export async function openConsolePage(context: TestContext, path: string) {
+  return (await openConsole(context)).openPage(path);
+}

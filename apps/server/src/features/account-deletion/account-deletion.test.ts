@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { runDueJobs, runQueuedJobs } from '../../../dev/run-jobs';
 import { callApi, fetchResult } from '../../../test/api-client';
 import { createCallAtMinute } from '../../../test/call-factories';
+import { payCreator } from '../../../test/earnings-factories';
 import { openEventSocket } from '../../../test/event-socket';
 import {
   createAccount,
@@ -17,14 +18,11 @@ import {
   VALID_ABN,
 } from '../../../test/factories';
 import { createAnsweredDm, playReply, uploadAvatar } from '../../../test/reply-factories';
-import { checkReplyFiles, findKeysContaining, findTablesContaining } from '../../../test/stored-data';
+import { checkReplyFiles, countCards, findTablesContaining, listStoredKeys } from '../../../test/stored-data';
 import { createTestContext } from '../../../test/test-context';
 import { verifyEmail, WebClient } from '../../../test/web-client';
-import { runTransaction } from '../../infrastructure/database/database';
 import { creatorProfiles } from '../../infrastructure/database/schema/creators';
-import { paymentMethods } from '../../infrastructure/database/schema/payments';
 import { createSession } from '../auth/sessions';
-import { recordPayout } from '../earnings/payouts';
 
 const context = await createTestContext();
 
@@ -38,10 +36,6 @@ async function createPlayedReply() {
   const request = await createAnsweredDm(context);
   await playReply(context, request);
   return request;
-}
-
-function countCards(seeker) {
-  return context.database.$count(paymentMethods, eq(paymentMethods.seekerId, seeker.id));
 }
 
 async function hasPayoutDetails(creator) {
@@ -152,7 +146,7 @@ describe("deleting a Seeker's account", () => {
 
     await deleteAccount(seeker);
 
-    expect(await countCards(seeker)).toBe(0);
+    expect(await countCards(context, seeker)).toBe(0);
   });
 
   test('keeps the card of a call that is still booked', async () => {
@@ -160,7 +154,7 @@ describe("deleting a Seeker's account", () => {
 
     await deleteAccount(seeker);
 
-    expect(await countCards(seeker)).toBe(1);
+    expect(await countCards(context, seeker)).toBe(1);
   });
 
   test('deletes that card once the call is paid', async () => {
@@ -170,7 +164,7 @@ describe("deleting a Seeker's account", () => {
 
     await runDueJobs(context, ['delete-expired-content']);
 
-    expect(await countCards(request.seeker)).toBe(0);
+    expect(await countCards(context, request.seeker)).toBe(0);
   });
 });
 
@@ -208,7 +202,7 @@ describe("deleting a Creator's account", () => {
 
     await deleteAccount(creator);
 
-    expect(await findKeysContaining(context, creator.id)).toEqual([]);
+    expect(await listStoredKeys(context)).not.toContainEqual(expect.stringContaining(creator.id));
   });
 
   test('deletes the files of a played reply', async () => {
@@ -275,14 +269,7 @@ describe("deleting a Creator's account", () => {
   test('erases the payout details after the last payout', async () => {
     const { creator } = await createPlayedReply();
     await deleteAccount(creator);
-    const payout = {
-      id: crypto.randomUUID(),
-      creatorId: creator.id,
-      amount: 5000,
-      reference: 'Final',
-      paidAt: context.clock.getNow(),
-    };
-    await runTransaction(context.database, (transaction) => recordPayout(transaction, payout));
+    await payCreator(context, creator, 5000);
 
     await runDueJobs(context, ['delete-expired-content']);
 

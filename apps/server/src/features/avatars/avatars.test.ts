@@ -38,15 +38,22 @@ test('an avatar is public and cacheable', async () => {
   expect(response.headers.get('cache-control')).toBe('public, max-age=604800, immutable');
 });
 
-test('a photo with GPS tags comes back without them, the right way up', async () => {
-  // Red on the left and blue on the right, with the EXIF orientation that puts the left edge on top.
+test('a photo with GPS tags comes back without them', async () => {
   const photo = readFixture('tagged-rotated.jpg');
 
   const image = await fetchImage(await uploadAvatar(context, await createCreator(context), photo));
 
-  const topRightPixel = image.clone().extract({ left: 1079, top: 0, width: 1, height: 1 });
   expect(await sharp(photo).metadata()).toHaveProperty('exif');
   expect(await image.metadata()).not.toHaveProperty('exif');
+});
+
+test('a photo is rotated by its EXIF orientation', async () => {
+  // Red on the left and blue on the right, with the orientation that puts the left edge on top.
+  const photo = readFixture('tagged-rotated.jpg');
+
+  const image = await fetchImage(await uploadAvatar(context, await createCreator(context), photo));
+
+  const topRightPixel = image.extract({ left: 1079, top: 0, width: 1, height: 1 });
   expect([...(await topRightPixel.threshold(128, { greyscale: false }).raw().toBuffer())]).toEqual([255, 0, 0]);
 });
 

@@ -9,10 +9,10 @@ function toInstant(minuteOffset) {
   return minuteOffset === null ? null : new Date(Date.UTC(2027, 0, 13) + minuteOffset * 60_000);
 }
 
-/** A stay is `[joined, left]` in minutes after the booked time; `left` is null while the party is present. */
+/** A presence is `[joined, left]` in minutes after the booked time; `left` is null while the party is present. */
 function buildCall({ creator = [], seeker = [], ...flags }) {
-  const toPresences = (role, stays) =>
-    stays.map(([joined, left]) => ({ role, joinedAt: toInstant(joined), leftAt: toInstant(left) }));
+  const toPresences = (role, intervals) =>
+    intervals.map(([joined, left]) => ({ role, joinedAt: toInstant(joined), leftAt: toInstant(left) }));
   return {
     callStart: toInstant(0),
     startedAt: null,
@@ -71,7 +71,7 @@ describe("the Seeker's wait", () => {
   // prettier-ignore
   test.each([
     ['does not count after exactly 5 minutes together', [[0, 5]], [[0, 15]], COMPLETED],
-    ['does not count when two stays add up to 5 minutes together', [[0, 2], [6, 9]], [[0, 15]], COMPLETED],
+    ['does not count when two presences add up to 5 minutes together', [[0, 2], [6, 9]], [[0, 15]], COMPLETED],
     ['is too short at just under 2 minutes', [[0, 1]], [[0, 2.99]], COMPLETED],
     ['adds up across reconnections', [[0, 1]], [[0, 2], [3, 4]], CALL_FAILED],
     ['excludes the time before a late Creator arrived', [[6, 9]], [[0, 9]], COMPLETED],
@@ -103,7 +103,7 @@ describe('the stay deadline', () => {
     ['is absent for a Seeker after 5 minutes together', 'seeker', { creator: [[0, 6]], seeker: [[0, null]] }, null],
     ['is 10 minutes after the start for a Creator', 'creator', { creator: [[2, null]], seeker: [] }, 12],
     ['is absent for a Creator after 5 minutes together', 'creator', { creator: [[0, null]], seeker: [[0, 6]] }, null],
-  ])('%s', (_title, role, stays, expectedMinute) => {
-    expect(findStayDeadline(buildCall(stays), role)).toEqual(toInstant(expectedMinute));
+  ])('%s', (_title, role, presences, expectedMinute) => {
+    expect(findStayDeadline(buildCall(presences), role)).toEqual(toInstant(expectedMinute));
   });
 });

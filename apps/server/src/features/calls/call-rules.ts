@@ -8,7 +8,7 @@ const MIN_SHARED_DURATION_MS = 5 * MINUTE_MS;
 const SEEKER_WAIT_DURATION_MS = 2 * MINUTE_MS;
 const SEEKER_WAIT_WINDOW_MS = 10 * MINUTE_MS;
 
-/** One party's stay in the room. `leftAt` is null while they are present. */
+/** An interval during which one party is in the room. `leftAt` is null while they are present. */
 export interface Presence {
   role: Role;
   joinedAt: Date;

@@ -15,7 +15,7 @@ const effectiveLeftAt: SQL<Date | null> =
     callPresences.leftAt,
   );
 
-/** Returns each stay of either party in the call's room, earliest first. */
+/** Returns the presences of both parties, earliest first. */
 export function listCallPresences(executor: Executor, requestId: string): Promise<StoredPresence[]> {
   const { id, role, joinedAt } = callPresences;
   return executor

@@ -12,13 +12,14 @@ import {
   listHoldStatuses,
   reloadRequest,
   submitRequest,
+  suspendAccount,
 } from '../../../test/factories';
 import { createAnsweredDm, fetchPlaybackUrl } from '../../../test/reply-factories';
 import { createTestContext } from '../../../test/test-context';
 import { runTransaction } from '../../infrastructure/database/database';
 import { reports } from '../../infrastructure/database/schema/moderation';
 import { createSession } from '../auth/sessions';
-import { restoreUser, suspendUser } from './suspension';
+import { restoreUser } from './suspension';
 
 const context = await createTestContext();
 
@@ -37,11 +38,6 @@ async function blockAs(role, request) {
 
 async function listBlocks(account) {
   return (await fetchResult(context, account, 'GET /v1/blocks')).items;
-}
-
-async function suspendAccount(account) {
-  await runTransaction(context.database, (transaction) => suspendUser(transaction, account.id, context.clock.getNow()));
-  await runQueuedJobs(context);
 }
 
 describe('reports', () => {
@@ -280,7 +276,8 @@ describe('suspension', () => {
   test.each(['seeker', 'creator'])('of the %s refunds a call that starts in an hour', async (role) => {
     const request = await createCallAtMinute(context, -60);
 
-    await suspendAccount(request[role]);
+    await suspendAccount(context, request[role]);
+    await runQueuedJobs(context);
 
     expect(await listHoldStatuses(context, request.seeker)).toEqual(['voided']);
   });
@@ -289,7 +286,7 @@ describe('suspension', () => {
     const seeker = await createSeeker(context);
     const { closeCode } = await openEventSocket(context, seeker);
 
-    await suspendAccount(seeker);
+    await suspendAccount(context, seeker);
 
     expect(await closeCode).toBe(4401);
   });
@@ -297,7 +294,7 @@ describe('suspension', () => {
   test('refuses sign-in', async () => {
     const seeker = await createSeeker(context);
 
-    await suspendAccount(seeker);
+    await suspendAccount(context, seeker);
 
     await expect(createSession(context, seeker.email)).rejects.toMatchObject({ code: 'account_suspended' });
   });
@@ -305,14 +302,14 @@ describe('suspension', () => {
   test("hides a Creator's profile", async () => {
     const { seeker, creator } = await createPendingDm(context);
 
-    await suspendAccount(creator);
+    await suspendAccount(context, creator);
 
     expect((await callApi(context, seeker, `GET /v1/creators/${creator.handle}`)).status).toBe(404);
   });
 
   test('keeps an earlier token revoked after restoration', async () => {
     const seeker = await createSeeker(context);
-    await suspendAccount(seeker);
+    await suspendAccount(context, seeker);
 
     await runTransaction(context.database, (transaction) => restoreUser(transaction, seeker.id));
 

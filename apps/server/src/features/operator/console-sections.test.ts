@@ -9,14 +9,10 @@ import {
   markDelivered,
 } from '../../../test/factories';
 import { createTestContext } from '../../../test/test-context';
-import { openConsole } from '../../../test/web-client';
+import { openConsole, openConsolePage } from '../../../test/web-client';
 import { jobRuns } from '../../infrastructure/database/schema/job-runs';
 
 const context = await createTestContext();
-
-async function openPage(path) {
-  return (await openConsole(context)).openPage(path);
-}
 
 async function submitForm(path, fields = {}) {
   return (await openConsole(context)).submitForm(path, fields);
@@ -34,7 +30,7 @@ describe('verification', () => {
   test('lists the link to the public account', async () => {
     await createApplicant('social.example.com/mia_runs');
 
-    const page = await openPage('/operator/verification');
+    const page = await openConsolePage(context, '/operator/verification');
 
     expect(page.source).toContain('href="https://social.example.com/mia_runs"');
   });
@@ -72,13 +68,15 @@ describe('scheduled jobs', () => {
     await submitForm('/operator/jobs/expire-requests/run');
     await runQueuedJobs(context);
 
-    expect((await openPage('/operator/jobs')).text).toContain('7 days Hourly 0 seconds ago 1 processed');
+    expect((await openConsolePage(context, '/operator/jobs')).text).toContain(
+      '7 days Hourly 0 seconds ago 1 processed',
+    );
   });
 
   test('Run now appears in the audit log', async () => {
     await submitForm('/operator/jobs/renew-holds/run');
 
-    const page = await openPage('/operator/audit');
+    const page = await openConsolePage(context, '/operator/audit');
 
     expect(page.text).toContain('Job queued renew-holds operator@example.com 11 Jan 2027, 00:00 UTC');
   });
@@ -87,7 +85,7 @@ describe('scheduled jobs', () => {
     const failedRun = { jobName: 'send-reminders', finishedAt: context.clock.getNow(), errorMessage: 'Disk full' };
     await context.database.insert(jobRuns).values(failedRun);
 
-    const page = await openPage('/operator/jobs');
+    const page = await openConsolePage(context, '/operator/jobs');
 
     expect(page.text).toContain('Failed Disk full');
   });
@@ -105,7 +103,7 @@ describe('failed payments', () => {
   test('lists a declined renewal', async () => {
     await declineRenewal('awaiting_card');
 
-    const page = await openPage('/operator/payments');
+    const page = await openConsolePage(context, '/operator/payments');
 
     expect(page.text).toContain('@awaiting_card New hold declined');
   });
@@ -115,7 +113,7 @@ describe('failed payments', () => {
     context.clock.advanceTime({ days: 1 });
     await runDueJobs(context, ['renew-holds']);
 
-    const page = await openPage('/operator/payments?status=closed');
+    const page = await openConsolePage(context, '/operator/payments?status=closed');
 
     expect(page.text).toContain('@never_paid Closed unpaid');
   });
@@ -125,7 +123,7 @@ describe('failed payments', () => {
     await markDelivered(context, await createPendingDm(context, { creator }));
     context.clock.advanceTime({ minutes: 10 });
 
-    const page = await openPage('/operator/payments');
+    const page = await openConsolePage(context, '/operator/payments');
 
     expect(page.text).toContain('@unsettled Charge not confirmed');
   });
@@ -146,7 +144,7 @@ describe('payouts', () => {
   test('lists what is owed with the last digits of the account', async () => {
     await createPayableCreator({ handle: 'owed' });
 
-    const page = await openPage('/operator/payouts');
+    const page = await openConsolePage(context, '/operator/payouts');
 
     expect(page.text).toContain('@owed Ending in 678 $1,200.00');
   });
@@ -164,7 +162,7 @@ describe('payouts', () => {
 
     await submitForm('/operator/payouts/export');
 
-    expect((await openPage('/operator/audit')).text).toContain(
+    expect((await openConsolePage(context, '/operator/audit')).text).toContain(
       'Payouts exported operator@example.com 1 Feb 2027, 09:30',
     );
   });

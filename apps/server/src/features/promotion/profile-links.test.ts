@@ -1,11 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { runQueuedJobs } from '../../../dev/run-jobs';
 import { callApi, fetchResult } from '../../../test/api-client';
-import { createCreator, createPendingDm, type TestCreator } from '../../../test/factories';
+import { createCreator, createPendingDm, suspendAccount, type TestCreator } from '../../../test/factories';
 import { answerDm } from '../../../test/reply-factories';
 import { createTestContext } from '../../../test/test-context';
-import { runTransaction } from '../../infrastructure/database/database';
-import { suspendUser } from '../moderation/suspension';
 
 const context = await createTestContext({
   APP_STORE_URL: 'https://apps.example.com/reach',
@@ -100,9 +98,7 @@ describe('profile page', () => {
   test("a suspended Creator's page is not found", async () => {
     const creator = await createCreator(context);
 
-    await runTransaction(context.database, (transaction) =>
-      suspendUser(transaction, creator.id, context.clock.getNow()),
-    );
+    await suspendAccount(context, creator);
 
     expect((await requestPage(`/@${creator.handle}`)).status).toBe(404);
   });

@@ -3,11 +3,9 @@ import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { callApi, fetchResult } from '../../../test/api-client';
-import { createCreator, createSeeker, type TestCreator } from '../../../test/factories';
+import { createCreator, createSeeker, suspendAccount, type TestCreator } from '../../../test/factories';
 import { uploadAvatar } from '../../../test/reply-factories';
 import { createTestContext } from '../../../test/test-context';
-import { runTransaction } from '../../infrastructure/database/database';
-import { suspendUser } from '../moderation/suspension';
 import { generatePosts } from './posts';
 
 const context = await createTestContext();
@@ -138,9 +136,7 @@ describe('images', () => {
     const { qrCodeUrl } = await fetchPromotion(creator);
     await requestImage(qrCodeUrl);
 
-    await runTransaction(context.database, (transaction) =>
-      suspendUser(transaction, creator.id, context.clock.getNow()),
-    );
+    await suspendAccount(context, creator);
 
     expect((await requestImage(qrCodeUrl)).status).toBe(404);
   });

@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { runQueuedJobs } from '../../../dev/run-jobs';
-import { callApi, fetchResult, getToken, openSocket } from '../../../test/api-client';
+import { callApi, fetchResult } from '../../../test/api-client';
+import { openEventSocket } from '../../../test/event-socket';
 import { createCreator, createPendingDm, createSeeker, reloadRequest } from '../../../test/factories';
 import { answerDm, createAnsweredDm, fetchPlaybackUrl, playReply } from '../../../test/reply-factories';
 import { createTestContext } from '../../../test/test-context';
@@ -19,17 +20,24 @@ function refundRequest(request) {
 }
 
 describe('playback', () => {
-  test('answers a Range request with an uncacheable partial response', async () => {
+  test('answers a Range request with the requested bytes', async () => {
     const url = await fetchPlaybackUrl(context, await createAnsweredDm(context));
 
     const response = await fetch(url, { headers: { range: 'bytes=4-7' } });
 
     expect(response.status).toBe(206);
+    expect(await response.text()).toBe('ftyp');
+  });
+
+  test('is an MP4 that no cache may keep', async () => {
+    const url = await fetchPlaybackUrl(context, await createAnsweredDm(context));
+
+    const response = await fetch(url, { headers: { range: 'bytes=4-7' } });
+
     expect(Object.fromEntries(response.headers)).toMatchObject({
       'content-type': 'video/mp4',
       'cache-control': 'private, no-store',
     });
-    expect(await response.text()).toBe('ftyp');
   });
 
   test('refuses a range past the end', async () => {
@@ -212,9 +220,7 @@ describe('removeReply', () => {
 
   test('sends request.updated to the Seeker', async () => {
     const request = await createAnsweredDm(context);
-    const { messages, sendMessage } = await openSocket(`${context.baseUrl.replace('http', 'ws')}/v1/events`);
-    sendMessage({ type: 'authenticate', token: getToken(context, request.seeker) });
-    await expect.poll(() => messages).toContainEqual({ type: 'ready' });
+    const { messages } = await openEventSocket(context, request.seeker);
 
     await removeReply(context, request.id);
 

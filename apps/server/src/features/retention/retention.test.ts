@@ -1,14 +1,12 @@
 import { utimes } from 'node:fs/promises';
 import { addDuration, HOUR_MS } from '@reach/contracts/durations';
-import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { runDueJobs, runQueuedJobs } from '../../../dev/run-jobs';
 import { callApi, fetchResult } from '../../../test/api-client';
 import { createCreator, createPendingDm, createScheduledCall } from '../../../test/factories';
 import { answerDm, createAnsweredDm, uploadAvatar } from '../../../test/reply-factories';
-import { checkReplyFiles, findTablesContaining } from '../../../test/stored-data';
+import { checkReplyFiles, countCards, findTablesContaining } from '../../../test/stored-data';
 import { createTestContext } from '../../../test/test-context';
-import { paymentMethods } from '../../infrastructure/database/schema/payments';
 import { requests } from '../../infrastructure/database/schema/requests';
 import { getRequest } from '../requests/request-store';
 
@@ -25,10 +23,6 @@ async function setAgeOfAllFiles(ageHours) {
   for await (const { key } of context.mediaStore.listObjects()) {
     await utimes(context.mediaStore.getPath(key), modifiedAt, modifiedAt);
   }
-}
-
-function countCards(seeker) {
-  return context.database.$count(paymentMethods, eq(paymentMethods.seekerId, seeker.id));
 }
 
 describe('replies', () => {
@@ -160,7 +154,7 @@ describe('removed cards', () => {
 
     await runDeletionJobAfter({ days: 1 });
 
-    expect(await countCards(seeker)).toBe(1);
+    expect(await countCards(context, seeker)).toBe(1);
   });
 
   test('deletes a card once its payment is captured', async () => {
@@ -169,7 +163,7 @@ describe('removed cards', () => {
 
     await runDeletionJobAfter({ days: 1 });
 
-    expect(await countCards(seeker)).toBe(0);
+    expect(await countCards(context, seeker)).toBe(0);
   });
 
   test('keeps a card that was not removed', async () => {
@@ -177,6 +171,6 @@ describe('removed cards', () => {
 
     await runDeletionJobAfter({ days: 61 });
 
-    expect(await countCards(seeker)).toBe(1);
+    expect(await countCards(context, seeker)).toBe(1);
   });
 });

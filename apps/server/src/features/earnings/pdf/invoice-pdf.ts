@@ -17,8 +17,8 @@ import {
 import { getDocumentTitle, SERVICE_NAMES } from '../document-labels';
 import { drawSellerBlock, RIGHT_BLOCK_AREA } from './seller-block';
 
-const FACTS_PANEL_HEIGHT = 62;
-const FACT_WIDTH = 148;
+const DETAILS_PANEL_HEIGHT = 62;
+const DETAIL_WIDTH = 148;
 const TOTALS_LEFT = RIGHT_BLOCK_AREA.x;
 
 const ITEM_COLUMNS: TableColumn[] = [
@@ -38,7 +38,7 @@ function drawParties(canvas: PdfCanvas, invoice: InvoiceRow): number {
   return Math.max(drawSellerBlock(canvas, 'From', invoice), drawDetailBlock(canvas, buyerBlock, RIGHT_BLOCK_AREA));
 }
 
-function listFacts(invoice: InvoiceRow): { label: string; value: string }[] {
+function listDetails(invoice: InvoiceRow): { label: string; value: string }[] {
   const issueDate = { label: 'Date of issue', value: formatCalendarDate(invoice.issueDate) };
   if (invoice.originalInvoiceNumber === null) {
     return [issueDate, { label: 'Status', value: 'Paid in full' }, { label: 'Payment method', value: 'Card' }];
@@ -50,12 +50,16 @@ function listFacts(invoice: InvoiceRow): { label: string; value: string }[] {
   ];
 }
 
-function drawFacts(canvas: PdfCanvas, invoice: InvoiceRow, top: number): number {
-  canvas.drawPanel({ x: PAGE.left, y: top, width: PAGE.width, height: FACTS_PANEL_HEIGHT }, 'background');
-  listFacts(invoice).forEach((fact, index) => {
-    drawDetailBlock(canvas, fact, { x: PAGE.left + 18 + index * FACT_WIDTH, y: top + 24, width: FACT_WIDTH + 20 });
+function drawDetailsPanel(canvas: PdfCanvas, invoice: InvoiceRow, top: number): number {
+  canvas.drawPanel({ x: PAGE.left, y: top, width: PAGE.width, height: DETAILS_PANEL_HEIGHT }, 'background');
+  listDetails(invoice).forEach((detail, index) => {
+    drawDetailBlock(canvas, detail, {
+      x: PAGE.left + 18 + index * DETAIL_WIDTH,
+      y: top + 24,
+      width: DETAIL_WIDTH + 20,
+    });
   });
-  return top + FACTS_PANEL_HEIGHT;
+  return top + DETAILS_PANEL_HEIGHT;
 }
 
 function drawLineItem(canvas: PdfCanvas, invoice: InvoiceRow, top: number): number {
@@ -106,8 +110,8 @@ export function renderInvoicePdf(invoice: InvoiceRow): Promise<Buffer> {
   const canvas = new PdfCanvas({ title: `${title} ${invoice.number}`, createdAt: invoice.issuedAt });
   drawPageHeader(canvas, title, invoice.number);
   const partiesBottom = drawParties(canvas, invoice);
-  const factsBottom = drawFacts(canvas, invoice, partiesBottom + 14);
-  const lineItemBottom = drawLineItem(canvas, invoice, factsBottom + 44);
+  const detailsBottom = drawDetailsPanel(canvas, invoice, partiesBottom + 14);
+  const lineItemBottom = drawLineItem(canvas, invoice, detailsBottom + 44);
   const totalsBottom = drawTotals(canvas, invoice, lineItemBottom + 28);
   canvas.drawParagraph(getClosingNote(invoice), TEXT_STYLES.bodySecondary, {
     x: PAGE.left,

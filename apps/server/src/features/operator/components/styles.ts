@@ -33,9 +33,9 @@ td:last-child > .row { justify-content: flex-end; }
 .columns { display: grid; grid-template-columns: minmax(0, 1fr) 320px; gap: 16px; align-items: start; }
 .columns > .stack { gap: 16px; }
 .columns .card { padding: 20px; }
-.facts { display: flex; flex-wrap: wrap; gap: 12px 36px; }
-.facts dd { font-weight: 700; }
-.facts dd::first-letter, .badge::first-letter { text-transform: uppercase; }
+.field-list { display: flex; flex-wrap: wrap; gap: 12px 36px; }
+.field-list dd { font-weight: 700; }
+.field-list dd::first-letter, .badge::first-letter { text-transform: uppercase; }
 blockquote { padding: 14px 16px; border-radius: 16px; background: var(--surfaceRaised); font-size: 16px; line-height: 24px; }
 video { width: 100%; height: 420px; border-radius: 16px; background: #000; }
 .portrait { width: 100%; max-width: 280px; border-radius: 16px; }

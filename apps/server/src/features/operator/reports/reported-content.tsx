@@ -12,11 +12,11 @@ import { getAvatarUrl } from '../../users/public-urls';
 import { formatTimeOfDay, Timestamp } from '../components/timestamps';
 import type { ReportDetail } from './report-queries';
 
-/** Omits each fact whose value is null. */
-function FactList({ facts }: { facts: Record<string, ComponentChildren> }): VNode {
+/** Omits each field whose value is null. */
+function FieldList({ fields }: { fields: Record<string, ComponentChildren> }): VNode {
   return (
-    <dl class="facts">
-      {Object.entries(facts)
+    <dl class="field-list">
+      {Object.entries(fields)
         .filter(([, value]) => value !== null)
         .map(([name, value]) => (
           <div>
@@ -53,8 +53,8 @@ function RequestCard({ request, now }: { request: RequestRow; now: Date }): VNod
       ) : (
         <p class="muted">{body === null ? 'This text has been deleted.' : 'No note.'}</p>
       )}
-      <FactList
-        facts={{
+      <FieldList
+        fields={{
           Sent: <Timestamp instant={request.createdAt} />,
           'Booked for': request.callStart && <Timestamp instant={request.callStart} />,
           Fee: formatAmount(request.fee),
@@ -126,8 +126,8 @@ function CallRecordCard({
         </table>
       )}
       {session && (
-        <FactList
-          facts={{
+        <FieldList
+          fields={{
             Started: session.startedAt && formatTimeOfDay(session.startedAt),
             Ended: session.endedAt && formatTimeOfDay(session.endedAt),
             Video: describeMedia(session),

@@ -7,7 +7,7 @@ import { createCreator, createPendingDm, createSeeker, reloadRequest } from '../
 import { createAnsweredDm } from '../../../../test/reply-factories';
 import { checkReplyFiles } from '../../../../test/stored-data';
 import { createTestContext } from '../../../../test/test-context';
-import { openConsole } from '../../../../test/web-client';
+import { openConsole, openConsolePage } from '../../../../test/web-client';
 import { reports } from '../../../infrastructure/database/schema/moderation';
 import { auditEntries } from '../../../infrastructure/database/schema/operator';
 import { setCreatorProfileColumns } from '../../creators/creator-profiles';
@@ -33,10 +33,6 @@ async function reportProfile(creator) {
   return fileReport(await createSeeker(context), `/v1/creators/${creator.handle}`);
 }
 
-async function openPage(path) {
-  return (await openConsole(context)).openPage(path);
-}
-
 async function applyAction(report, actionName) {
   const page = await (await openConsole(context)).submitForm(`${report.path}/${actionName}`);
   await runQueuedJobs(context);
@@ -55,7 +51,7 @@ describe('the queue', () => {
   test('shows the reason but not the message', async () => {
     await reportRequest(await createPendingDm(context, { body: 'A private question' }), 'Spam or a scam\nDetails');
 
-    const page = await openPage('/operator');
+    const page = await openConsolePage(context, '/operator');
 
     expect(page.text).toContain('Spam or a scam DM');
     expect(page.text).not.toContain('A private question');
@@ -65,9 +61,11 @@ describe('the queue', () => {
     await reportRequest(await createPendingDm(context), 'Older reason');
     context.clock.advanceTime({ minutes: 1 });
     await reportRequest(await createPendingDm(context), 'Newer reason');
-    const [, nextQuery] = (await openPage('/operator?limit=1')).source.match(/rel="next" href="([^"]+)"/);
+    const [, nextQuery] = (await openConsolePage(context, '/operator?limit=1')).source.match(
+      /rel="next" href="([^"]+)"/,
+    );
 
-    const page = await openPage(`/operator${nextQuery.replaceAll('&amp;', '&')}`);
+    const page = await openConsolePage(context, `/operator${nextQuery.replaceAll('&amp;', '&')}`);
 
     expect(page.text.match(/\w+ reason/g)).toEqual(['Newer reason']);
   });
@@ -77,14 +75,14 @@ describe('a report', () => {
   test('shows markup in the message as text', async () => {
     const report = await reportRequest(await createPendingDm(context, { body: '<b>Hello</b> & bye' }));
 
-    const page = await openPage(report.path);
+    const page = await openConsolePage(context, report.path);
 
     expect(page.source).toContain('&lt;b>Hello&lt;/b> &amp; bye');
   });
 
   test('plays the reply', async () => {
     const report = await reportRequest(await createAnsweredDm(context));
-    const [, videoPath] = (await openPage(report.path)).source.match(/<video src="([^"]+)"/);
+    const [, videoPath] = (await openConsolePage(context, report.path)).source.match(/<video src="([^"]+)"/);
 
     const response = await context.app.inject(videoPath.replaceAll('&amp;', '&'));
 
@@ -97,7 +95,7 @@ describe('a report', () => {
     await creator.leaveCall();
     const report = await reportRequest(request);
 
-    const page = await openPage(report.path);
+    const page = await openConsolePage(context, report.path);
 
     expect(page.text).toContain('Creator 00:00:00 00:03:00 Seeker 00:00:00 Still there');
   });
@@ -105,7 +103,7 @@ describe('a report', () => {
   test("shows a reported profile's bio", async () => {
     const report = await reportProfile(await createCreator(context, { bio: 'The real one, honest' }));
 
-    const page = await openPage(report.path);
+    const page = await openConsolePage(context, report.path);
 
     expect(page.text).toContain('The real one, honest');
   });
@@ -114,7 +112,7 @@ describe('a report', () => {
     const report = await reportRequest(await createAnsweredDm(context));
     context.clock.advanceTime({ days: 60 });
 
-    const page = await openPage(report.path);
+    const page = await openConsolePage(context, report.path);
 
     expect(page.text).toContain('This text has been deleted.');
   });
@@ -122,7 +120,7 @@ describe('a report', () => {
   test('logs who viewed it', async () => {
     const report = await reportRequest(await createPendingDm(context));
 
-    await openPage(report.path);
+    await openConsolePage(context, report.path);
 
     expect(await listAuditEntries(report)).toMatchObject([
       { action: 'view-report', operatorEmail: 'operator@example.com' },
@@ -139,8 +137,8 @@ describe('actions', () => {
 
     await applyAction(report, actionName);
 
-    expect((await openPage('/operator')).text).toContain('No open reports');
-    expect((await openPage(`/operator?status=${status}`)).source).toContain(report.path);
+    expect((await openConsolePage(context, '/operator')).text).toContain('No open reports');
+    expect((await openConsolePage(context, `/operator?status=${status}`)).source).toContain(report.path);
   });
 
   test('refund issues a credit note for a captured payment', async () => {
@@ -208,7 +206,9 @@ describe('actions', () => {
 
     await applyAction(await reportProfile(creator), 'suspend');
 
-    expect((await openPage('/operator/suspensions')).text).toContain('@impostor 11 Jan 2027, 00:00 UTC');
+    expect((await openConsolePage(context, '/operator/suspensions')).text).toContain(
+      '@impostor 11 Jan 2027, 00:00 UTC',
+    );
   });
 
   test("restore makes a suspended Creator's profile public again", async () => {
