@@ -114,6 +114,15 @@ describe('recording', () => {
     expect(screen.UNSAFE_getAllByType(StatusBar).map(({ props }) => props.style)).toEqual(['dark']);
   });
 
+  test('asks before a notification tap returns to the Inbox during a recording', async () => {
+    const { notifications } = await openRecorder();
+    await pressButton('Start recording');
+
+    act(() => notifications.emitTap({ path: 'inbox' }));
+
+    expect(await screen.findByText('Discard this recording?')).toBeOnTheScreen();
+  });
+
   test('asks before closing during a recording', async () => {
     await openRecorder();
     await pressButton('Start recording');
