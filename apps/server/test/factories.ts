@@ -18,7 +18,6 @@ export const VALID_ABN = '51824753556';
 export const PAYOUT_DETAILS = { accountName: 'Example Holdings', bsb: '062000', accountNumber: '12345678' };
 export const ALWAYS_AVAILABLE = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, startMinute: 0, endMinute: 1440 }));
 
-export type TestAccount = Awaited<ReturnType<typeof createAccount>>;
 export type TestSeeker = Awaited<ReturnType<typeof createSeeker>>;
 export type TestCreator = Awaited<ReturnType<typeof createCreator>>;
 

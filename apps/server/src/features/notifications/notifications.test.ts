@@ -12,7 +12,6 @@ import {
 import { createAnsweredDm, playReply } from '../../../test/reply-factories';
 import { findTablesContaining } from '../../../test/stored-data';
 import { createTestContext } from '../../../test/test-context';
-import { requests } from '../../infrastructure/database/schema/requests';
 import { enqueueJob } from '../../infrastructure/jobs/queue';
 import { updateUser } from '../users/users';
 import { getAppLink } from './app-link-page';

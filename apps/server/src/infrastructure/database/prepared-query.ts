@@ -34,11 +34,6 @@ export function createPlaceholders<const Name extends string>(names: Name[]): Re
   return Object.fromEntries(names.map((name) => [name, sql.placeholder(name)])) as Record<Name, Placeholder<Name>>;
 }
 
-/** Returns a placeholder for the `SET` clause of a prepared `UPDATE`, which accepts one only inside an expression. */
-export function createSetPlaceholder(name: string): SQL {
-  return sql`${sql.placeholder(name)}`;
-}
-
 /** Writes `value` into the SQL text. A prepared statement can use a partial index only with such a condition. */
 export function equalsLiteral<TableColumn extends Column>(column: TableColumn, value: TableColumn['_']['data']): SQL {
   return sql`${column} = ${value}`.inlineParams();
