@@ -7,6 +7,7 @@ import { requests } from '../../infrastructure/database/schema/requests';
 import { users } from '../../infrastructure/database/schema/users';
 import { enqueueJob } from '../../infrastructure/jobs/queue';
 import { deleteIdentity } from '../auth/identities';
+import { closeEndedCalls } from '../calls/call-lifecycle';
 import { applyDisplayNameChange } from '../creators/creator-profiles';
 import { cancelOpenRequests, isCancellableCall } from '../requests/end-open-requests';
 import { lockUser, updateUser } from '../users/users';
@@ -20,6 +21,7 @@ async function closeUserAccount(transaction: Transaction, userId: string, now: D
     role === 'creator'
       ? eq(requests.creatorId, userId)
       : and(eq(requests.seekerId, userId), or(eq(requests.type, 'dm'), isCancellableCall(now)));
+  await closeEndedCalls(transaction, isEndedByDeletion, now);
   await cancelOpenRequests(transaction, isEndedByDeletion, now);
 
   await updateUser(transaction, userId, { displayName: DELETED_DISPLAY_NAME, deletedAt: now });

@@ -1,9 +1,10 @@
 import { getRoomCloseTime } from '@reach/contracts/calls';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, lte, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Executor, Transaction } from '../../infrastructure/database/database';
 import { callSessions, type CallSessionRow } from '../../infrastructure/database/schema/calls';
 import { isScheduledCall, requests, type RequestRow } from '../../infrastructure/database/schema/requests';
+import { lockOpenRequests } from '../requests/end-open-requests';
 import { changeMatchingRequests } from '../requests/request-batches';
 import { publishRequestEvent } from '../requests/request-events';
 import { transitionRequest } from '../requests/request-store';
@@ -88,4 +89,11 @@ export async function finalizeCalls(context: ServerContext): Promise<number> {
     if (!openCall) closedCallCount += 1;
   });
   return closedCallCount;
+}
+
+/** Stores the outcome of each matching call that is already over, so that ending open requests does not refund it. */
+export async function closeEndedCalls(transaction: Transaction, condition: SQL | undefined, now: Date): Promise<void> {
+  for (const request of await lockOpenRequests(transaction, and(condition, lte(requests.callStart, now)), now)) {
+    await advanceCall(transaction, request, now);
+  }
 }

@@ -273,6 +273,16 @@ describe('blocked users', () => {
 });
 
 describe('suspension', () => {
+  test('keeps the outcome of a call that ended before the job finalized it', async () => {
+    const request = await createCallAtMinute(context, 0);
+    await (await joinCall(context, request, 'creator')).leaveCall();
+    setCallMinute(context, request, 15);
+
+    await suspendAccount(context, request.seeker);
+
+    expect((await fetchResult(context, request.creator, `GET /v1/requests/${request.id}`)).status).toBe('completed');
+  });
+
   test.each(['seeker', 'creator'])('of the %s refunds a call that starts in an hour', async (role) => {
     const request = await createCallAtMinute(context, -60);
 

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/database/database';
 import { sessions } from '../../infrastructure/database/schema/auth';
 import { revokeSessions } from '../auth/sessions';
+import { closeEndedCalls } from '../calls/call-lifecycle';
 import { cancelOpenRequests } from '../requests/end-open-requests';
 import { PARTY_COLUMNS } from '../requests/request-view';
 import { lockUser, updateUser } from '../users/users';
@@ -14,7 +15,9 @@ export async function suspendUser(transaction: Transaction, userId: string, now:
   if (suspendedAt) throw new ApiError('conflict', 'This account is already suspended');
 
   await updateUser(transaction, userId, { suspendedAt: now });
-  await cancelOpenRequests(transaction, eq(PARTY_COLUMNS[role], userId), now);
+  const isOwnRequest = eq(PARTY_COLUMNS[role], userId);
+  await closeEndedCalls(transaction, isOwnRequest, now);
+  await cancelOpenRequests(transaction, isOwnRequest, now);
   await revokeSessions(transaction, eq(sessions.subject, authSubject));
 }
 
