@@ -15,7 +15,7 @@ export const BAD_VALUES: unknown[] = [
 ];
 
 /** Well-formed cursors whose sort keys are out of range for their columns. */
-export const BAD_CURSORS = [
+const BAD_CURSORS = [
   ...[
     ['0000-01-01T00:00:00.000Z', UUID],
     ['9999-12-31T23:59:59.999Z', UUID],
