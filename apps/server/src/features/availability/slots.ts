@@ -1,14 +1,20 @@
-import { tzOffset } from '@date-fns/tz';
 import { MINUTES_PER_DAY, SLOT_MINUTES, type Availability } from '@reach/contracts/availability';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@reach/contracts/durations';
 import { ApiError } from '@reach/contracts/errors';
 import { SLOT_CONFLICT_MESSAGE } from '@reach/contracts/requests';
+import { createOffsetLookup } from './zone-offsets';
 
 // Every time zone's offset is a multiple of 15 minutes, so slots lie on one grid of UTC instants.
 const SLOT_MS = SLOT_MINUTES * MINUTE_MS;
 const MIN_BOOKING_NOTICE_MS = 24 * HOUR_MS;
 const MAX_BOOKING_NOTICE_MS = 30 * DAY_MS;
 const EPOCH_WEEKDAY = 4;
+const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
+
+/** From `T00:00:00.000Z` to `T23:45:00.000Z`. */
+const SLOT_TIME_TEXTS = Array.from({ length: DAY_MS / SLOT_MS }, (_, index) =>
+  new Date(index * SLOT_MS).toISOString().slice(ISO_DATE_LENGTH),
+);
 
 export interface Schedule extends Availability {
   timeZone: string;
@@ -16,19 +22,16 @@ export interface Schedule extends Availability {
   takenSlotsMs: number[];
 }
 
-/** Returns a function that gives the zone's offset in minutes. `tzOffset` is slow, so a day's constant offset is reused. */
-function createOffsetLookup(timeZone: string): (instantMs: number) => number {
-  let cachedDayStartMs: number | undefined;
-  let constantOffset: number | undefined;
-  return (instantMs) => {
-    const dayStartMs = instantMs - (instantMs % DAY_MS);
-    if (dayStartMs !== cachedDayStartMs) {
-      const startOffset = tzOffset(timeZone, new Date(dayStartMs));
-      const endOffset = tzOffset(timeZone, new Date(dayStartMs + DAY_MS));
-      cachedDayStartMs = dayStartMs;
-      constantOffset = startOffset === endOffset ? startOffset : undefined;
+/** Returns `toISOString` for slots in ascending order. It formats each date once, as a listing has up to 2,785 slots. */
+function createSlotFormatter(): (slotMs: number) => string {
+  let dayStartMs = -Infinity;
+  let dateText = '';
+  return (slotMs) => {
+    if (slotMs >= dayStartMs + DAY_MS) {
+      dayStartMs = Math.floor(slotMs / DAY_MS) * DAY_MS;
+      dateText = new Date(dayStartMs).toISOString().slice(0, ISO_DATE_LENGTH);
     }
-    return constantOffset ?? tzOffset(timeZone, new Date(instantMs));
+    return dateText + SLOT_TIME_TEXTS[(slotMs - dayStartMs) / SLOT_MS];
   };
 }
 
@@ -54,13 +57,14 @@ function createAvailabilityPredicate(schedule: Schedule): (instantMs: number) =>
 export function listOpenSlots(schedule: Schedule, now: Date, maxCount = Infinity): string[] {
   if (schedule.ranges.length === 0) return [];
   const isAvailable = createAvailabilityPredicate(schedule);
+  const formatSlot = createSlotFormatter();
   const takenSlotsMs = new Set(schedule.takenSlotsMs);
   const firstSlotMs = Math.ceil((now.getTime() + MIN_BOOKING_NOTICE_MS) / SLOT_MS) * SLOT_MS;
   const lastSlotMs = now.getTime() + MAX_BOOKING_NOTICE_MS;
 
   const slots: string[] = [];
   for (let slotMs = firstSlotMs; slotMs <= lastSlotMs && slots.length < maxCount; slotMs += SLOT_MS) {
-    if (isAvailable(slotMs) && !takenSlotsMs.has(slotMs)) slots.push(new Date(slotMs).toISOString());
+    if (isAvailable(slotMs) && !takenSlotsMs.has(slotMs)) slots.push(formatSlot(slotMs));
   }
   return slots;
 }
