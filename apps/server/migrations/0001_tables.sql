@@ -67,6 +67,7 @@ CREATE TABLE "creator_profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"handle" text NOT NULL,
 	"search_name" text NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (' ' || handle || ' ' || search_name) STORED NOT NULL,
 	"category" text NOT NULL,
 	"bio" text NOT NULL,
 	"avatar_key" text,
@@ -365,9 +366,9 @@ CREATE INDEX "sessions_subject_index" ON "sessions" USING btree ("subject");--> 
 CREATE INDEX "sign_in_codes_email_hash_created_at_index" ON "sign_in_codes" USING btree ("email_hash","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_ip_address_hash_created_at_index" ON "sign_in_codes" USING btree ("ip_address_hash","created_at");--> statement-breakpoint
 CREATE INDEX "call_presences_request_id_index" ON "call_presences" USING btree ("request_id");--> statement-breakpoint
-CREATE INDEX "creator_profiles_popularity_user_id_index" ON "creator_profiles" USING btree ("popularity","user_id");--> statement-breakpoint
-CREATE INDEX "creator_profiles_category_popularity_user_id_index" ON "creator_profiles" USING btree ("category","popularity","user_id");--> statement-breakpoint
-CREATE INDEX "creator_profiles_search_index" ON "creator_profiles" USING gin ("handle" gin_trgm_ops,"search_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "creator_profiles_popularity_index" ON "creator_profiles" USING btree ("popularity","user_id","search_text");--> statement-breakpoint
+CREATE INDEX "creator_profiles_category_index" ON "creator_profiles" USING btree ("category","popularity","user_id","search_text");--> statement-breakpoint
+CREATE INDEX "creator_profiles_search_index" ON "creator_profiles" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "creator_profiles_avatar_key_index" ON "creator_profiles" USING btree ("avatar_key");--> statement-breakpoint
 CREATE INDEX "creator_profiles_verification_requested_at_index" ON "creator_profiles" USING btree ("verification_requested_at") WHERE verification_requested_at is not null;--> statement-breakpoint
 CREATE INDEX "creator_balances_payable_index" ON "creator_balances" USING btree ("creator_id") WHERE payable_amount > 0;--> statement-breakpoint
@@ -394,9 +395,10 @@ CREATE INDEX "replies_delete_at_index" ON "replies" USING btree ("delete_at") WH
 CREATE INDEX "requests_seeker_id_created_at_id_index" ON "requests" USING btree ("seeker_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_creator_id_created_at_id_index" ON "requests" USING btree ("creator_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_creator_calls_index" ON "requests" USING btree ("creator_id","created_at","id") WHERE type = 'call';--> statement-breakpoint
+CREATE INDEX "requests_creator_refunds_index" ON "requests" USING btree ("creator_id","created_at","id") WHERE status = 'refunded';--> statement-breakpoint
+CREATE INDEX "requests_creator_unfinished_index" ON "requests" USING btree ("creator_id","created_at","id") WHERE status in ('pending', 'scheduled', 'declined', 'expired', 'cancelled');--> statement-breakpoint
 CREATE INDEX "requests_inbox_index" ON "requests" USING btree ("creator_id","expires_at","id") WHERE status = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "requests_booked_slot_index" ON "requests" USING btree ("creator_id","call_start") WHERE status = 'scheduled';--> statement-breakpoint
-CREATE INDEX "requests_pending_index" ON "requests" USING btree ("id","expires_at") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "requests_expiry_index" ON "requests" USING btree ("expires_at","creator_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "requests_payment_failed_index" ON "requests" USING btree ("created_at","id") WHERE refund_reason = 'payment_failed';--> statement-breakpoint
 CREATE INDEX "requests_scheduled_index" ON "requests" USING btree ("call_start") WHERE status = 'scheduled';--> statement-breakpoint

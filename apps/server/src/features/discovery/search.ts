@@ -1,55 +1,63 @@
 import type { CreatorSummary } from '@reach/contracts/creators';
 import type { CreatorSearch } from '@reach/contracts/discovery';
 import type { Page } from '@reach/contracts/pagination';
-import { and, desc, eq, like, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../infrastructure/database/database';
-import { creatorProfiles } from '../../infrastructure/database/schema/creators';
-import { users } from '../../infrastructure/database/schema/users';
 import { createPage, decodeCursor } from '../../infrastructure/http/pagination';
-import { creatorSummaryColumns, toCreatorSummary } from '../creators/creator-summary';
+import { toCreatorSummary, type CreatorSummaryRow } from '../creators/creator-summary';
 import { normalizeSearchText } from '../creators/search-text';
-import { isActiveUser } from '../users/users';
+import { getExactHandleQuery, getPageQuery } from './search-queries';
 
 const SHORT_WORD_PATTERN = /^[a-z\d]{1,2}$/;
+const POPULARITY_WINDOW_SIZE = 3_000;
+/** Above any popularity. */
+const EXACT_HANDLE_RANK = 2 ** 31 - 1;
 
 const cursorSchema = z.tuple([z.int32(), z.uuid()]);
 
+type RankedRow = CreatorSummaryRow & { rank: number };
+
 /** One or two Latin letters or digits match the start of the handle or of a word. Other text matches anywhere. */
-function createMatchCondition(query: string): SQL | undefined {
-  const { handle, searchName } = creatorProfiles;
-  const literal = query.replace(/[\\%_]/g, '\\$&');
-  return SHORT_WORD_PATTERN.test(query)
-    ? or(like(handle, `${literal}%`), like(searchName, `${literal}%`), like(searchName, `% ${literal}%`))
-    : or(like(handle, `%${literal}%`), like(searchName, `%${literal}%`));
+function createLikePattern(query: string): string {
+  return SHORT_WORD_PATTERN.test(query) ? `% ${query}%` : `%${query.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/** The statement is not prepared, because the best plan depends on how common the search text is. */
+async function findRankedRows(executor: Executor, search: CreatorSearch): Promise<RankedRow[]> {
+  const query = normalizeSearchText(search.query ?? '');
+  const [cursorRank, cursorId] = decodeCursor(search.cursor, cursorSchema) ?? [];
+  const filters = { hasCategory: search.category !== undefined, hasCursor: cursorId !== undefined };
+  const values = {
+    query,
+    pattern: createLikePattern(query),
+    category: search.category,
+    cursorRank,
+    cursorId,
+    windowSize: POPULARITY_WINDOW_SIZE,
+    limit: search.limit + 1,
+  };
+  if (!query) return getPageQuery(executor, { ...filters, source: 'all' }).execute(values);
+
+  // A common text fills a page from the most popular Creators. Any other has few enough matches to sort them all.
+  const [exactRows, windowRows] = await Promise.all([
+    filters.hasCursor ? [] : getExactHandleQuery(executor, filters).execute(values),
+    getPageQuery(executor, { ...filters, source: 'window' }).execute(values),
+  ]);
+  const isPageFull = windowRows.length === values.limit;
+  const rows = isPageFull
+    ? windowRows
+    : await getPageQuery(executor, { ...filters, source: 'trigrams' }).execute(values);
+  return [...exactRows.map((row) => ({ ...row, rank: EXACT_HANDLE_RANK })), ...rows];
+}
+
+/** Lists the Creator whose handle equals the query, and then the other matches by popularity. */
 export async function searchCreators(
   executor: Executor,
   search: CreatorSearch,
   baseUrl: string,
 ): Promise<Page<CreatorSummary>> {
-  const { popularity, userId } = creatorProfiles;
-  const cursor = decodeCursor(search.cursor, cursorSchema);
-  const rows = await executor
-    .select({ ...creatorSummaryColumns, popularity })
-    .from(creatorProfiles)
-    .innerJoin(users, eq(users.id, userId))
-    .where(
-      and(
-        isActiveUser,
-        search.query ? createMatchCondition(normalizeSearchText(search.query)) : undefined,
-        search.category && eq(creatorProfiles.category, search.category),
-        cursor && sql`(${popularity}, ${userId}) < ${cursor}`,
-      ),
-    )
-    .orderBy(desc(popularity), desc(userId))
-    .limit(search.limit + 1);
-
-  return createPage(rows, {
+  return createPage(await findRankedRows(executor, search), {
     limit: search.limit,
-    getSortKey: (row) => [row.popularity, row.creatorId],
+    getSortKey: (row) => [row.rank, row.creatorId],
     toItem: (row) => toCreatorSummary(row, baseUrl),
   });
 }

@@ -17,6 +17,8 @@ const PHASE_CONDITIONS = { active: isActive, past: not(isActive) };
 function createStatusCondition(status: RequestStatus): SQL | undefined {
   if (status === 'pending') return isActiveDm(nowPlaceholder);
   if (status === 'expired') return or(equalsLiteral(requests.status, status), isOverdueDm(nowPlaceholder));
+  // The redundant type lets the query use the index of calls.
+  if (status === 'completed') return and(equalsLiteral(requests.status, status), equalsLiteral(requests.type, 'call'));
   return equalsLiteral(requests.status, status);
 }
 

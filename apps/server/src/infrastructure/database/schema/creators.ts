@@ -13,6 +13,10 @@ export const creatorProfiles = pgTable(
     handle: text('handle').notNull().unique(),
     /** The normalized display name, copied here so that one table's indexes serve a search. */
     searchName: text('search_name').notNull(),
+    /** A space precedes the handle and each word of the name, so one pattern matches the start of any of them. */
+    searchText: text('search_text')
+      .notNull()
+      .generatedAlwaysAs(sql`' ' || handle || ' ' || search_name`),
     category: text('category').$type<Category>().notNull(),
     bio: text('bio').notNull(),
     avatarKey: text('avatar_key'),
@@ -37,13 +41,10 @@ export const creatorProfiles = pgTable(
     popularity: integer('popularity').notNull().default(0),
   },
   (table) => [
-    index().on(table.popularity, table.userId),
-    index().on(table.category, table.popularity, table.userId),
-    index('creator_profiles_search_index').using(
-      'gin',
-      table.handle.op('gin_trgm_ops'),
-      table.searchName.op('gin_trgm_ops'),
-    ),
+    // These two include `searchText`, so that a search filters them without reading the table.
+    index('creator_profiles_popularity_index').on(table.popularity, table.userId, table.searchText),
+    index('creator_profiles_category_index').on(table.category, table.popularity, table.userId, table.searchText),
+    index('creator_profiles_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
     index().on(table.avatarKey),
     index()
       .on(table.verificationRequestedAt)

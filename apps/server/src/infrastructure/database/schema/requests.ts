@@ -51,15 +51,18 @@ export const requests = pgTable(
     index('requests_creator_calls_index')
       .on(table.creatorId, table.createdAt, table.id)
       .where(sql`type = 'call'`),
+    index('requests_creator_refunds_index')
+      .on(table.creatorId, table.createdAt, table.id)
+      .where(sql`status = 'refunded'`),
+    index('requests_creator_unfinished_index')
+      .on(table.creatorId, table.createdAt, table.id)
+      .where(sql`status in ('pending', 'scheduled', 'declined', 'expired', 'cancelled')`),
     index('requests_inbox_index')
       .on(table.creatorId, table.expiresAt, table.id)
       .where(sql`status = 'pending'`),
     uniqueIndex('requests_booked_slot_index')
       .on(table.creatorId, table.callStart)
       .where(sql`status = 'scheduled'`),
-    index('requests_pending_index')
-      .on(table.id, table.expiresAt)
-      .where(sql`status = 'pending'`),
     index('requests_expiry_index')
       .on(table.expiresAt, table.creatorId)
       .where(sql`status = 'pending'`),

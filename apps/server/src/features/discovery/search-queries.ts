@@ -1,0 +1,67 @@
+import { and, desc, eq, like, ne, sql, type SQL } from 'drizzle-orm';
+import { definePreparedQuery } from '../../infrastructure/database/prepared-query';
+import { creatorProfiles } from '../../infrastructure/database/schema/creators';
+import { users } from '../../infrastructure/database/schema/users';
+import { creatorSummaryColumns } from '../creators/creator-summary';
+import { isActiveUser } from '../users/users';
+
+interface Filters {
+  hasCategory: boolean;
+  hasCursor: boolean;
+}
+
+/**
+ * Where a page's candidates come from: every Creator, the next `windowSize` Creators in order of popularity, or
+ * the trigram index. The last two are filtered by `pattern`.
+ */
+type CandidateSource = 'all' | 'window' | 'trigrams';
+
+const { userId, popularity, searchText, category, handle } = creatorProfiles;
+const pattern = sql.placeholder('pattern');
+
+function createFilterCondition({ hasCategory, hasCursor }: Filters): SQL | undefined {
+  const cursor = sql`(${sql.placeholder('cursorRank')}, ${sql.placeholder('cursorId')})`;
+  return and(
+    hasCategory ? eq(category, sql.placeholder('category')) : undefined,
+    hasCursor ? sql`(${popularity}, ${userId}) < ${cursor}` : undefined,
+  );
+}
+
+/** Selects the most popular active Creators, other than the one whose handle is `query`. */
+export const getPageQuery = definePreparedQuery((executor, variant: Filters & { source: CandidateSource }) => {
+  const usesTrigrams = variant.source === 'trigrams';
+  // Sorting by an expression rules out the popularity index, in which a rare text costs a scan of every Creator.
+  const rank = usesTrigrams ? sql<number>`${popularity} + 0` : sql<number>`${popularity}`;
+  const candidateQuery = executor
+    .select({ id: userId, rank: rank.as('rank'), searchText })
+    .from(creatorProfiles)
+    .where(and(createFilterCondition(variant), usesTrigrams ? like(searchText, pattern) : undefined))
+    .orderBy(desc(rank), desc(userId));
+  const usesWindow = variant.source === 'window';
+  const candidates = (usesWindow ? candidateQuery.limit(sql.placeholder('windowSize')) : candidateQuery).as(
+    'candidates',
+  );
+
+  return executor
+    .select({ ...creatorSummaryColumns, rank: candidates.rank })
+    .from(candidates)
+    .innerJoin(creatorProfiles, eq(userId, candidates.id))
+    .innerJoin(users, eq(users.id, candidates.id))
+    .where(
+      and(
+        isActiveUser,
+        ne(handle, sql.placeholder('query')),
+        usesWindow ? like(candidates.searchText, pattern) : undefined,
+      ),
+    )
+    .orderBy(desc(candidates.rank), desc(candidates.id))
+    .limit(sql.placeholder('limit'));
+});
+
+export const getExactHandleQuery = definePreparedQuery((executor, filters: Filters) =>
+  executor
+    .select(creatorSummaryColumns)
+    .from(creatorProfiles)
+    .innerJoin(users, eq(users.id, userId))
+    .where(and(isActiveUser, eq(handle, sql.placeholder('query')), createFilterCondition(filters))),
+);
