@@ -1,26 +1,37 @@
-import { eq } from 'drizzle-orm';
+import { and, inArray, isNull } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../infrastructure/database/database';
 import { replies } from '../../infrastructure/database/schema/replies';
-import { publishRequestEvent } from '../requests/request-events';
-import { lockRequest } from '../requests/request-store';
+import { requests } from '../../infrastructure/database/schema/requests';
+import { publishRequestEvents } from '../requests/request-events';
+import { lockRequests } from '../requests/request-store';
 
 /**
- * Marks the request's reply as removed, tells both parties, and deletes the video and the poster.
+ * Marks each request's reply as removed, tells both parties, and deletes the video and the poster.
  * It opens its own transaction. Repeating it, or calling it for a request without a reply, changes nothing.
  */
-export async function removeReply(context: ServerContext, requestId: string): Promise<void> {
-  const reply = await runTransaction(context.database, async (transaction) => {
-    const request = await lockRequest(transaction, requestId);
-    const [row] = await transaction.select().from(replies).where(eq(replies.requestId, requestId));
-    if (row && !row.removedAt) {
-      await transaction.update(replies).set({ removedAt: context.clock.getNow() }).where(eq(replies.id, row.id));
-      await publishRequestEvent(transaction, 'request.updated', request);
-    }
-    return row;
+export async function removeReplies(context: ServerContext, requestIds: string[]): Promise<void> {
+  const isOfRequests = inArray(replies.requestId, requestIds);
+  const replyFiles = await runTransaction(context.database, async (transaction) => {
+    const lockedRequests = await lockRequests(transaction, inArray(requests.id, requestIds));
+    const removedReplies = await transaction
+      .update(replies)
+      .set({ removedAt: context.clock.getNow() })
+      .where(and(isOfRequests, isNull(replies.removedAt)))
+      .returning({ requestId: replies.requestId });
+    const changedIds = new Set(removedReplies.map((reply) => reply.requestId));
+    const changedRequests = lockedRequests.filter((request) => changedIds.has(request.id));
+    await publishRequestEvents(transaction, 'request.updated', changedRequests);
+    return transaction
+      .select({ videoKey: replies.videoKey, posterKey: replies.posterKey })
+      .from(replies)
+      .where(isOfRequests);
   });
-  if (!reply) return;
 
-  await context.mediaStore.deleteObject(reply.videoKey);
-  if (reply.posterKey) await context.mediaStore.deleteObject(reply.posterKey);
+  const keys = replyFiles.flatMap(({ videoKey, posterKey }) => (posterKey ? [videoKey, posterKey] : [videoKey]));
+  for (const key of keys) await context.mediaStore.deleteObject(key);
+}
+
+export async function removeReply(context: ServerContext, requestId: string): Promise<void> {
+  await removeReplies(context, [requestId]);
 }

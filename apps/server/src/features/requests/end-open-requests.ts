@@ -3,7 +3,7 @@ import { CALL_CANCELLATION_NOTICE_MS } from '@reach/contracts/limits';
 import { and, gte, or, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../infrastructure/database/database';
 import { isActiveDm, isScheduledCall, requests, type RequestRow } from '../../infrastructure/database/schema/requests';
-import { transitionRequest } from './request-store';
+import { lockRequests, transitionRequests } from './request-store';
 
 /** Matches a call whose cancellation deadline has not passed at `now`. */
 export function isCancellableCall(now: Date): SQL {
@@ -19,12 +19,7 @@ export async function lockOpenRequests(
   condition: SQL | undefined,
   now: Date,
 ): Promise<RequestRow[]> {
-  return transaction
-    .select()
-    .from(requests)
-    .where(and(condition, or(isActiveDm(now), isScheduledCall)))
-    .orderBy(requests.creatorId, requests.id)
-    .for('no key update');
+  return lockRequests(transaction, and(condition, or(isActiveDm(now), isScheduledCall)));
 }
 
 /** Cancels, and so refunds, the open requests that match `condition`. */
@@ -33,7 +28,6 @@ export async function cancelOpenRequests(
   condition: SQL | undefined,
   now: Date,
 ): Promise<void> {
-  for (const request of await lockOpenRequests(transaction, condition, now)) {
-    await transitionRequest(transaction, request, { status: 'cancelled', refundReason: 'cancelled' }, now);
-  }
+  const openRequests = await lockOpenRequests(transaction, condition, now);
+  await transitionRequests(transaction, openRequests, { status: 'cancelled', refundReason: 'cancelled' }, now);
 }

@@ -5,12 +5,22 @@ import type { Parties } from '../users/users';
 
 export const requestEventTopic = new Topic<RequestEvent & Parties>('request-event');
 
-/** Sends an event to both parties' sockets; inside a transaction, at commit. */
+type EventSubject = Parties & { id: string };
+
+/** Sends an event for each request to both of its parties' sockets; inside a transaction, at commit. */
+export async function publishRequestEvents(
+  executor: Executor,
+  type: RequestEvent['type'],
+  requests: EventSubject[],
+): Promise<void> {
+  const events = requests.map(({ id: requestId, seekerId, creatorId }) => ({ type, requestId, seekerId, creatorId }));
+  await requestEventTopic.publishMessages(executor, events);
+}
+
 export async function publishRequestEvent(
   executor: Executor,
   type: RequestEvent['type'],
-  request: Parties & { id: string },
+  request: EventSubject,
 ): Promise<void> {
-  const { id: requestId, seekerId, creatorId } = request;
-  await requestEventTopic.publishMessage(executor, { type, requestId, seekerId, creatorId });
+  await publishRequestEvents(executor, type, [request]);
 }

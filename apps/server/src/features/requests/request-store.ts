@@ -1,11 +1,11 @@
 import { ApiError } from '@reach/contracts/errors';
 import type { RefundReason, RequestStatus } from '@reach/contracts/requests';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../infrastructure/database/database';
 import { createPlaceholders, definePreparedQuery } from '../../infrastructure/database/prepared-query';
 import { requests, type RequestRow } from '../../infrastructure/database/schema/requests';
-import { enqueueJob } from '../../infrastructure/jobs/queue';
-import { publishRequestEvent } from './request-events';
+import { enqueueJob, enqueueJobs } from '../../infrastructure/jobs/queue';
+import { publishRequestEvent, publishRequestEvents } from './request-events';
 import { isValidTransition } from './request-rules';
 
 export const REQUEST_NOT_FOUND_MESSAGE = "We couldn't find this request";
@@ -35,6 +35,16 @@ export async function lockRequest(transaction: Transaction, requestId: string, p
   return getAccessibleRequest(await getRequestQuery(transaction, { isLocking: true }).execute({ requestId }), partyId);
 }
 
+/** Locks and returns the requests that match `condition`. The fixed order prevents a deadlock between two callers. */
+export async function lockRequests(transaction: Transaction, condition: SQL | undefined): Promise<RequestRow[]> {
+  return transaction
+    .select()
+    .from(requests)
+    .where(condition)
+    .orderBy(requests.creatorId, requests.id)
+    .for('no key update');
+}
+
 const getInsertRequestQuery = definePreparedQuery((executor) =>
   executor.insert(requests).values(createPlaceholders(Object.keys(getTableColumns(requests)) as (keyof RequestRow)[])),
 );
@@ -60,39 +70,62 @@ type Transition =
   | { status: Extract<RequestStatus, 'declined' | 'expired' | 'cancelled'>; refundReason: RefundReason }
   | ({ status: 'refunded' } & Pick<RequestRow, 'paymentStatus' | 'refundRef'>);
 
-/**
- * The only way to change a request's status. `request` must be locked by `transaction`, which also gets the
- * history entry, the event, and the job that settles the payment.
- */
-export async function transitionRequest(
-  transaction: Transaction,
+function createHistoryEntry(
   request: RequestRow,
+  status: RequestStatus,
+  now: Date,
+): RequestRow['statusHistory'][number] {
+  if (!isValidTransition(request.status, status)) {
+    throw new Error(`Invalid status transition: requestId=${request.id}, from=${request.status}, to=${status}`);
+  }
+  const changedAt = (status === 'expired' && request.expiresAt) || now;
+  return { status, changedAt: changedAt.toISOString() };
+}
+
+/**
+ * The only way to change a request's status. `lockedRequests` must be locked by `transaction`, which also gets
+ * each one's history entry, event, and the job that settles its payment.
+ */
+export async function transitionRequests(
+  transaction: Transaction,
+  lockedRequests: RequestRow[],
   transition: Transition,
   now: Date,
 ): Promise<void> {
   const { status } = transition;
-  if (!isValidTransition(request.status, status)) {
-    throw new Error(`Invalid status transition: requestId=${request.id}, from=${request.status}, to=${status}`);
-  }
-
-  const changedAt = (status === 'expired' && request.expiresAt) || now;
+  const requestIds = lockedRequests.map((request) => request.id);
+  const entriesById = Object.fromEntries(
+    lockedRequests.map((request) => [request.id, createHistoryEntry(request, status, now)]),
+  );
   await transaction
     .update(requests)
     .set({
       ...transition,
-      statusHistory: [...request.statusHistory, { status, changedAt: changedAt.toISOString() }],
+      statusHistory: sql`${requests.statusHistory} || (${JSON.stringify(entriesById)}::jsonb -> ${requests.id}::text)`,
       unsettledSince: status === 'refunded' ? null : now,
       cardDeclinedAt: null,
     })
-    .where(eq(requests.id, request.id));
+    .where(inArray(requests.id, requestIds));
 
-  await publishRequestEvent(transaction, 'request.updated', request);
-  if (status === 'answered') await publishRequestEvent(transaction, 'reply.ready', request);
+  await publishRequestEvents(transaction, 'request.updated', lockedRequests);
+  if (status === 'answered') await publishRequestEvents(transaction, 'reply.ready', lockedRequests);
   if (status === 'answered' || status === 'refunded') {
-    await enqueueJob(transaction, 'notify-request-change', { requestId: request.id, change: status });
+    const notifications = requestIds.map((requestId) => ({ requestId, change: status }));
+    await enqueueJobs(transaction, 'notify-request-change', notifications);
   }
   if (status !== 'refunded') {
-    await enqueueJob(transaction, 'settle-payment', { requestId: request.id });
-    await enqueueJob(transaction, 'refresh-creator-statistics', { creatorId: request.creatorId });
+    const settlements = requestIds.map((requestId) => ({ requestId }));
+    const refreshes = lockedRequests.map(({ creatorId }) => ({ creatorId }));
+    await enqueueJobs(transaction, 'settle-payment', settlements);
+    await enqueueJobs(transaction, 'refresh-creator-statistics', refreshes);
   }
+}
+
+export async function transitionRequest(
+  transaction: Transaction,
+  lockedRequest: RequestRow,
+  transition: Transition,
+  now: Date,
+): Promise<void> {
+  await transitionRequests(transaction, [lockedRequest], transition, now);
 }

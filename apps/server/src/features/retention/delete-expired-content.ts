@@ -11,7 +11,7 @@ import { requests } from '../../infrastructure/database/schema/requests';
 import { enqueueJob } from '../../infrastructure/jobs/queue';
 import { deleteReportReasons } from '../moderation/reports';
 import { deleteRemovedCards } from '../payments/delete-cards';
-import { removeReply } from '../replies/remove-reply';
+import { removeReplies } from '../replies/remove-reply';
 import { deleteRequestBodies } from '../requests/erase-request-data';
 import { deleteOrphanFiles } from './orphan-files';
 
@@ -26,7 +26,8 @@ async function removeExpiredReplies(context: ServerContext, now: Date): Promise<
       .where(and(isNull(replies.removedAt), lte(replies.deleteAt, now)))
       .orderBy(replies.deleteAt)
       .limit(BATCH_SIZE);
-    for (const { requestId } of batch) await removeReply(context, requestId);
+    const requestIds = batch.map((reply) => reply.requestId);
+    await removeReplies(context, requestIds);
     replyCount += batch.length;
   } while (batch.length === BATCH_SIZE);
   return replyCount;

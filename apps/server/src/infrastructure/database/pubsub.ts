@@ -13,7 +13,9 @@ const KEEP_ALIVE_DELAY_MS = 10_000;
 const RECONNECT_EVENT = Symbol('reconnect');
 
 const getNotifyQuery = definePreparedQuery((executor) =>
-  executor.select({ result: sql`1` }).from(sql`pg_notify(${CHANNEL}, ${sql.placeholder('envelope')})`),
+  executor
+    .select({ result: sql`pg_notify(${CHANNEL}, envelope)` })
+    .from(sql`json_array_elements_text(${sql.placeholder('envelopes')}) as envelope`),
 );
 
 /** Messages between server processes. A message is limited to about 7,900 bytes of JSON. */
@@ -22,7 +24,12 @@ export class Topic<Message> {
 
   /** Inside a transaction, the message is delivered at commit. */
   async publishMessage(executor: Executor, message: Message): Promise<void> {
-    await getNotifyQuery(executor).execute({ envelope: JSON.stringify({ topic: this.name, message }) });
+    await this.publishMessages(executor, [message]);
+  }
+
+  async publishMessages(executor: Executor, messages: Message[]): Promise<void> {
+    const envelopes = messages.map((message) => ({ topic: this.name, message }));
+    await getNotifyQuery(executor).execute({ envelopes: JSON.stringify(envelopes) });
   }
 }
 

@@ -1,15 +1,24 @@
-import { sql } from 'drizzle-orm';
+import { count, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { definePreparedQuery } from '../database/prepared-query';
 import type { JobPayloads, ScheduledJobName } from './job-names';
 
-const getAddJobQuery = definePreparedQuery((executor) =>
-  executor.select({ result: sql`1` }).from(
-    sql`graphile_worker.add_job(
-      ${sql.placeholder('name')}, ${sql.placeholder('payload')}::json, job_key => ${sql.placeholder('jobKey')}
-    )`,
+const getAddJobsQuery = definePreparedQuery((executor) =>
+  executor.select({ jobCount: count() }).from(
+    sql`graphile_worker.add_jobs(array(
+      select json_populate_recordset(null::graphile_worker.job_spec, ${sql.placeholder('jobs')})
+    ))`,
   ),
 );
+
+/** Adds jobs in order of their keys, so that two transactions which add the same jobs cannot deadlock. */
+async function addJobs(executor: Executor, name: string, payloads: object[]): Promise<void> {
+  const payloadsByKey = new Map(payloads.map((payload) => [[name, ...Object.values(payload)].join(':'), payload]));
+  const jobs = [...payloadsByKey.keys()]
+    .sort()
+    .map((jobKey) => ({ identifier: name, payload: payloadsByKey.get(jobKey), job_key: jobKey }));
+  if (jobs.length > 0) await getAddJobsQuery(executor).execute({ jobs: JSON.stringify(jobs) });
+}
 
 /**
  * Enqueues a job; inside a transaction, at commit. An equal job that is still queued is replaced. One that is
@@ -20,11 +29,19 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
   name: Name,
   payload: JobPayloads[Name],
 ): Promise<void> {
-  const jobKey = [name, ...Object.values(payload)].join(':');
-  await getAddJobQuery(executor).execute({ name, payload: JSON.stringify(payload), jobKey });
+  await addJobs(executor, name, [payload]);
+}
+
+/** Like `enqueueJob` for each payload, in one statement. */
+export async function enqueueJobs<Name extends keyof JobPayloads>(
+  executor: Executor,
+  name: Name,
+  payloads: JobPayloads[Name][],
+): Promise<void> {
+  await addJobs(executor, name, payloads);
 }
 
 /** Enqueues one extra run of a scheduled job. */
 export async function enqueueScheduledJob(executor: Executor, name: ScheduledJobName): Promise<void> {
-  await getAddJobQuery(executor).execute({ name, payload: '{}', jobKey: name });
+  await addJobs(executor, name, [{}]);
 }
