@@ -2,6 +2,8 @@ import { DAY_MS } from '@reach/contracts/durations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { ScrollView } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { network } from '../test/network';
 import { api, changeAppState, openUrl, renderApp } from '../test/render-app';
@@ -187,6 +189,29 @@ describe('session', () => {
     await restartApp();
 
     expect(await screen.findByLabelText('Email address')).toBeVisible();
+  });
+});
+
+describe('navigation', () => {
+  test.each([
+    ['Inbox', '/inbox'],
+    ['Settings', '/settings'],
+  ])('pressing the selected %s tab scrolls to the top', async (name, initialUrl) => {
+    await renderApp({ account: await api.createCreator(), initialUrl });
+
+    fireEvent.press(await screen.findByRole('tab', { name, selected: true }));
+
+    await waitFor(() =>
+      expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0, animated: true })),
+    );
+  });
+
+  test('a back swipe starts only at the screen edge', async () => {
+    await renderApp({ account: await api.createSeeker() });
+
+    await screen.findByRole('tab', { name: 'Discover' });
+
+    expect(screen.UNSAFE_getByType(ScreenStackItem).props.fullScreenSwipeEnabled).toBe(false);
   });
 });
 

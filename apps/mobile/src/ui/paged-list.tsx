@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CardListSkeleton } from './card-list-skeleton';
@@ -7,6 +7,7 @@ import { GroupedCell } from './grouped-cell';
 import { NextPageFooter } from './next-page-footer';
 import { QueryFallback, type QueryState } from './query-fallback';
 import { Stack } from './stack';
+import { TabScrollReset } from './tab-scroll-reset';
 import { SCREEN_MARGIN } from './tokens';
 import { useBottomInset } from './use-bottom-inset';
 import { useNextPage, type NextPageState } from './use-next-page';
@@ -46,6 +47,9 @@ export function PagedList<Item>({
   rowGap = 12,
   isGrouped,
 }: PagedListProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  // React Navigation calls `scrollToTop` without options, and FlashList then does not animate.
+  const scrollRef = useRef({ scrollToTop: () => listRef.current?.scrollToTop({ animated: true }) });
   const bottomInset = useBottomInset();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const refreshControl = useRefreshControl(query.refetch);
@@ -68,36 +72,40 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
-      data={items}
-      renderItem={renderCell}
-      keyExtractor={getKey}
-      numColumns={numColumns}
-      onEndReached={requestNextPage}
-      onEndReachedThreshold={1}
-      refreshControl={refreshControl}
-      // With the default, an item inserted at index 0 is placed above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{
-        flexGrow: 1,
-        paddingHorizontal: SCREEN_MARGIN - CELL_PADDING,
-        paddingBottom: Math.max(bottomInset, keyboardHeight) + 12,
-      }}
-      ListHeaderComponent={
-        header ? (
-          <Stack gap={14} style={{ paddingHorizontal: CELL_PADDING, paddingBottom: 14 }}>
-            {header}
-          </Stack>
-        ) : null
-      }
-      ListEmptyComponent={
-        <View style={{ flexGrow: 1, paddingHorizontal: CELL_PADDING }}>
-          {query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
-        </View>
-      }
-      ListFooterComponent={<NextPageFooter query={query} />}
-    />
+    <>
+      <TabScrollReset scrollRef={scrollRef} />
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderCell}
+        keyExtractor={getKey}
+        numColumns={numColumns}
+        onEndReached={requestNextPage}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        // With the default, an item inserted at index 0 is placed above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingHorizontal: SCREEN_MARGIN - CELL_PADDING,
+          paddingBottom: Math.max(bottomInset, keyboardHeight) + 12,
+        }}
+        ListHeaderComponent={
+          header ? (
+            <Stack gap={14} style={{ paddingHorizontal: CELL_PADDING, paddingBottom: 14 }}>
+              {header}
+            </Stack>
+          ) : null
+        }
+        ListEmptyComponent={
+          <View style={{ flexGrow: 1, paddingHorizontal: CELL_PADDING }}>
+            {query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+          </View>
+        }
+        ListFooterComponent={<NextPageFooter query={query} />}
+      />
+    </>
   );
 }

@@ -1,10 +1,15 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBar } from './offline-bar';
 import { OfflineContext } from './offline-context';
+import { TabScrollReset } from './tab-scroll-reset';
 import { createThemedStyles } from './theme';
 import { SCREEN_MARGIN } from './tokens';
 import { useBottomInset } from './use-bottom-inset';
@@ -41,6 +46,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const topInset = useSafeAreaInsets().top;
   const screenHeight = useSafeAreaFrame().height;
   const bottomInset = useBottomInset();
@@ -66,6 +72,7 @@ export function Screen({
       </View>
       {layout === 'scroll' ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={(hasStickyFooter ? footerHeight : 0) + CARET_MARGIN}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
@@ -77,6 +84,7 @@ export function Screen({
             { paddingBottom: (footer ? 0 : bottomInset) + 16 },
           ]}
         >
+          <TabScrollReset scrollRef={scrollRef} />
           {children}
         </KeyboardAwareScrollView>
       ) : (
