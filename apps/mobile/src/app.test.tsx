@@ -145,6 +145,14 @@ describe('session', () => {
     expect(clearDiskCache).toHaveBeenCalledTimes(1);
   });
 
+  test('sign-out dismisses the delivered notifications', async () => {
+    const { deviceServices } = await renderCachedInbox();
+
+    await signOutAsCreator();
+
+    await waitFor(() => expect(deviceServices.notifications.dismissNotifications).toHaveBeenCalledTimes(1));
+  });
+
   test('revokes the token of an offline sign-out when the network returns', async () => {
     const { deviceServices } = await renderCachedInbox();
     const headers = { authorization: `Bearer ${readToken(deviceServices)}` };

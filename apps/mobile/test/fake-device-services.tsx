@@ -161,6 +161,7 @@ function createFakeNotifications() {
       };
     }),
     setBadgeCount: jest.fn().mockResolvedValue(undefined),
+    dismissNotifications: jest.fn().mockResolvedValue(undefined),
   };
 }
 
@@ -188,7 +189,7 @@ export function createFakeDeviceServices() {
     captureProtection: createFakeCaptureProtection(),
     cardPage: {
       returnUrl: CARD_PAGE_RETURN_URL,
-      openCardPage: jest.fn().mockResolvedValue({ type: 'redirected', url: CARD_PAGE_RETURN_URL }),
+      openCardPage: jest.fn().mockResolvedValue(undefined),
     },
     files: createFakeFiles(),
     imagePicker: {

@@ -39,6 +39,7 @@ async function eraseDeviceData({ files, notifications, secureStorage }: DeviceSe
     AsyncStorage.clear(),
     files.listDrafts().then((drafts) => Promise.all(drafts.map((draft) => files.deleteFile(draft.uri)))),
     notifications.setBadgeCount(0),
+    notifications.dismissNotifications(),
     Image.clearDiskCache(),
     Image.clearMemoryCache(),
   ]);

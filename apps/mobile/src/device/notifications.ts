@@ -11,4 +11,6 @@ export interface NotificationService {
   /** Also delivers, once, the tap that launched the app. Returns a function that removes the listener. */
   addTapListener(listener: NotificationTapListener): () => void;
   setBadgeCount(count: number): Promise<void>;
+  /** Removes the app's delivered notifications from the lock screen and the notification center. */
+  dismissNotifications(): Promise<void>;
 }

@@ -42,6 +42,7 @@ export const browserDeviceServices: DeviceServices = {
     getPushToken: async () => null,
     addTapListener: () => () => {},
     setBadgeCount: async () => {},
+    dismissNotifications: async () => {},
   },
 
   secureStorage: {

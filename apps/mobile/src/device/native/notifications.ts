@@ -66,5 +66,6 @@ export function createNotifications(): NotificationService {
     async setBadgeCount(count) {
       await Notifications.setBadgeCountAsync(count);
     },
+    dismissNotifications: () => Notifications.dismissAllNotificationsAsync(),
   };
 }
