@@ -1,4 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
+import { disableOwnerStacks } from 'react-test-config';
+
+// React's development build would capture a stack trace for every element.
+disableOwnerStacks();
+// The preset's `jest.fn` would record each of the scheduler's calls.
+performance.now = Date.now;
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -28,7 +28,9 @@ function trackListeners(addEventListener: jest.Mock, listeners: Set<unknown>) {
   });
 }
 
-configure({ asyncUtilTimeout: 20_000 });
+// The first test loads most modules, which takes long with a cold transform cache.
+configure({ asyncUtilTimeout: 90_000 });
+afterEach(() => configure({ asyncUtilTimeout: 20_000 }));
 
 beforeAll(async () => {
   api = await globalThis.host.startServer();
