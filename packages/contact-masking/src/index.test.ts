@@ -33,6 +33,9 @@ describe('phone numbers', () => {
     '+44 (0)113 496 0725',
     '(555) 555-5555',
     '+33 1 99 00 12 34',
+    '+63 917 555 0123',
+    '0027 82 555 0147',
+    '049 157 311 8',
     '312-555-0147 ext. 12',
     '0-4-9-1-5-7-8-8-8-8',
     'six one seven, triple five, oh one eight two',
@@ -53,6 +56,7 @@ describe('phone numbers', () => {
   test.each([
     ['just in case', '3125550147'],
     ['for your reference', '3125550147'],
+    ['for prices', '4165550172'],
     ['to order', '0491570006'],
     ['Booking:', '07700900123'],
     ["i'm a student", '0491570006'],
@@ -78,6 +82,8 @@ describe('phone numbers', () => {
     'can we call on 12 03 2027',
     'my reps went 8 8 7 6 6 5 5 4 4 3',
     'budget 800-2500',
+    'back nine 5 4 4 3 6 4 5 3 4',
+    'rolled 6 2 4 1 6 3 5 2 2 4',
   ])('preserves "%s"', (text) => {
     expect(maskContactDetails(text)).toBe(text);
   });
@@ -92,6 +98,7 @@ describe('email addresses', () => {
     'b r y n n 4 2 @ g m a i l . c o m',
     'harkin＠example．com',
     'zadie_k@gmail',
+    'liam(a)btinternet.com',
     'corvin at live.com.au',
   ])('masks %s', (emailAddress) => {
     expect(maskContactDetails(`hello ${emailAddress} thanks`)).toBe('hello [hidden] thanks');
@@ -99,6 +106,18 @@ describe('email addresses', () => {
 
   test('masks a username that follows its provider', () => {
     expect(maskContactDetails('my gmail is corvin.ashby')).toBe('my gmail is [hidden]');
+  });
+
+  test('masks a username that precedes its provider', () => {
+    expect(maskContactDetails('corvin.ashby is my gmail')).toBe('[hidden] is my gmail');
+  });
+
+  test('preserves a sentence that follows ".com" without a space', () => {
+    expect(maskContactDetails('jo@example.com.Thanks')).toBe('[hidden].Thanks');
+  });
+
+  test('preserves a word that an ellipsis joins to the address', () => {
+    expect(maskContactDetails('ok so...jo@example.com')).toBe('ok so...[hidden]');
   });
 
   test.each([
@@ -121,6 +140,14 @@ describe('postal addresses', () => {
     'forty two wattle street',
     'carrick street number nine',
     'GPO Box 2291',
+    '742 evergreen tce',
+    '14 wattle st fitzroy 3065',
+    'po box 441 dubbo',
+    'p.o. box 863 mudgee nsw',
+    '12a kowhai crescent, papakura',
+    'Lot 7 Old Coach Road, Mudgee',
+    'RMB 2045 Shepparton',
+    '147 Waipapa Road, RD 2, Kerikeri',
     'HG2 7QX',
     'Flat 302, Sai Krupa Apartments, Shivaji Nagar, Pune 411005',
     'B-204, Sector 62',
@@ -128,6 +155,18 @@ describe('postal addresses', () => {
     'corner of High St and Union Rd',
   ])('masks %j', (address) => {
     expect(maskContactDetails(`hello! ${address} thanks`)).toBe('hello! [hidden] thanks');
+  });
+
+  test.each([
+    'blue door',
+    'pizza provided',
+    'sometime',
+    'Saturday from 2',
+    'Come say hi',
+    'march 2027',
+    'roughly 1500 metres away',
+  ])('preserves "%s" after an address, which is not a town', (textAfter) => {
+    expect(maskContactDetails(`14 Wattle St, ${textAfter}`)).toBe(`[hidden], ${textAfter}`);
   });
 
   test('masks a well-known address after a location cue', () => {
@@ -138,6 +177,7 @@ describe('postal addresses', () => {
     'gate 12 aisle 40 row cc',
     'took a 3 day road trip',
     'we have 2 tennis court bookings',
+    'i coach 15 young road riders',
     'saw 3 Linkin Park shows',
     'got the m2 1tb macbook',
     'i live in sydney nsw',

@@ -14,9 +14,9 @@ const LOCATION_CUE_BEFORE = new RegExp(
 const LOCATION_CUE_AFTER = new RegExp(
   String.raw`^(?:,? [a-z]{3,15}){0,3}\W{1,3}(?:is|that'?s) (?:(?:my|our|the) ${DWELLING}|home|where (?:i|we) (?:live|am|are)|where (?:i'?m|we'?re)|me|us)\b`,
 );
-const PREPOSITION_BEFORE = /(?:\b(?:at|to|its|it's)|[@:])\s{1,2}$|\n$/;
+const PREPOSITION_BEFORE = /(?:\b(?:at|to|its|it's|ours is)|[@:])\s{1,2}$|\n$/;
 const DETERMINER_BEFORE =
-  /\b(?:an?|the|my|your|ur|his|their|top|those|these|all|only|about|last|first|every|than|have|has|had|did|won|lost|bought|after) (?:number |no\.? ?|#)?$/;
+  /\b(?:an?|the|my|your|ur|his|their|top|those|these|all|only|about|last|first|every|than|have|has|had|did|won|lost|bought|after|out of|outta) (?:number |no\.? ?|#)?$/;
 const SEQUENCE_LABEL_BEFORE =
   /\b(?:episode|ep|season|chapter|part|track|day|week|year|grade|round|stage|gate|aisle|row|seat|section|age|aged|turn(?:ed|ing)|since|in|f1|formula|gta|windows|iphone) $/;
 const AGE_BEFORE = /\b(?:i'?m|i am|s?he'?s) $/;

@@ -7,6 +7,7 @@ import { findPostBoxes } from './post-boxes';
 import { findPostcodes, measureLocality } from './postcodes';
 import { findReversedAddresses } from './reversed-addresses';
 import { findStreetAddresses } from './street-addresses';
+import { measureTown } from './towns';
 
 const DETECTORS = [
   findStreetAddresses,
@@ -17,11 +18,11 @@ const DETECTORS = [
   findPostBoxes,
 ];
 
-/** Finds postal addresses. Each includes its town when a postcode follows. The spans can overlap. */
+/** Finds postal addresses. Each includes the town and postcode that follow it. The spans can overlap. */
 export function findAddresses(normalizedText: NormalizedText): Span[] {
   const addresses = DETECTORS.flatMap((findSpans) => findSpans(normalizedText)).map(({ start, end }) => ({
     start,
-    end: end + measureLocality(normalizedText.text, end),
+    end: end + (measureLocality(normalizedText.text, end) || measureTown(normalizedText, end)),
   }));
   return [...addresses, ...findPostcodes(normalizedText)];
 }

@@ -19,7 +19,9 @@ const UNIT = String.raw`(?:(?:\b${UNIT_LABEL}\.? ?(?:no\.? ?|#)?|#)${UNIT_NUMBER
 const UNIT_BEFORE = new RegExp(
   String.raw`(?:${UNIT}(?:[\s,/-]{1,3}|,? (?:at|of|no\.?|number) )|\blot |\bu ?\d{1,4}[ ,/]{1,2}|\b[a-z]?${HOUSE_NUMBER}(?: ?[/-] ?| slash )){1,3}$`,
 );
-const UNIT_AFTER = new RegExp(String.raw`(?:[\s,]{1,3}${UNIT}\b){1,2}`, 'y');
+/** A New Zealand rural delivery route. */
+const RURAL_DELIVERY = String.raw`rd ?\d{1,2}`;
+const UNIT_AFTER = new RegExp(String.raw`(?:[\s,]{1,3}(?:${UNIT}|${RURAL_DELIVERY})\b){1,2}`, 'y');
 const LABELLED_UNIT = new RegExp(UNIT);
 
 /** Extends `span` over units and number ranges on either side: "Unit 3, ", "3/", "24-" and " Apt 4C". */

@@ -41,7 +41,7 @@ const FORMS = [
   },
   // 45 rue Saint-Denis
   {
-    source: `${NUMBER},? (?:rue|chemin|boul|calle|camino|avenida)\\.? (?:(?:de|du|des|del|la|le|saint|sainte|st) ){0,2}${NAME_WORD}`,
+    source: `${NUMBER},? (?:rue|chemin|boul|calle|(?:el )?camino|avenida)\\.? (?:(?:de|du|des|del|la|le|saint|sainte|st) ){0,2}${NAME_WORD}`,
     minContextScore: 0,
   },
   // 45 avenue du Parc, 88 Route 9

@@ -13,13 +13,14 @@ const DESCRIPTIVE_WORDS = createWordSet(`
   game match win team kid car bus bike cycle wheel speed door bed bedroom storey story piece pack part stage round
   dirt gravel sealed toll country mountain ring side back front home outside inside middle centre center indoor outdoor
   tennis basketball netball squash badminton pickleball padel volleyball clay grass food supreme family federal
-  test flash usb thumb disk disc ssd external cover line scoring touchdown play blood charity toy leg hip
+  test flash usb thumb disk disc ssd external cover line scoring carry touchdown play blood charity toy leg hip
   barbell dumbbell cable upright seated pendlay drum guitar bar beat swim swimming memory victory pride love like started
+  smart clever stupid silly lazy smooth clear strange proven wins draws losses friday saturday sunday weekend
 `);
 
 /** Frequent street names that are too short or too ordinary to be recognized as proper nouns. */
 const COMMON_STREET_NAMES = createWordSet(`
-  main high king kings queens princes park mill oak elm ash pine gum fern rose ivy palm bay lake hill glen wood
+  main high king kings queens princes park mill oak elm ash pine gum fern rose ivy palm bay lake hill glen wood tree view
   east west spring central james charles thomas edwards williams jones adams johns marys
 `);
 

@@ -8,7 +8,7 @@ import { measureLocality } from './postcodes';
 const POST_BOX_LABEL = createAlternation(String.raw`
   (?:g[.\s]{0,2})?p[./\s]{0,2}[o0][-.\s]{0,2}(?:b[o0]?x|bag|b\.?) post(?:al|\soffice)?\s?(?:box|bag)
   (?:private|locked)\s(?:mail\s)?(?:bag|box) reply\spaid pmb rmb rsd rural\sroute case\spostale
-  (?:rr|hc|psc)\s?#?\d{1,4},?\s(?:box|site)
+  (?:rr|hc|psc)\s?#?\d{1,4},?\s(?:box|site) parcel\s(?:locker|collect)\s\d{5}
 `);
 const BOX_NUMBER = String.raw`[ :#-]{0,3}(?:(?:number|no)[ .:]{0,3})?(?:[a-z]?\d{2,6}(?:-\d{3})?|${HOUSE_NUMBER})\b`;
 

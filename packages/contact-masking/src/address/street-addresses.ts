@@ -13,6 +13,7 @@ type Street = Span & { nameWords: string[]; typeStart: number; typeWeight: numbe
 
 const MAX_STREET_WORD_COUNT = 6;
 const MIN_ADDRESS_SCORE = 2;
+const MAX_TYPICAL_COUNT = 20;
 /** The weight of an unlisted last word in a capitalized name, as in "Holloway Head". */
 const UNKNOWN_TYPE_WEIGHT = -2;
 
@@ -26,6 +27,7 @@ const PROPER_NAME = /^(?: [A-Z][a-z'][A-Za-z]+){2}(?<!s)$/;
 /** What can precede the number in a street name such as "104 St" or "NW 12 Ave". */
 const NUMBERED_STREET_PREFIX = /^(?:north|south|east|west|[ns]?[ew]?)$/;
 const TOWN_NAME = /, [A-Z][a-z]{2}/y;
+const POSTAL_ABBREVIATION = /(?:tce|terr?|ln|dr|pl)\b/y;
 const PLURAL_NOUN = / ([a-z]{2,20}[^\Wsu]s)\b/y;
 
 /** Titles and landmarks, without spaces or the street type. People mention them far more often than they live there. */
@@ -38,6 +40,10 @@ const DESCRIPTIVE_STREET_NAMES = createWordSet(
   'new old long front centre center mountain first second third fourth fifth',
 );
 
+function getLastWordWeight(word: string, casedStreet: string): number | undefined {
+  return getStreetTypeWeight(word) ?? (PROPER_NAME.test(casedStreet) ? UNKNOWN_TYPE_WEIGHT : undefined);
+}
+
 /** Returns each way to read the words at `offset` as a street: "Oak Grove Court" also contains "Oak Grove". */
 function listStreets({ text, casedText }: NormalizedText, offset: number): Street[] {
   const streets: Street[] = [];
@@ -48,12 +54,11 @@ function listStreets({ text, casedText }: NormalizedText, offset: number): Stree
     const word = spelling.replaceAll(' ', '');
     const { end } = getMatchSpan(match);
     if (!isNameWord(word) && !(word === 'the' && nameWords.length === 0)) break;
-    const typeWeight =
-      getStreetTypeWeight(word) ?? (PROPER_NAME.test(casedText.slice(offset, end)) ? UNKNOWN_TYPE_WEIGHT : undefined);
-    if (typeWeight !== undefined && nameWords.length > 0) {
+    const typeWeight = nameWords.length > 0 ? getLastWordWeight(word, casedText.slice(offset, end)) : undefined;
+    if (typeWeight !== undefined) {
       streets.push({ start: offset, end, nameWords: [...nameWords], typeStart: end - spelling.length, typeWeight });
     }
-    if (/^\d+$/.test(word) && !NUMBERED_STREET_PREFIX.test(nameWords.join(' '))) break;
+    if (/^[a-z]?\d+$/.test(word) && !NUMBERED_STREET_PREFIX.test(nameWords.join(' '))) break;
     nameWords.push(word);
     match = matchAtOffset(NEXT_WORD, text, end);
   }
@@ -75,7 +80,7 @@ function selectStreet({ text, casedText }: NormalizedText, shorter: Street, long
 
 /** "One" and years are common in prose. A large number that is not round is rarely a count. */
 function scoreHouseNumber(numberText: string): number {
-  if (/^(?:one|19[5-9]\d|20[0-3]\d)$/.test(numberText)) return -1;
+  if (/^(?:one|1|19[5-9]\d|20[0-3]\d)$/.test(numberText)) return -1;
   return /^\d{2,4}[1-9]$/.test(numberText) ? 1 : 0;
 }
 
@@ -91,11 +96,20 @@ function scoreName({ nameWords, typeWeight }: Street, isCapitalized: boolean): n
 }
 
 /** Scores the word after the street. In "3 theme park rides", the number counts that word. */
-function scoreNextWord({ text, casedText }: NormalizedText, street: Street): number {
+function scoreNextWord({ text, casedText }: NormalizedText, street: Street, canBeCount: boolean): number {
   if (startsCompoundNoun(text, street)) return -2;
   const pluralNoun = matchAtOffset(PLURAL_NOUN, casedText, street.end)?.[1];
   if (!pluralNoun || !isNameWord(pluralNoun)) return 0;
-  return street.typeWeight > 0 ? -1 : -3;
+  const isAbbreviated = street.end - street.typeStart <= 3;
+  return street.typeWeight <= 0 || (canBeCount && !isAbbreviated) ? -3 : -1;
+}
+
+/** A title or a landmark is not written with a town or with a postal abbreviation. */
+function isWellKnownAddress({ text, casedText }: NormalizedText, numberText: string, street: Street): boolean {
+  if (matchAtOffset(TOWN_NAME, casedText, street.end)) return false;
+  if (matchAtOffset(POSTAL_ABBREVIATION, text, street.typeStart)) return false;
+  const streetName = street.nameWords.join('');
+  return WELL_KNOWN_ADDRESSES.has(streetName) || WELL_KNOWN_ADDRESSES.has(numberText + streetName);
 }
 
 function includeStreetSuffix(text: string, streetEnd: number): number {
@@ -112,12 +126,11 @@ function readAddress(normalizedText: NormalizedText, houseNumber: Span): Span | 
   const span = includeUnits(text, { start: houseNumber.start, end: includeStreetSuffix(text, street.end) });
   const numberText = text.slice(houseNumber.start, houseNumber.end);
   const isCapitalized = isTitleCase(casedText.slice(street.start, street.end));
-  const streetName = street.nameWords.join('');
-  const isWellKnown =
-    !matchAtOffset(TOWN_NAME, casedText, street.end) &&
-    [streetName, numberText + streetName].some((name) => WELL_KNOWN_ADDRESSES.has(name));
+  const isWellKnown = isWellKnownAddress(normalizedText, numberText, street);
+  const contextScore = scoreContext(text, span);
+  const canBeCount = contextScore <= 0 && span.start === houseNumber.start && Number(numberText) <= MAX_TYPICAL_COUNT;
 
-  let score = street.typeWeight + scoreContext(text, span) + scoreNextWord(normalizedText, street);
+  let score = street.typeWeight + contextScore + scoreNextWord(normalizedText, street, canBeCount);
   score += isWellKnown ? -street.typeWeight : scoreName(street, isCapitalized);
   score += scoreHouseNumber(numberText);
   if (text[houseNumber.end] === ',' && !isCapitalized) score -= 1;

@@ -46,7 +46,7 @@ export const COMPOUND_NOUN = new RegExp(
     close\s(?:to|call|friend|mate|game|loss|win|up|one|grip|match|race|second)
     lane\s(?:highway|road|pool|change|swim)
     circuit\s(?:race|training|breaker|workout|board)
-    square\s(?:met(?:er|re)|f[eo]{2}t|mile|k|kilomet(?:er|re)|inch|meal|yard)
+    square\s(?:met(?:er|re)|f[eo]{2}t|mile|k|kilomet(?:er|re)|inch|meal|yard|garden)
     trail\s(?:run|race|shoe|mix|ride|marathon)
     dr\.?\s(?:who|pepper|dre|seuss|strange|marten|phil|appointment|visit)
     st\.?\s(?:patrick|bernard|place)

@@ -18,13 +18,13 @@ const AMBIGUOUS_PROVIDER = createAlternation(
 type DomainRule = { pattern: RegExp; acceptsLocalPart: (localPart: LocalPart) => boolean };
 
 const DOMAIN_RULES: DomainRule[] = [
-  // name@example.org
-  { source: String.raw`@(?:${LABEL}\.){1,5}[a-z]{2,24}`, acceptsLocalPart: () => true },
+  // name@example.org, without the last word of "name@example.com.thanks"
+  { source: String.raw`@(?:(?!com\.[a-z]{3})${LABEL}\.){1,5}[a-z]{2,24}`, acceptsLocalPart: () => true },
   // name (at) example (dot) org
   { source: String.raw`(?!\s@\w)(?:${EXPLICIT_AT}|[~#])${LABEL}${SUBDOMAINS}${LOOSE_TLDS}`, acceptsLocalPart: isName },
   // name at example dot org
   {
-    source: `${PLAIN_AT}(?!${MAIL_PROVIDER} )${LABEL}(?: (?!at |the dot)${LABEL}){0,2}?${SUBDOMAINS}(?=${WRITTEN_DOT}| dotcom)${LOOSE_TLDS}`,
+    source: `${PLAIN_AT}(?!${MAIL_PROVIDER} )${LABEL}(?: (?!at |the dot)${LABEL}){0,2}?${SUBDOMAINS}(?=${WRITTEN_DOT}| dotcom| (?:period|point|full stop) (?:com|org))${LOOSE_TLDS}`,
     acceptsLocalPart: isName,
   },
   // name at live.com

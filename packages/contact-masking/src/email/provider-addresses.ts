@@ -22,12 +22,13 @@ const SEPARATOR_RULES = [
     acceptsLocalPart: isMailboxName,
   },
   // name🌀gmail.com, name gmail com, nameATgmailDOTcom
-  { pattern: /(?: ?[~#*&%/(-]{1,3} ?| )?$/, requiresTld: true, acceptsLocalPart: isName },
+  { pattern: /(?: ?[~#*&%$^=|/(-]{1,3} ?| )?$/, requiresTld: true, acceptsLocalPart: isName },
 ];
 
 const USERNAME_LABEL = ',? (?:and )?(?:my |the )?(?:id|address|addy|account|user ?name|user|handle|name)';
 const COPULA = String.raw` is(?: just)?|,? it'?s|,? i'?m| under| as| ?[:=-]|(?<=\.com) (?:to|after)|(?<=id|user|name) `;
 const USERNAME_AFTER = new RegExp(String.raw`(${USERNAME_LABEL})?(?:${COPULA}) {0,2}\b(\w[\w.+-]{2,62}\w)`, 'y');
+const USERNAME_BEFORE = /\b(\w[\w.+-]{2,40}\w),? (?:is|that'?s) (?:my|our) $/;
 const PREDICATE_SUFFIX = /(?:ed|ing|ly|ive|ble|ous|ful|ic|less|ent)$/;
 const MIN_PLAIN_USERNAME_LENGTH = 9;
 
@@ -44,22 +45,39 @@ function readAddress(text: string, domain: ProviderDomain): Span | undefined {
   return undefined;
 }
 
+function isPredicate(word: string): boolean {
+  return isProseWord(word) || PREDICATE_SUFFIX.test(word);
+}
+
+/** A long plain word counts as a username, except beside "outlook", which is also an ordinary noun. */
+function isUsername(text: string, domain: ProviderDomain, word: string): boolean {
+  if (hasUsernameSyntax(word)) return true;
+  return word.length >= MIN_PLAIN_USERNAME_LENGTH && !isPredicate(word) && !text.startsWith('outlook', domain.start);
+}
+
 /** Reads the username in "my gmail is name99", but not the predicate in "my gmail is overflowing". */
 function readUsernameAfter(text: string, domain: ProviderDomain): Span | undefined {
   const match = matchAtOffset(USERNAME_AFTER, text, domain.end);
   if (!match) return undefined;
   const [, label, username = ''] = match;
-  const isPredicate = isProseWord(username) || PREDICATE_SUFFIX.test(username);
-  const isUnusuallyLong = username.length >= MIN_PLAIN_USERNAME_LENGTH && !text.startsWith('outlook', domain.start);
-  const isUsername = hasUsernameSyntax(username) || (!isPredicate && (label !== undefined || isUnusuallyLong));
+  const isLabelledName = label !== undefined && !isPredicate(username);
   const { end } = getMatchSpan(match);
-  return isUsername ? { start: end - username.length, end } : undefined;
+  return isLabelledName || isUsername(text, domain, username) ? { start: end - username.length, end } : undefined;
+}
+
+/** Reads the username in "name99 is my gmail". */
+function readUsernameBefore(text: string, domain: ProviderDomain): Span | undefined {
+  const match = USERNAME_BEFORE.exec(getTextBefore(text, domain.start));
+  if (!match) return undefined;
+  const [phrase, username = ''] = match;
+  const start = domain.start - phrase.length;
+  return isUsername(text, domain, username) ? { start, end: start + username.length } : undefined;
 }
 
 /** Finds addresses at well-known providers, which are recognizable without an "@" or a top-level domain. */
 export function findProviderAddresses(text: string): Span[] {
   return findMatches(PROVIDER_DOMAIN, text).flatMap((match) => {
     const domain = { ...getMatchSpan(match), hasTld: match[1] !== undefined };
-    return readAddress(text, domain) ?? readUsernameAfter(text, domain) ?? [];
+    return readAddress(text, domain) ?? readUsernameAfter(text, domain) ?? readUsernameBefore(text, domain) ?? [];
   });
 }

@@ -34,6 +34,6 @@ export const LOOSE_TLDS = String.raw`(?:(?:${WRITTEN_DOT}| ?\.| \. |dot)${KNOWN_
 export const PLAIN_AT = String.raw`\s{1,3}(?:at|a t)\s{1,3}`;
 
 /** Spellings of "@" that do not occur in prose. */
-export const EXPLICIT_AT = String.raw`(?:${createBracketedPattern('at|@')}|\s{0,3}@{1,2}\s{0,3}| at[ -]?(?:(?:the|d)[ -]?rate(?: of)?|sign|symbol) |\.at\.)`;
+export const EXPLICIT_AT = String.raw`(?:${createBracketedPattern('at|@')}| ?[([{]a[)\]}] ?|\s{0,3}@{1,2}\s{0,3}| at[ -]?(?:(?:the|d)[ -]?rate(?: of)?|sign|symbol) |\.at\.)`;
 
 export const EMAIL_CUE = String.raw`\b(?:e-?mails?|e mail|g?mail|inbox|addy|contact|reach|write|send|shoot|flick|hmu|hit me up|msg|message|cc|paypal)\b`;

@@ -18,9 +18,11 @@ const MAX_DIGIT_COUNT = 16;
 
 const SEPARATOR_WORD = createAlternation(`
   dash hyphen minus dot point space slash comma underscore star gap break x
-  and then(?:.a)? followed by next last rest ends? ending with in the is its number middle second half bit part digits finally
+  and then(?:.a)? followed by after that next last rest ends? ending with in the is its number middle second half bit part digits finally
 `);
-const SEPARATOR = new RegExp(String.raw`^[^a-z$=%]{0,7}$|^[^a-z]{0,3}(?:${SEPARATOR_WORD}(?![a-z])[^a-z$]{0,3}){1,5}$`);
+const SEPARATOR = new RegExp(
+  String.raw`^[^a-z$=%]{0,7}$|^=$|^[^a-z]{0,3}(?:${SEPARATOR_WORD}(?![a-z])[^a-z$]{0,3}){1,5}$`,
+);
 
 /** `separator` joins the token to the previous one. It is undefined where other text lies between them. */
 type LinkedToken = { token: DigitToken; separator: string | undefined };
@@ -38,6 +40,7 @@ function listPrefixCandidates(linkedTokens: LinkedToken[], first: LinkedToken): 
   const innerSeparators: (string | undefined)[] = [];
   let digits = '';
   let groupedDigits = '';
+  let lastGroupLength = 0;
   let numberWordCount = 0;
   for (const { token, separator } of linkedTokens) {
     if (token !== first.token) {
@@ -48,6 +51,7 @@ function listPrefixCandidates(linkedTokens: LinkedToken[], first: LinkedToken): 
     }
     digits += token.digits;
     groupedDigits += token.digits;
+    lastGroupLength = (separator === '' ? lastGroupLength : 0) + token.digits.length;
     if (token.notation === 'word') numberWordCount++;
     if (digits.length > MAX_DIGIT_COUNT) break;
     if (digits.length < MIN_DIGIT_COUNT) continue;
@@ -55,7 +59,7 @@ function listPrefixCandidates(linkedTokens: LinkedToken[], first: LinkedToken): 
     const nextSeparator = linkedTokens[innerSeparators.length + 1]?.separator;
     const isDelimited = !innerSeparators.includes(first.separator) && !innerSeparators.includes(nextSeparator);
     // Within a list, only a final group of three or more digits can end a phone number.
-    if (!isDelimited && groupedDigits.length - groupedDigits.lastIndexOf(' ') <= 3) continue;
+    if (!isDelimited && lastGroupLength < 3) continue;
     candidates.push({ start: first.token.start, end: token.end, digits, groupedDigits, numberWordCount, isDelimited });
   }
   return candidates;

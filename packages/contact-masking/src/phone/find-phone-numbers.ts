@@ -1,3 +1,4 @@
+import { getTextBefore } from '../text/context';
 import type { NormalizedText } from '../text/normalize-text';
 import { matchAtOffset } from '../text/patterns';
 import type { Span } from '../text/span';
@@ -12,6 +13,7 @@ const PLUS_PREFIX = /(?:(?<!\d)\(?\+\(?|(?<!\d ?)(?:\+ |\bplus[ -]?))$/;
 const LOCAL_FORMAT = /^(?:[2-9]\d\d-(?!\d\d[05]0|10)\d{4}|[2-9]\d\d[ .]0\d{3}|[3-9]\d{3}[ -](?!\d\d[05]0)\d{4})$/;
 const UNAMBIGUOUS_FORMAT = /^(?:(?:04\d\d|1[38]00) \d{3} \d{3}|\d{3}\) ?\d{3}-\d{4})$/;
 const EXTENSION = / ?(?:x|ext\.? ?|extension )\d{1,5}\b/y;
+const COUNTRY_CODE_BEFORE = /\+\d{1,3}[ .-]?\(?$/;
 const MAX_PLUS_PREFIX_LENGTH = 8;
 
 function getPlusPrefix(text: string, { start }: Span): string {
@@ -39,9 +41,12 @@ function isConventionalNumber(text: string, candidate: PhoneCandidate): boolean 
   );
 }
 
-/** "+33 1 99 00 12 34": any country. */
+/** "+33 1 99 00 12 34", "0033 1 99 00 12 34": any country. */
 function isInternationalNumber(text: string, candidate: PhoneCandidate): boolean {
-  if (!candidate.isDelimited || candidate.digits.length < 10 || !getPlusPrefix(text, candidate)) return false;
+  if (!candidate.isDelimited || candidate.digits.length < 10) return false;
+  const hasExitCode =
+    /^00[1-9]\d/.test(candidate.groupedDigits) && candidate.digits.length >= 12 && !isSeries(candidate);
+  if (!hasExitCode && !getPlusPrefix(text, candidate)) return false;
   return (
     !text.slice(candidate.start, candidate.end).includes('+') && getNumberContext(text, candidate) !== 'identifier'
   );
@@ -52,6 +57,10 @@ function isRegroupedNumber(text: string, candidate: PhoneCandidate): boolean {
   if (!candidate.isDelimited || !matchesNumberingPlan(candidate.digits)) return false;
   const context = getNumberContext(text, candidate);
   if (context !== 'unknown') return context === 'phone';
+  // In "back nine 5 4 4 3 6 4 5 3 4", the only number word belongs to the sentence.
+  if (candidate.numberWordCount === 1 && /[a-z]/.test(text.charAt(candidate.start)) && candidate.digits[0] !== '0') {
+    return false;
+  }
   // Values in an ordinary list have no leading zero, and a long list is rarely all single digits.
   const isUnlikeList = /\b0\d|^0|^(?:\d )+\d$/.test(candidate.groupedDigits) || candidate.numberWordCount >= 2;
   return isUnlikeList && !isSeries(candidate);
@@ -80,12 +89,13 @@ function isLocalNumber(text: string, candidate: PhoneCandidate): boolean {
 /** In order of precedence: of two overlapping candidates, the one that an earlier rule accepts is the number. */
 const RULES = [isConventionalNumber, isInternationalNumber, isRegroupedNumber, isSpelledNumber, isLocalNumber];
 
-/** Extends `span` over a leading plus sign, an extension, and brackets that are closed or opened inside it. */
+/** Extends `span` over a plus sign and country code, an extension, and brackets that are closed or opened inside it. */
 function includePunctuation(text: string, span: Span): Span {
   const numberText = text.slice(span.start, span.end);
   const hasOpeningBracket = /[([]/.test(text.charAt(span.start - 1)) && /^[^([]*[)\]]/.test(numberText);
   const hasClosingBracket = /[)\]]/.test(text.charAt(span.end)) && /[([][^)\]]*$/.test(numberText);
-  const prefixLength = getPlusPrefix(text, span).length || Number(hasOpeningBracket);
+  const prefix = COUNTRY_CODE_BEFORE.exec(getTextBefore(text, span.start))?.[0] ?? getPlusPrefix(text, span);
+  const prefixLength = prefix.length || Number(hasOpeningBracket);
   const suffixLength = matchAtOffset(EXTENSION, text, span.end)?.[0].length ?? Number(hasClosingBracket);
   return { start: span.start - prefixLength, end: span.end + suffixLength };
 }
@@ -97,7 +107,8 @@ export function findPhoneNumbers({ text }: NormalizedText): Span[] {
   for (const isPhoneNumber of RULES) {
     for (const candidate of longestFirst) {
       const { start, end } = candidate;
-      if (!isPhoneNumber(text, candidate) || matchedOffsets.subarray(start, end).includes(1)) continue;
+      if (matchedOffsets[start] === 1 || !isPhoneNumber(text, candidate)) continue;
+      if (matchedOffsets.subarray(start, end).includes(1)) continue;
       matchedOffsets.fill(1, start, end);
       spans.push(includePunctuation(text, candidate));
     }

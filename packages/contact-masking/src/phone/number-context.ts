@@ -22,13 +22,16 @@ const IDENTIFIER_LABEL = createAlternation(`
 /** Ordinary words that are labels only in "booking number" or "case #", and not in "for booking" or "a student". */
 const AMBIGUOUS_LABEL = createAlternation('booking member claim account roll student customer model (?<!in.)case');
 const STATISTIC_CUE = createAlternation(`
-  scores? scored bowled lifted rank(?:ed|ing)? elo pop watts prize jackpot scorecard shot innings splits? laps? reps? sets? stats figures averages? ratings? rated marks grades
+  scores? scored bowled lifted rank(?:ed|ing)? elo pop watts prize jackpot scorecard shot innings knocks splits? laps? reps? sets? stats figures averages? ratings? rated marks grades
   riff tabs? frets? chords? tuning pattern sequence lotto lottery powerball odds population pi ages aged sizes?
-  measurements weights macros shifts? dates timestamp salary revenue worth owe costs? sold prices? total views streams
+  measurements weights macros shifts? dates timestamp salary revenue worth owe costs? sold (?<!for.)prices? pages total views streams
+  version firmware patch
 `);
+/** Words that address the reader, and so end the phrase that a statistic cue began. */
+const REQUEST_WORD = createAlternation('sir madam mam bhai please pls plz kindly');
 
 const STATISTIC_CUE_BEFORE = new RegExp(
-  String.raw`\b(?:${STATISTIC_CUE}|${IDENTIFIER_LABEL}|${AMBIGUOUS_LABEL})(?: [a-z']+){0,3}[^a-z!?]+$`,
+  String.raw`\b(?:${STATISTIC_CUE}|${IDENTIFIER_LABEL}|${AMBIGUOUS_LABEL})(?: (?!${REQUEST_WORD}\b)[a-z']+){0,3}[^a-z!?]+$`,
 );
 const LABEL_SUFFIX = '(?: (?:number|num|no|id)| ?#)';
 const LABEL_BEFORE = new RegExp(

@@ -16,7 +16,8 @@ const PREFIXED_NUMBER = new RegExp(
 );
 const UNPREFIXED_NUMBER = new RegExp(`^(?:${NORTH_AMERICAN_NUMBER}|${INDIAN_MOBILE_NUMBER}|${SERVICE_NUMBER})$`);
 
-const PREFIXED_GROUPING = /^(?:00\d{0,2} )?(?:\d\d (?:0 )?(?:\d{1,2} )?)?(?:\d{3,} ){0,3}\d{3,}$/;
+const PREFIXED_GROUPING =
+  /^(?:00\d{0,2} )?(?:\d\d (?:0 )?(?:\d{1,2} )?)?(?:\d{3,} ){0,3}\d{3,}$|^0\d\d \d{3} \d{3} \d\d?$/;
 const UNPREFIXED_GROUPING = /^(?:\d{10,}|\d{5} \d{5}|\d{4} \d{2,3} ?\d{3,4}|(?:(?:00)?1 )?\d{3} ?\d{3} ?\d{4})$/;
 const NORTH_AMERICAN_GROUPING = /^(?:1 )?\d{3} \d{3} \d{4}$/;
 

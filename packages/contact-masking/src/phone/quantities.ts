@@ -30,7 +30,7 @@ function hasSimilarValues(values: number[]): boolean {
   return Math.max(...values) <= 1.5 * Math.min(...values);
 }
 
-/** Returns whether `groups` reads as data: a date, years, round amounts, a countdown, a repeated count or lap times. */
+/** Returns whether `groups` reads as data: a date, years, round amounts, dice rolls, a countdown or lap times. */
 export function isNumberSeries(groups: string[]): boolean {
   const digits = groups.join('');
   if (/^(\d{1,8})\1+$|0{6}$|^[01]+$/.test(digits)) return true;
@@ -38,6 +38,7 @@ export function isNumberSeries(groups: string[]): boolean {
   if (groups.length === 1) return false;
   if (groups.every((group) => /^(?:1[5-9]|20)\d\d$/.test(group))) return true;
   if (groups.every((group) => /(?:[05]0|^\d?\d?[05]|^[012]\d[134][05])$/.test(group))) return true;
+  if (groups.every((group) => /^[1-6]$/.test(group))) return true;
   const values = groups.map(Number);
   return groups.length >= 4 && (isMonotonic(values) || hasSimilarValues(values));
 }

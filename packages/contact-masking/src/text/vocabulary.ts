@@ -21,7 +21,7 @@ export const MEASUREMENT_UNIT = createAlternation(`
   kgs? kilos? lbs? pounds? grams? mg oz tonnes? tons? ml lit(?:er|re)s? k?cals? calories watts? bpm rpm fps [kmgt]b
   dollars? bucks cents? quid euros? rupees rs aud usd nzd cad gbp inr percent lakhs? crores? [mb]illion
   views followers subs subscribers likes streams plays downloads listeners votes people fans steps
-  points pts runs goals wickets reps sets laps xp coins damage
+  points pts runs goals wickets reps sets laps xp coins damage frames
 `);
 
 export const NUMBER_WORD = createAlternation(`
