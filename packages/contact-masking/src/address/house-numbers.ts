@@ -24,11 +24,15 @@ const RURAL_DELIVERY = String.raw`rd ?\d{1,2}`;
 const UNIT_AFTER = new RegExp(String.raw`(?:[\s,]{1,3}(?:${UNIT}|${RURAL_DELIVERY})\b){1,2}`, 'y');
 const LABELLED_UNIT = new RegExp(UNIT);
 
+/** Returns the offset after any units at `offset`, such as " Apt 4C". */
+export function skipUnits(text: string, offset: number): number {
+  return offset + (matchAtOffset(UNIT_AFTER, text, offset)?.[0].length ?? 0);
+}
+
 /** Extends `span` over units and number ranges on either side: "Unit 3, ", "3/", "24-" and " Apt 4C". */
 export function includeUnits(text: string, span: Span): Span {
   const prefix = UNIT_BEFORE.exec(getTextBefore(text, span.start))?.[0] ?? '';
-  const suffix = matchAtOffset(UNIT_AFTER, text, span.end)?.[0] ?? '';
-  return { start: span.start - prefix.length, end: span.end + suffix.length };
+  return { start: span.start - prefix.length, end: skipUnits(text, span.end) };
 }
 
 export function hasUnitLabel(text: string, span: Span): boolean {

@@ -2,7 +2,7 @@ import type { NormalizedText } from '../text/normalize-text';
 import { findMatches } from '../text/patterns';
 import { getMatchSpan, type Span } from '../text/span';
 import { scoreContext } from './address-context';
-import { includeUnits, LABELLED_HOUSE_NUMBER } from './house-numbers';
+import { includeUnits, LABELLED_HOUSE_NUMBER, skipUnits } from './house-numbers';
 import { NAME_WORD } from './name-words';
 import { measureLocality } from './postcodes';
 import { NAMED_STREET } from './street-types';
@@ -58,15 +58,21 @@ const FORMS = [
     source: String.raw`(?=\d)(?<=\b(?:address is|addy is|address:|lives? at) )${NUMBER} (?:the )?${NAME_WORD}`,
     minContextScore: 2,
   },
-  // 7 The Paddocks, Thirsk YO7 1AB
-  { source: `${NUMBER},? (?:the )?${NAME_WORD}`, minContextScore: Infinity },
 ].map(({ source, minContextScore }) => ({ pattern: new RegExp(source, 'g'), minContextScore }));
+
+/** "7 The Paddocks" is an address only before a postcode. */
+const NUMBERED_NAME = new RegExp(`${NUMBER},? (?:the )?${NAME_WORD}`, 'g');
 
 /** Finds street addresses that are not written as a number, a name and a street type in that order. */
 export function findIrregularStreets({ text }: NormalizedText): Span[] {
-  return FORMS.flatMap(({ pattern, minContextScore }) =>
+  const numberedNames = findMatches(NUMBERED_NAME, text)
+    .map(getMatchSpan)
+    .filter(({ end }) => measureLocality(text, skipUnits(text, end)) > 0)
+    .map((span) => includeUnits(text, span));
+  const streets = FORMS.flatMap(({ pattern, minContextScore }) =>
     findMatches(pattern, text)
       .map((match) => includeUnits(text, getMatchSpan(match)))
       .filter((span) => measureLocality(text, span.end) > 0 || scoreContext(text, span) >= minContextScore),
   );
+  return [...streets, ...numberedNames];
 }

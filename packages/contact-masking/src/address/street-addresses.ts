@@ -19,7 +19,7 @@ const UNKNOWN_TYPE_WEIGHT = -2;
 
 const NUMBER = new RegExp(String.raw`(?<![a-z\d$]|\d[.,:])(?:${HOUSE_NUMBER}(?![a-z\d])|\d{1,5}(?=[a-z]{4}))`, 'g');
 const FIRST_WORD =
-  /(?:,?\s{1,3}| ?[-_.~*/] ?)?(\d{1,3}(?:st|nd|rd|th)?\b|(?:[a-z] ){3,20}[a-z]\b|[a-z][a-z\d'@$]{0,24})/y;
+  /(?:,?\s{1,3}| ?[-_.~*/] ?)?(\d{1,3}(?:st|nd|rd|th)?\b(?! \d)|(?:[a-z] ){3,20}[a-z]\b|[a-z][a-z\d'@$]{0,24})/y;
 const NEXT_WORD = /(?: {1,3}|[-_.*/]| ?~ ?|(?<=\b[a-z]{1,2})\. )((?:[a-z] ){3,20}[a-z]\b|[a-z\d$][a-z\d'@$]{0,24})/y;
 const ABBREVIATION_PERIOD = /(?<=\b(?:st|rd|dr|ave|blvd|ln|ct|pl|cres|tce|pde|hwy))\.(?=,| \S)/y;
 const DIRECTION_SUFFIX = /,? (?:[ns]\.?[ew]\b|(?:[nsew]|north|south|east|west)(?=[,.\n]|$| (?!of\b)[a-z]{4}))/y;
@@ -100,8 +100,11 @@ function scoreNextWord({ text, casedText }: NormalizedText, street: Street, canB
   if (startsCompoundNoun(text, street)) return -2;
   const pluralNoun = matchAtOffset(PLURAL_NOUN, casedText, street.end)?.[1];
   if (!pluralNoun || !isNameWord(pluralNoun)) return 0;
+  if (street.typeWeight <= 0) return -3;
   const isAbbreviated = street.end - street.typeStart <= 3;
-  return street.typeWeight <= 0 || (canBeCount && !isAbbreviated) ? -3 : -1;
+  const isProperName =
+    street.typeWeight === PRIMARY_TYPE_WEIGHT && isTitleCase(casedText.slice(street.start, street.end));
+  return canBeCount && !isAbbreviated && !isProperName ? -3 : -1;
 }
 
 /** A title or a landmark is not written with a town or with a postal abbreviation. */

@@ -13,7 +13,7 @@ export type LocalPart = {
 };
 
 const NUMBER = String.raw`(?:\d{1,4}|oh|${NUMBER_WORD})`;
-const ATOM = String.raw`(?:(?:[a-z\d] {1,2}){2,30}[a-z\d]|\w(?:[\w+%-]|\.(?!\.)|'(?=\w\w)){0,63})`;
+const ATOM = String.raw`(?:(?:[a-z\d] {1,2}){2,30}[a-z\d]|\w(?:[\w+%-]|\.(?!\.\.)|'(?=\w\w)){0,63})`;
 const JOINER = String.raw`(?:${WRITTEN_DOT}| ?[([]?(?:under ?score|dash|hyphen)[)\]]? ?| plus | [._] )`;
 const LOCAL_PART = new RegExp(String.raw`(?<!\w|\w')${ATOM}(?:(?=[ ([])${JOINER}${ATOM}){0,4}(?: ${NUMBER}){0,4}$`);
 

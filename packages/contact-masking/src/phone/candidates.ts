@@ -1,6 +1,7 @@
 import { createAlternation } from '../text/patterns';
 import type { Span } from '../text/span';
 import { findDigitTokens, type DigitToken } from './digit-tokens';
+import { hasConventionalFormat } from './numbering-plans';
 import { eraseQuantities } from './quantities';
 
 /** Consecutive digit tokens with as many digits as a phone number. */
@@ -58,8 +59,8 @@ function listPrefixCandidates(linkedTokens: LinkedToken[], first: LinkedToken): 
 
     const nextSeparator = linkedTokens[innerSeparators.length + 1]?.separator;
     const isDelimited = !innerSeparators.includes(first.separator) && !innerSeparators.includes(nextSeparator);
-    // Within a list, only a final group of three or more digits can end a phone number.
-    if (!isDelimited && lastGroupLength < 3) continue;
+    // Within a list, a phone number must have a conventional format and a final group of three or more digits.
+    if (!isDelimited && (lastGroupLength < 3 || !hasConventionalFormat(digits, groupedDigits))) continue;
     candidates.push({ start: first.token.start, end: token.end, digits, groupedDigits, numberWordCount, isDelimited });
   }
   return candidates;
