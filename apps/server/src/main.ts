@@ -18,6 +18,8 @@ const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../migrations');
 const SOCKET_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 /** Work that is still running after this is abandoned, and recovers as it does after a crash. */
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
+/** With Node's default of 511, the kernel resets part of a burst of 2,000 connections. */
+const LISTEN_BACKLOG = 4096;
 
 async function checkDependencies({ database, mediaStore }: ServerContext): Promise<void> {
   await database.$client.query('select 1').catch((error: NodeJS.ErrnoException) => {
@@ -53,7 +55,7 @@ async function main(): Promise<void> {
   const worker = role === 'api' ? undefined : await startWorker(context);
   const app = role === 'worker' ? undefined : await createServer(context, metricsServer && registerHttpMetrics);
   app?.server.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
-  const apiUrl = await app?.listen({ host: settings.HOST, port: settings.PORT });
+  const apiUrl = await app?.listen({ host: settings.HOST, port: settings.PORT, backlog: LISTEN_BACKLOG });
   logger.info({ role, apiUrl, metricsUrl: metricsServer?.listeningOrigin }, 'Process started');
 
   // A worker that stops by itself fails the process, so that its supervisor restarts it.

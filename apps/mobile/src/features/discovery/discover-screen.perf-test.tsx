@@ -39,8 +39,12 @@ function Providers({ children }) {
   );
 }
 
-async function typeSearchText() {
+async function waitForResults() {
   await screen.findByText('Creator 0');
+}
+
+async function typeSearchText() {
+  await waitForResults();
   const searchField = screen.getByLabelText('Search creators');
   for (const text of ['m', 'mi', 'mia', 'mia ', 'mia r', 'mia ru', 'mia run', 'mia runs']) {
     fireEvent.changeText(searchField, text);
@@ -48,6 +52,10 @@ async function typeSearchText() {
   expect(searchField).toHaveDisplayValue('mia runs');
 }
 
-test('Discover: typing 8 characters above 100 results', async () => {
+test('Discover with 100 results: mount', async () => {
+  await measureRenders(<DiscoverScreen />, { wrapper: Providers, scenario: waitForResults });
+});
+
+test('Discover with 100 results: mount and 8 keystrokes', async () => {
   await measureRenders(<DiscoverScreen />, { wrapper: Providers, scenario: typeSearchText });
 });

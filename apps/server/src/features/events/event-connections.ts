@@ -2,10 +2,23 @@ import type { WebSocket } from '@fastify/websocket';
 import { UNAUTHENTICATED_CLOSE_CODE, type ServerEvent } from '@reach/contracts/events';
 import { SERVICE_RESTART_CLOSE_CODE } from '../../infrastructure/http/socket-close-codes';
 
+const HEARTBEAT_INTERVAL_MS = 30_000;
+
 interface Connection {
   socket: WebSocket;
   sessionId: string;
-  hasAnsweredPing: boolean;
+}
+
+/** Drops `socket` when it misses a ping. Each socket has its own timer, because pinging all at once delays events. */
+function startHeartbeat(socket: WebSocket): void {
+  let hasAnsweredPing = true;
+  const timer = setInterval(() => {
+    if (hasAnsweredPing) socket.ping();
+    else socket.terminate();
+    hasAnsweredPing = false;
+  }, HEARTBEAT_INTERVAL_MS);
+  socket.on('pong', () => (hasAnsweredPing = true));
+  socket.once('close', () => clearInterval(timer));
 }
 
 /** The authenticated event sockets of this process. */
@@ -13,10 +26,10 @@ export class EventConnections {
   private readonly connectionsByUserId = new Map<string, Set<Connection>>();
 
   addSocket(socket: WebSocket, userId: string, sessionId: string): void {
-    const connection = { socket, sessionId, hasAnsweredPing: true };
+    const connection = { socket, sessionId };
     const userConnections = this.connectionsByUserId.get(userId) ?? new Set();
     this.connectionsByUserId.set(userId, userConnections.add(connection));
-    socket.on('pong', () => (connection.hasAnsweredPing = true));
+    startHeartbeat(socket);
     socket.once('close', () => {
       userConnections.delete(connection);
       if (userConnections.size === 0) this.connectionsByUserId.delete(userId);
@@ -37,15 +50,6 @@ export class EventConnections {
   /** Makes every client authenticate again and refetch. */
   closeAllSockets(): void {
     for (const { socket } of this.iterateConnections()) socket.close(SERVICE_RESTART_CLOSE_CODE);
-  }
-
-  /** Pings every socket, and drops those that did not answer the previous ping. */
-  sendHeartbeats(): void {
-    for (const connection of this.iterateConnections()) {
-      if (connection.hasAnsweredPing) connection.socket.ping();
-      else connection.socket.terminate();
-      connection.hasAnsweredPing = false;
-    }
   }
 
   private *iterateConnections(): Generator<Connection> {

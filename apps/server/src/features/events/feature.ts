@@ -9,7 +9,6 @@ import { requestEventTopic } from '../requests/request-events';
 import { EventConnections } from './event-connections';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
-const HEARTBEAT_INTERVAL_MS = 30_000;
 
 export const eventsFeature: Feature = {
   registerRoutes(app, context, subscriber) {
@@ -22,9 +21,6 @@ export const eventsFeature: Feature = {
     });
     subscriber.addMessageListener(sessionRevokedTopic, ({ sessionId }) => connections.closeSessionSockets(sessionId));
     subscriber.addReconnectListener(() => connections.closeAllSockets());
-
-    const heartbeatTimer = setInterval(() => connections.sendHeartbeats(), HEARTBEAT_INTERVAL_MS);
-    app.addHook('onClose', async () => clearInterval(heartbeatTimer));
 
     async function authenticateSocket(socket: WebSocket, data: RawData): Promise<void> {
       const message = parseSocketMessage(data, authenticateMessageSchema);

@@ -8,12 +8,15 @@ export type Database = Executor & { $client: pg.Pool };
 export type Transaction = Executor & { $client: pg.PoolClient };
 
 const CONNECTION_TIMEOUT_MS = 30_000;
+/** A new connection prepares and plans every statement again, so an idle one outlives the default of 10 seconds. */
+const IDLE_TIMEOUT_MS = 120_000;
 
 export function connectDatabase(options: { databaseUrl: string; poolSize: number; logger: Logger }): Database {
   const pool = new pg.Pool({
     connectionString: options.databaseUrl,
     max: options.poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
   });
   // An `error` event without a listener ends the process. The pool emits it only for idle connections.
   const logConnectionError = (err: Error): void => options.logger.warn({ err }, 'Database connection lost');
