@@ -6,7 +6,7 @@ import { Icon } from './icon';
 import { Spinner } from './spinner';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { RADII, type ColorName } from './tokens';
+import { RADII, type ColorName, type ColorPair } from './tokens';
 import { Touchable } from './touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'inverse' | 'text';
@@ -18,6 +18,9 @@ const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?
   inverse: { foreground: 'onInverse', background: 'inverse' },
   text: { foreground: 'accentText' },
 };
+
+/** Opaque, so that a disabled button stays readable over a video. */
+const DISABLED_COLORS: ColorPair = { foreground: 'controlOutline', background: 'surfaceRaised' };
 
 interface ButtonProps {
   label: string;
@@ -48,7 +51,8 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
-  const { foreground, background } = VARIANT_COLORS[variant];
+  const isDisabledPrimary = variant === 'primary' && isDisabled && !isLoading;
+  const { foreground, background } = isDisabledPrimary ? DISABLED_COLORS : VARIANT_COLORS[variant];
 
   function handlePress(): void {
     if (hasHaptic) playHaptic('impact');
@@ -66,7 +70,7 @@ export function Button({
         isCompact ? styles.compact : styles.regular,
         background ? { backgroundColor: colors[background] } : styles.unfilled,
         flex !== undefined && [styles.flexible, { flex }],
-        isLoading && styles.loading,
+        (isLoading || isDisabledPrimary) && styles.opaque,
         style,
       ]}
     >
@@ -93,5 +97,5 @@ const styles = StyleSheet.create({
   compact: { paddingHorizontal: 18 },
   flexible: { paddingHorizontal: 8 },
   unfilled: { paddingHorizontal: 4 },
-  loading: { opacity: 1 },
+  opaque: { opacity: 1 },
 });

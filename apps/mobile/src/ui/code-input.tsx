@@ -40,8 +40,8 @@ export function CodeInput({ label, value, onChangeText, onComplete, error }: Cod
               style={[
                 fieldStyles.frame,
                 styles.cell,
-                Boolean(error) && fieldStyles.invalid,
                 isFocused && index === activeIndex && fieldStyles.focused,
+                Boolean(error) && fieldStyles.invalid,
               ]}
             >
               <Text variant="headline">{value[index]}</Text>

@@ -7,6 +7,7 @@ import { Stack } from './stack';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { RADII, TONE_COLORS, type Tone } from './tokens';
+import { useIsNarrowScreen } from './use-is-narrow-screen';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -20,6 +21,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone = 'accent', action, children }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Stack gap={20} align="center" justify="center" style={styles.container}>
       <View style={styles.illustration}>
@@ -30,7 +32,7 @@ export function EmptyState({ icon, title, message, tone = 'accent', action, chil
             { backgroundColor: colors[TONE_COLORS[tone].background] },
           ]}
         />
-        <IconCircle icon={icon} tone={tone} size={96} />
+        <IconCircle icon={icon} tone={tone} size={isNarrowScreen ? 72 : 96} />
       </View>
       <Stack gap={12} style={styles.description}>
         <Text role="heading" variant="heading" align="center">
@@ -51,5 +53,5 @@ const styles = StyleSheet.create({
   illustration: { padding: 16 },
   outerCircle: { borderRadius: RADII.full, opacity: 0.4 },
   description: { width: '100%', maxWidth: 330 },
-  message: { paddingHorizontal: 12 },
+  message: { alignSelf: 'center', width: '100%', maxWidth: 272 },
 });

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@reach/contracts/durations';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './icon';
 import { Row } from './row';
 import { Text } from './text';
@@ -8,9 +9,12 @@ import { createThemedStyles } from './theme';
 import { SCREEN_MARGIN } from './tokens';
 
 export const OFFLINE_MESSAGE = "You're offline";
+const VERTICAL_PADDING = 9;
 
+/** Placed directly below the top inset. Its background extends under the status bar. */
 export function OfflineBar({ updatedAtMs }: { updatedAtMs?: number }): ReactNode {
   const styles = useStyles();
+  const topInset = useSafeAreaInsets().top;
   const [nowMs, setNowMs] = useState(Date.now);
 
   useEffect(() => {
@@ -19,7 +23,13 @@ export function OfflineBar({ updatedAtMs }: { updatedAtMs?: number }): ReactNode
   }, []);
 
   return (
-    <Row accessible role="status" justify="center" isWrapping style={styles.bar}>
+    <Row
+      accessible
+      role="status"
+      justify="center"
+      isWrapping
+      style={[styles.bar, { marginTop: -topInset, paddingTop: topInset + VERTICAL_PADDING }]}
+    >
       <Icon icon={WifiOff} size={16} color="warning" />
       <Text variant="captionStrong" color="warning">
         {OFFLINE_MESSAGE}
@@ -45,7 +55,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     rowGap: 0,
     marginBottom: 4,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 9,
+    paddingBottom: VERTICAL_PADDING,
     backgroundColor: colors.warningTint,
   },
 }));

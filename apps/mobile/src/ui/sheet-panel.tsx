@@ -24,7 +24,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
   return (
     <View role="dialog" aria-label={title} style={[styles.panel, { paddingBottom: insets.bottom }]}>
       <Row gap={12} justify="space-between" style={styles.header}>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
         <IconButton icon={X} label="Close" onPress={onClose} />
@@ -50,6 +50,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: `0 -1px 0 ${colors.border}`,
   },
   header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 16, paddingBottom: 8 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: 14, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 16 },
   footer: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12 },
 }));

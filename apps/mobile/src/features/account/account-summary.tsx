@@ -17,7 +17,9 @@ export function AccountSummary(): ReactNode {
       <Row gap={14}>
         <Avatar name={displayName} uri={creatorProfile?.avatarUrl} size={60} />
         <Stack flex={1} gap={2}>
-          <Text variant="heading">{displayName}</Text>
+          <Text variant="heading" numberOfLines={3}>
+            {displayName}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {email}
           </Text>

@@ -54,7 +54,7 @@ export function WelcomeScreen(): ReactNode {
               {'Ask the people\nyou look up to.'}
             </Text>
             <Text variant="bodyLarge" color="textSecondary">
-              Get a personal video reply or a 15-minute call. No answer, no charge.
+              Get a 15-minute call or a personal video reply. No answer, no charge.
             </Text>
           </Stack>
           <FormTextField

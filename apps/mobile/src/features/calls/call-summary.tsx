@@ -9,6 +9,7 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { getOtherParty } from '../requests/request-party';
 import { JoinButton } from './join-button';
 
@@ -21,11 +22,12 @@ interface CallSummaryProps {
 /** The other party, which opens Request Detail, beside Join. */
 export function CallSummary({ request, titlePrefix = '', subtitle }: CallSummaryProps): ReactNode {
   const navigation = useStackNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { displayName, avatarUrl } = getOtherParty(request, useCurrentUser().role);
   return (
     <Row gap={8}>
       <Touchable onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })} style={styles.party}>
-        <Avatar name={displayName} uri={avatarUrl} size={44} />
+        <Avatar name={displayName} uri={avatarUrl} size={isNarrowScreen ? 32 : 44} />
         <Stack flex={1}>
           <Text variant="label" numberOfLines={1}>
             {titlePrefix + displayName}

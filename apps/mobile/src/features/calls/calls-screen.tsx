@@ -30,8 +30,8 @@ const NEXT_STEPS = {
     tabName: 'Discover',
   },
   creator: {
-    message: 'Fans can book you while calls are on and you have open times.',
-    label: 'Set my availability',
+    message: 'People can book you while calls are on and you have open times.',
+    label: 'Set my hours',
     tabName: 'Settings',
   },
 } as const;

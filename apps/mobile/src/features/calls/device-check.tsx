@@ -89,6 +89,9 @@ function JoinFooter({ request, localMedia, captureStatus, onJoin }: DeviceCheckP
 
   return (
     <>
+      <Text variant="caption" color="textSecondary" align="center">
+        {getHint()}
+      </Text>
       <Button
         label="Join call"
         icon={Video}
@@ -96,9 +99,6 @@ function JoinFooter({ request, localMedia, captureStatus, onJoin }: DeviceCheckP
         isDisabled={isOffline || !isJoinable(phase) || !isDeviceReady}
         onPress={onJoin}
       />
-      <Text variant="caption" color="textSecondary" align="center">
-        {getHint()}
-      </Text>
     </>
   );
 }

@@ -15,6 +15,7 @@ import { InfoLine } from '../../ui/info-line';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { getDmClosedReason } from '../discovery/closed-mode-reasons';
 import { CheckoutFooter } from './checkout-footer';
 import { CheckoutLoader } from './checkout-loader';
@@ -41,6 +42,7 @@ function describeReplyTime({ typicalReplyMinutes }: CreatorProfile): string {
 
 function ComposeDmForm({ creator, draftStore }: CheckoutInput): ReactNode {
   const checkout = useCheckout({ creator, draftStore });
+  const isNarrowScreen = useIsNarrowScreen();
   const expiresAt = addDuration(useServerTime(), DM_LIFETIME_MS);
   const bodyError = dmBodySchema.safeParse(checkout.draft.body).error?.issues[0]?.message;
   const isBodyEmpty = checkout.draft.body.trim() === '';
@@ -65,7 +67,7 @@ function ComposeDmForm({ creator, draftStore }: CheckoutInput): ReactNode {
         recipientName={creator.displayName}
         label="Message"
         placeholder="What would you like to ask?"
-        minLineCount={6}
+        minLineCount={isNarrowScreen ? 3 : 6}
         error={isBodyEmpty ? undefined : bodyError}
       />
       <ListCard>

@@ -18,10 +18,15 @@ interface ProfileActionsProps {
   nextSlots: string[] | undefined;
 }
 
+/** On a narrow screen, a fee from $1,000 does not fit beside its label. In minor units. */
+const MIN_TWO_LINE_FEE = 100_000;
+
 export function ProfileActions({ creator, nextSlots }: ProfileActionsProps): ReactNode {
   const navigation = useStackNavigation();
   const isNarrowScreen = useIsNarrowScreen();
   const { handle } = creator;
+  const hasTwoLineLabels = isNarrowScreen && Math.max(creator.dmFee, creator.callFee) >= MIN_TWO_LINE_FEE;
+  const separator = hasTwoLineLabels ? '\n' : ' · ';
   const dmClosedReason = getDmClosedReason(creator);
   const callClosedReason = getCallClosedReason(creator, nextSlots);
   const isDmOpen = dmClosedReason === undefined;
@@ -44,7 +49,7 @@ export function ProfileActions({ creator, nextSlots }: ProfileActionsProps): Rea
       )}
       <Row gap={10} align="stretch">
         <Button
-          label={isCallOpen ? `Book call · ${formatPrice(creator.callFee)}` : 'Book call'}
+          label={isCallOpen ? `Book call${separator}${formatPrice(creator.callFee)}` : 'Book call'}
           variant={isCallOpen && !isDmOpen ? 'primary' : 'secondary'}
           flex={1}
           isCompact={isNarrowScreen}
@@ -52,7 +57,7 @@ export function ProfileActions({ creator, nextSlots }: ProfileActionsProps): Rea
           onPress={() => navigation.navigate('BookCall', { handle })}
         />
         <Button
-          label={isDmOpen ? `Send DM · ${formatPrice(creator.dmFee)}` : 'Send DM'}
+          label={isDmOpen ? `Send DM${separator}${formatPrice(creator.dmFee)}` : 'Send DM'}
           variant={isDmOpen ? 'primary' : 'secondary'}
           flex={1}
           isCompact={isNarrowScreen}

@@ -42,7 +42,7 @@ function DmOffer({ creator }: { creator: CreatorProfile }): ReactNode {
   if (creator.isInboxFull) {
     return <ListRow {...rowProps} subtitle="Inbox full. Check back soon" icon={Inbox} iconTone="warning" />;
   }
-  return <ListRow {...rowProps} subtitle="In 7 days, or you pay nothing" icon={MessageCircle} />;
+  return <ListRow {...rowProps} subtitle="Within 7 days, or no charge" icon={MessageCircle} />;
 }
 
 function CallOffer({ creator, nextSlots, canBook }: ProfileOffersProps): ReactNode {

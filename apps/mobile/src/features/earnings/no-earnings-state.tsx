@@ -16,7 +16,7 @@ export function NoEarningsState({ heldAmount }: { heldAmount: number }): ReactNo
         }
       : {
           message: 'Answer a DM or finish a call, and the fee shows here with its invoice.',
-          action: { label: 'Share your profile', onPress: () => navigation.navigate('ConnectTools') },
+          action: { label: 'Share my profile', onPress: () => navigation.navigate('ConnectTools') },
         };
   return <EmptyState icon={Wallet} title="No earnings yet" {...nextStep} />;
 }

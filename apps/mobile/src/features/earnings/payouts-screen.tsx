@@ -13,6 +13,7 @@ import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { AmountRowsSkeleton } from './earnings-skeletons';
 
 function BalanceSummary({ earnings }: { earnings: Earnings }): ReactNode {
@@ -36,12 +37,13 @@ function BalanceSummary({ earnings }: { earnings: Earnings }): ReactNode {
   );
 }
 
-function renderPayout({ amount, reference, paidAt }: Payout): ReactNode {
+function PayoutRow({ payout: { amount, reference, paidAt } }: { payout: Payout }): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <ListRow
       title={formatFullDate(paidAt)}
       subtitle={reference || 'Bank transfer'}
-      icon={Landmark}
+      icon={isNarrowScreen ? undefined : Landmark}
       iconTone="success"
       value={formatAmount(amount)}
     />
@@ -57,7 +59,7 @@ export function PayoutsScreen(): ReactNode {
         isGrouped
         query={{ ...payoutsQuery, refetch: () => Promise.all([earningsQuery.refetch(), payoutsQuery.refetch()]) }}
         header={earningsQuery.data && <BalanceSummary earnings={earningsQuery.data} />}
-        renderItem={renderPayout}
+        renderItem={(payout) => <PayoutRow payout={payout} />}
         getKey={(payout) => payout.id}
         skeleton={<AmountRowsSkeleton />}
         empty={

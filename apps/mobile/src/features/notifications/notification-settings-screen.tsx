@@ -25,7 +25,7 @@ const CALLS_TOPIC: TopicDescription = {
   topic: 'calls',
   icon: Video,
   title: 'Calls',
-  subtitle: '24 hours and 15 minutes before',
+  subtitle: 'Reminders before each call',
 };
 
 const TOPICS_BY_ROLE: Record<Role, TopicDescription[]> = {
@@ -36,7 +36,7 @@ const TOPICS_BY_ROLE: Record<Role, TopicDescription[]> = {
   ],
   creator: [
     { topic: 'new_requests', icon: Inbox, title: 'New requests', subtitle: 'Each DM and call booking' },
-    { topic: 'expiring_dms', icon: Clock, title: 'Expiring DMs', subtitle: 'With 24 hours left, at most daily' },
+    { topic: 'expiring_dms', icon: Clock, title: 'Expiring DMs', subtitle: 'When a DM has a day left' },
     { ...CALLS_TOPIC, subtitle: 'Reminders and cancellations' },
     {
       topic: 'expiring_replies',

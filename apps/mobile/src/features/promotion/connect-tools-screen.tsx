@@ -50,7 +50,7 @@ function ModesOffNotice(): ReactNode {
       title="DMs and calls are off"
       message="People who follow your link can't send you a request."
     >
-      <Button label="Go to Settings" variant="secondary" isCompact onPress={() => openTab('Settings')} />
+      <Button label="Go to Settings" variant="inverse" isCompact onPress={() => openTab('Settings')} />
     </Notice>
   );
 }

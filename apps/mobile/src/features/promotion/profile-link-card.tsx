@@ -30,10 +30,10 @@ export function ProfileLinkCard({ promotion: { handle, profileUrl, qrCodeUrl } }
         <View style={styles.qrCode}>
           <PromotionImage url={qrCodeUrl} label="QR code of your profile link" />
         </View>
-        <Stack flex={1} gap={10}>
-          <Button {...buttons.share} variant="secondary" isCompact style={styles.button} />
-          <Button {...buttons.save} variant="secondary" isCompact style={styles.button} />
-          <Button {...buttons.copy} variant="secondary" isCompact style={styles.button} />
+        <Stack gap={10} style={styles.buttons}>
+          <Button {...buttons.share} label="Share QR" variant="secondary" isCompact style={styles.button} />
+          <Button {...buttons.save} label="Save QR" variant="secondary" isCompact style={styles.button} />
+          <Button {...buttons.copy} label="Copy QR" variant="secondary" isCompact style={styles.button} />
         </Stack>
       </Row>
       <Touchable
@@ -51,8 +51,9 @@ export function ProfileLinkCard({ promotion: { handle, profileUrl, qrCodeUrl } }
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  qrCode: { width: '54%', maxWidth: QR_CODE_SIZE, aspectRatio: 1 },
-  button: { paddingHorizontal: 8 },
+  qrCode: { width: QR_CODE_SIZE, flexShrink: 1, aspectRatio: 1 },
+  buttons: { flexGrow: 1, flexShrink: 0 },
+  button: { paddingHorizontal: 12 },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

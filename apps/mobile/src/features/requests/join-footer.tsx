@@ -12,7 +12,7 @@ export function JoinFooter({ request }: { request: PaidRequest }): ReactNode {
     <>
       {phase === 'upcoming' && (
         <Text variant="caption" color="textSecondary" align="center">
-          You can join from 5 minutes before the start.
+          You can join from 5 minutes before the call.
         </Text>
       )}
       <JoinButton request={request} />

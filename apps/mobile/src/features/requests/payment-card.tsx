@@ -9,17 +9,19 @@ import { Icon } from '../../ui/icon';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 
 /** The charge of a request. Opens the Seeker's receipt or the Creator's earnings. */
 export function PaymentCard({ request }: { request: PaidRequest }): ReactNode {
   const isSeeker = useCurrentUser().role === 'seeker';
   const navigation = useStackNavigation();
   const openTab = useOpenTab();
+  const isNarrowScreen = useIsNarrowScreen();
   const chargeLabel = isSeeker ? 'charged' : 'earned';
   return (
     <ListCard>
       <ListRow
-        leading={<Icon icon={Receipt} />}
+        leading={!isNarrowScreen && <Icon icon={Receipt} />}
         title={`${formatAmount(request.fee)} ${request.paymentStatus === 'refunded' ? 'refunded' : chargeLabel}`}
         trailing={
           <Text variant="caption" color="textSecondary">

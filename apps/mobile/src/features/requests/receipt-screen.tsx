@@ -10,7 +10,9 @@ import { formatFullDate } from '../../format/dates';
 import { useScreenParams, useStackNavigation } from '../../navigation/routes';
 import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
+import { Button } from '../../ui/button';
 import { CompactHeader } from '../../ui/compact-header';
+import { copyText } from '../../ui/copy-text';
 import { EmptyState } from '../../ui/empty-state';
 import { InfoLine } from '../../ui/info-line';
 import { ListCard } from '../../ui/list-card';
@@ -40,6 +42,20 @@ function Receipt({ request }: { request: PaidRequest }): ReactNode {
         <ListRow title="For" value={TYPE_LABELS[request.type]} />
         {paidAt && <ListRow title="Paid on" value={formatFullDate(paidAt)} />}
         {refundedAt && <ListRow title="Refunded on" value={formatFullDate(refundedAt)} />}
+        <ListRow
+          title="Reference"
+          value={`${request.id.slice(0, 8)}…`}
+          trailing={
+            <Button
+              label="Copy"
+              aria-label="Copy reference"
+              variant="text"
+              isCompact
+              onPress={() => void copyText(request.id, 'Reference copied')}
+              style={{ marginVertical: -10 }}
+            />
+          }
+        />
       </ListCard>
       <ListCard>
         {gstAmount > 0 && <ListRow title="Before GST" value={formatAmount(fee - gstAmount)} />}
@@ -50,10 +66,6 @@ function Receipt({ request }: { request: PaidRequest }): ReactNode {
         {refundedAt ? 'The total went back to your card.' : 'The total was charged to your card.'} This receipt is not a
         tax invoice.
       </InfoLine>
-      <Text selectable variant="caption" color="textSecondary" align="center">
-        Reference{'\n'}
-        {request.id}
-      </Text>
     </>
   );
 }

@@ -117,6 +117,7 @@ function WeekdayCheckboxes({ weekdays, onChange }: WeekdayCheckboxesProps): Reac
             aria-label={name}
             isSelected={weekdays.includes(weekday)}
             onPress={() => onChange(toggleItem(weekdays, weekday))}
+            style={{ flexGrow: 1, maxWidth: 52 }}
           />
         ))}
       </Row>

@@ -15,7 +15,8 @@ import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/row';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
-import { REDUCED_MAX_FONT_SCALE } from '../../ui/tokens';
+import { REDUCED_MAX_FONT_SCALE, SCREEN_MARGIN } from '../../ui/tokens';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { formatIsoDate } from './days-off';
 import { WEEKDAYS } from './weekly-hours';
 
@@ -33,6 +34,8 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
   const monthStart = addMonths(startOfMonth(now), monthOffset);
   const dates = eachDayOfInterval({ start: monthStart, end: endOfMonth(monthStart) });
   const emptyCellCount = WEEKDAYS.findIndex(({ weekday }) => weekday === monthStart.getDay());
+  const isNarrowScreen = useIsNarrowScreen();
+  const cellStyle = [styles.cell, isNarrowScreen && styles.narrowCell];
 
   return (
     <>
@@ -55,19 +58,19 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
           </Row>
         }
       />
-      <Row gap={0} isWrapping style={styles.grid}>
+      <Row gap={0} isWrapping style={isNarrowScreen ? styles.fullWidthGrid : styles.grid}>
         {WEEKDAYS.map(({ shortName }) => (
-          <View key={shortName} aria-hidden style={styles.cell}>
+          <View key={shortName} aria-hidden style={cellStyle}>
             <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
               {shortName}
             </Text>
           </View>
         ))}
         {Array.from({ length: emptyCellCount }, (_, index) => (
-          <View key={index} style={styles.cell} />
+          <View key={index} style={cellStyle} />
         ))}
         {dates.map((date) => (
-          <View key={date.getTime()} style={styles.cell}>
+          <View key={date.getTime()} style={cellStyle}>
             <ChoiceTile
               role="checkbox"
               label={String(date.getDate())}
@@ -86,6 +89,9 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
 
 const styles = StyleSheet.create({
   grid: { margin: -2 },
+  // Seven 44-point targets fit in 320 points only with the screen margins.
+  fullWidthGrid: { marginHorizontal: 2 - SCREEN_MARGIN },
   cell: { width: '14.28%', padding: 2 },
+  narrowCell: { padding: 0.5 },
   date: { minWidth: 0 },
 });

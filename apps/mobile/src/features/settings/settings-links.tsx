@@ -27,7 +27,7 @@ export function ProfileLinks({ profile }: { profile: OwnCreatorProfile }): React
       <ListCard>
         <ListRow
           title="Edit profile"
-          subtitle={`${displayName} · @${handle}`}
+          subtitle={`@${handle}`}
           leading={<Avatar name={displayName} uri={profile.avatarUrl} size={44} />}
           onPress={() => navigation.navigate('EditProfile')}
         />

@@ -1,10 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { ChoiceTile } from '../../ui/choice-tile';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { createThemedStyles } from '../../ui/theme';
+import { createThemedStyles, useTheme } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../../ui/tokens';
 import { formatMinuteOfDay } from './weekly-hours';
 
@@ -23,6 +24,8 @@ interface TimeListProps {
 /** A scrolling list of times. It centers `value` when it opens and when `minutes` changes length. */
 export function TimeList({ label, minutes, value, onChange }: TimeListProps): ReactNode {
   const styles = useStyles();
+  const { surface } = useTheme().colors;
+  const transparentSurface = `${surface}00`;
   const scrollViewRef = useRef<ScrollView>(null);
 
   function scrollToValue(): void {
@@ -58,6 +61,11 @@ export function TimeList({ label, minutes, value, onChange }: TimeListProps): Re
             ))}
           </View>
         </ScrollView>
+        <LinearGradient
+          colors={[surface, transparentSurface, transparentSurface, surface]}
+          locations={[0.02, 0.25, 0.75, 0.98]}
+          style={styles.edgeGradient}
+        />
       </View>
     </Stack>
   );
@@ -72,6 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.surfaceBorder,
     backgroundColor: colors.surface,
   },
+  edgeGradient: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   options: { padding: LIST_PADDING },
   unselectedOption: { borderColor: colors.surface },
 }));

@@ -31,8 +31,7 @@ import { ReplyPoster } from './reply-poster';
 import { useReplyPlayback } from './use-reply-playback';
 import { Watermark } from './watermark';
 
-const CAPTURE_WARNING =
-  "This device can't block screenshots or screen recording. This reply is private, so please don't capture it.";
+const CAPTURE_WARNING = "This device can't block screenshots. Please don't record this private reply.";
 
 export function UnavailableReply(): ReactNode {
   return (

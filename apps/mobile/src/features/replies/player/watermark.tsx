@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { useCurrentUser } from '../../../api/session';
 import { Text } from '../../../ui/text';
+import { createThemedStyles } from '../../../ui/theme';
 
 const MOVE_INTERVAL_SEC = 4;
 const SHORT_ID_LENGTH = 4;
@@ -19,18 +20,27 @@ const POSITIONS: ViewStyle[] = [
 
 /** Identifies the viewer on the picture. It moves as `positionSec` advances. */
 export function Watermark({ positionSec }: { positionSec: number }): ReactNode {
+  const styles = useStyles();
   const { id, displayName } = useCurrentUser();
   const position = POSITIONS[Math.floor(positionSec / MOVE_INTERVAL_SEC) % POSITIONS.length];
   return (
     <View aria-hidden testID="watermark" style={[styles.watermark, position]}>
-      <Text variant="badge" color="onMedia" allowFontScaling={false} style={styles.text}>
+      <Text variant="badge" color="onMedia" allowFontScaling={false}>
         {`${displayName} · ${id.slice(0, SHORT_ID_LENGTH).toUpperCase()}`}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  watermark: { position: 'absolute', maxWidth: '70%', opacity: 0.8, pointerEvents: 'none' },
-  text: { textShadowColor: 'black', textShadowOffset: { width: 0, height: 1 }, textShadowRadius: 3 },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  watermark: {
+    position: 'absolute',
+    maxWidth: '70%',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: 6,
+    backgroundColor: colors.mediaScrim,
+    opacity: 0.6,
+    pointerEvents: 'none',
+  },
+}));
