@@ -1,13 +1,8 @@
-import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
-
-const PHOTO_PATH = path.resolve(import.meta.dirname, '../../apps/mobile/assets/images/portrait-collage.webp');
-
-async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from '../support/page-states';
+import { renderUserPortrait } from './portraits';
 
 async function requestCode(page: Page, email: string) {
   await page.getByLabel('Email address').fill(email);
@@ -96,9 +91,25 @@ test('Creator onboarding', async ({ api, openApp }) => {
   await captureScreen(page, 'onboarding-photo');
 
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose a photo')]);
-  await fileChooser.setFiles(PHOTO_PATH);
+  await fileChooser.setFiles({
+    name: 'portrait.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await renderUserPortrait('Mia Runs'),
+  });
   await expect(page.getByRole('button', { name: 'Change photo' })).toBeEnabled();
   await captureScreen(page, 'onboarding-photo-uploaded');
+});
+
+test('Creator onboarding after a restart', async ({ api, openApp }) => {
+  const page = await openApp({ account: await api.createUser('creator') });
+  await page.getByLabel('Handle').fill('mia_resumes');
+  await page.getByRole('radio', { name: 'Athlete' }).click();
+  await expect(page.getByText('Available')).toBeVisible();
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('Do you charge GST?')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Do you charge GST?')).toBeVisible();
+  await captureScreen(page, 'onboarding-resumed');
 });
 
 test('Account of a Seeker', async ({ api, openApp }) => {

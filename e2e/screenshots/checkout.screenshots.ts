@@ -7,6 +7,7 @@ import {
   LONGEST_PROFILE,
   pressButton,
 } from '../support/page-states';
+import { createCreatorWithPortrait } from './portraits';
 
 const MESSAGE = 'My first marathon is in six weeks and I fade at 30 km every time. What would you change?';
 const PAY_LABEL = /^Pay \$/;
@@ -54,7 +55,7 @@ test('Compose DM with failing cards', async ({ api, openApp }) => {
 });
 
 test("Compose DM after the Creator's fee and inbox change", async ({ api, openApp }) => {
-  const creator = await api.createCreator({ dmActiveLimit: 1 });
+  const creator = await createCreatorWithPortrait(api, { dmActiveLimit: 1 });
   const seeker = await api.createSeeker();
   const page = await openApp({ account: seeker, path: `/creators/${creator.handle}/dm` });
   await page.getByLabel('Message').fill(MESSAGE);

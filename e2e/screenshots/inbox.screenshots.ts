@@ -8,6 +8,7 @@ import {
   LONGEST_PROFILE,
   pressButton,
 } from '../support/page-states';
+import { createCreatorWithPortrait } from './portraits';
 
 const QUESTION = 'My first marathon is in six weeks and I fade at 30 km every time. What would you change?';
 
@@ -23,13 +24,13 @@ async function sendDm(
 }
 
 test('Home and Inbox while loading and after an error', async ({ api, openApp }) => {
-  const account = await api.createCreator();
+  const account = await createCreatorWithPortrait(api);
   await captureLoadingAndError(await openApp({ account }), '**/v1/me/request-summary', 'home');
   await captureLoadingAndError(await openApp({ account, path: '/inbox' }), '**/v1/requests*', 'inbox');
 });
 
 test('Home and Inbox of a new Creator', async ({ api, openApp }) => {
-  const page = await openApp({ account: await api.createCreator() });
+  const page = await openApp({ account: await createCreatorWithPortrait(api) });
   await captureWhenVisible(page, 'Open · $50', 'home-empty');
   await page.getByRole('switch', { name: 'Calls' }).click();
   await captureWhenVisible(page, 'Set my hours', 'home-missing-hours');
@@ -44,7 +45,7 @@ test('Home and Inbox of a new Creator', async ({ api, openApp }) => {
 });
 
 test('Home and Inbox with DMs', async ({ api, openApp }) => {
-  const creator = await api.createCreator({ callEnabled: true, callFee: 18_000 });
+  const creator = await createCreatorWithPortrait(api, { callEnabled: true, callFee: 18_000 });
   await sendDm(api, creator, { displayName: 'hillrepeats', body: 'What do you eat on race morning?', hourCount: 24 });
   await api.answerDm(creator, (await sendDm(api, creator, { displayName: 'parkrunner' })).id);
   await sendDm(api, creator, { body: `${QUESTION} Text me on 0491 570 006`, hourCount: 27 });
@@ -95,7 +96,7 @@ test('a full Inbox with the longest values', async ({ api, openApp }) => {
 });
 
 test('Inbox during an upload', async ({ api, openApp }) => {
-  const creator = await api.createCreator();
+  const creator = await createCreatorWithPortrait(api);
   await sendDm(api, creator);
   await sendDm(api, creator, { displayName: 'bluegum', body: 'Which shoes do you race in?' });
   const page = await openApp({ account: creator, path: '/inbox' });

@@ -66,7 +66,7 @@ test('Connect Tools with both modes off and failed images', async ({ api, contex
 
 test('public profile page', async ({ api, page }) => {
   await api.createCreator({ ...LONGEST_PROFILE, handle: 'wolfeschlegelstein_maximiliana' });
-  await api.createCreator({ displayName: 'Александра 🏃', handle: 'sasha', bio: 'I write <b>HTML</b>.' });
+  await api.createCreator({ displayName: 'Александра', handle: 'sasha', bio: 'I write <b>HTML</b>.' });
 
   await captureWebPage(page, `${api.apiUrl}/@mia_runs`, 'web-profile');
   await captureWebPage(page, `${api.apiUrl}/@wolfeschlegelstein_maximiliana`, 'web-profile-longest');

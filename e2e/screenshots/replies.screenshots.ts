@@ -12,6 +12,7 @@ import {
   LONGEST_PROFILE,
   pressButton,
 } from '../support/page-states';
+import { setCameraPortrait } from './portraits';
 
 const POSTER_PATH = path.resolve(import.meta.dirname, '../../apps/server/dev/demo/sample-poster.jpg');
 const QUESTION = 'My first marathon is in six weeks and I fade at 30 km every time. What would you change?';
@@ -40,6 +41,8 @@ async function recordReply(page: Page) {
   await pressButton(page, 'Start recording');
   await pressButton(page, 'Stop recording');
 }
+
+test.beforeEach(({ context }) => setCameraPortrait(context, 'Mia Runs'));
 
 test('Record Reply', async ({ api, openApp }) => {
   const creator = await api.createCreator();
@@ -171,6 +174,11 @@ test('My Replies', async ({ api, openApp }) => {
   const downloadButton = page.getByRole('button', { name: 'Download' }).first();
   await downloadButton.click();
   await captureWhenVisible(page, 'Saved to your photos', 'my-replies-saved');
+
+  await page.evaluate(() => sessionStorage.setItem('preview.photoPermission', 'denied'));
+  await downloadButton.click();
+  await captureWhenVisible(page, 'Allow access to your photos', 'my-replies-permission-denied');
+  await page.getByRole('dialog').getByRole('button', { name: 'Not now' }).click();
 
   await stallRequests(page, /\/download\?/);
   await downloadButton.click();

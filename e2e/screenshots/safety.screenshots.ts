@@ -6,12 +6,13 @@ import {
   LONGEST_PROFILE,
   pressButton,
 } from '../support/page-states';
+import { createCreatorWithPortrait } from './portraits';
 
 const BLOCKED_USERS_PATH = '/account/blocked-users';
 
 test('report and block as a Seeker', async ({ api, openApp }) => {
   const seeker = await api.createSeeker();
-  const { id } = await api.sendDm(seeker, await api.createCreator());
+  const { id } = await api.sendDm(seeker, await createCreatorWithPortrait(api));
   const page = await openApp({ account: seeker, path: `/requests/${id}` });
 
   await pressButton(page, 'Report or block');
@@ -35,7 +36,7 @@ test('report and block as a Seeker', async ({ api, openApp }) => {
 });
 
 test('block the longest name as a Creator', async ({ api, openApp }) => {
-  const creator = await api.createCreator();
+  const creator = await createCreatorWithPortrait(api);
   const { id } = await api.sendDm(await api.createSeeker({ displayName: LONGEST_PROFILE.displayName }), creator);
   const page = await openApp({ account: creator, path: `/requests/${id}` });
 
@@ -45,7 +46,7 @@ test('block the longest name as a Creator', async ({ api, openApp }) => {
 });
 
 test('report a profile', async ({ api, openApp }) => {
-  const { handle } = await api.createCreator();
+  const { handle } = await createCreatorWithPortrait(api);
   const page = await openApp({ account: await api.createSeeker(), path: `/creators/${handle}` });
 
   await pressButton(page, 'Report profile');
@@ -62,7 +63,7 @@ test('Blocked users without a block', async ({ api, openApp }) => {
 });
 
 test('Blocked users', async ({ api, openApp }) => {
-  const creator = await api.createCreator();
+  const creator = await createCreatorWithPortrait(api);
   for (const displayName of [LONGEST_PROFILE.displayName, 'nightowl', 'trailkid']) {
     const { id } = await api.sendDm(await api.createSeeker({ displayName }), creator);
     await api.callRoute(creator, `POST /v1/requests/${id}/block`);

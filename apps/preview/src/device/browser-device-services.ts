@@ -27,6 +27,8 @@ export const browserDeviceServices: DeviceServices = {
 
   mediaLibrary: {
     async saveFile(file) {
+      // A browser has no photo permission, so the screenshot suite denies it with this key.
+      if (sessionStorage.getItem('preview.photoPermission') === 'denied') return 'permission_denied';
       saveToDownloads(file);
       return 'saved';
     },
