@@ -3,15 +3,11 @@ import type { User } from '@reach/contracts/users';
 import type { TestApi } from '@reach/test-support/test-api';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
+import { captureWhenVisible } from '../support/page-states';
 
 async function getDemoCreator(api: TestApi) {
   const email = 'creator@example.com';
   return { email, handle: 'mia_runs', user: await api.callRoute<User>({ email, user: null }, 'GET /v1/me') };
-}
-
-async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
 }
 
 /** Captures the screen while requests to `urlPattern` are pending, and again after they have failed. */

@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { ToastCard } from './toast-card';
 
+/** Places a toast below the header, so that it never covers Back or the title. */
+const HEADER_OFFSET = 56;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TOAST_CONFIG: ToastConfig = {
@@ -15,5 +17,5 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
-  return <Toast config={TOAST_CONFIG} animationConfig={animationConfig} topOffset={insets.top + 4} />;
+  return <Toast config={TOAST_CONFIG} animationConfig={animationConfig} topOffset={insets.top + HEADER_OFFSET} />;
 }

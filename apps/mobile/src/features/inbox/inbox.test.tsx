@@ -26,6 +26,18 @@ describe('Inbox', () => {
     expect(screen.getByRole('listitem', { name: /^Refunded \$50\.00/ })).toBeOnTheScreen();
   });
 
+  test('is shown again after a decline in Request Detail', async () => {
+    const { creator, request } = await createInboxWithDm();
+    await renderApp({ account: creator, initialUrl: '/inbox' });
+    fireEvent.press(await screen.findByText(request.body));
+    await screen.findByText('Reply to earn $50');
+
+    await pressButton('Decline');
+    await pressButton('Decline DM');
+
+    expect(await screen.findByText("You're all caught up")).toBeVisible();
+  });
+
   test('adds a new DM below the one that expires sooner, without a reload', async () => {
     const { seeker, creator } = await createInboxWithDm();
     await renderApp({ account: creator, initialUrl: '/inbox' });

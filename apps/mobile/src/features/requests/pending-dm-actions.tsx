@@ -8,11 +8,17 @@ import { Row } from '../../ui/row';
 import { RefundActionButton } from './refund-action-button';
 import { createDeclineAction } from './refund-actions';
 
-export function PendingDmActions({ request, isCompact }: { request: PaidRequest; isCompact?: boolean }): ReactNode {
+interface PendingDmActionsProps {
+  request: PaidRequest;
+  isCompact?: boolean;
+  onDeclined?: () => void;
+}
+
+export function PendingDmActions({ request, isCompact, onDeclined }: PendingDmActionsProps): ReactNode {
   const navigation = useStackNavigation();
   return (
     <Row align="stretch">
-      <RefundActionButton action={createDeclineAction(request)} isCompact={isCompact} flex={5} />
+      <RefundActionButton action={createDeclineAction(request)} isCompact={isCompact} flex={5} onSuccess={onDeclined} />
       <Button
         label="Record reply"
         icon={Video}

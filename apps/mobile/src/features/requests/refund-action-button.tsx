@@ -11,15 +11,17 @@ interface RefundActionButtonProps {
   action: RefundAction;
   isCompact?: boolean;
   flex?: number;
+  onSuccess?: () => void;
 }
 
-export function RefundActionButton({ action, ...buttonProps }: RefundActionButtonProps): ReactNode {
+export function RefundActionButton({ action, onSuccess, ...buttonProps }: RefundActionButtonProps): ReactNode {
   const isOffline = useIsOffline();
   const requestConfirmation = useConfirmation();
   const mutation = useApiMutation(action.endpoint, useRequestMutationOptions(action.successMessage));
 
   async function confirmAction(): Promise<void> {
-    if (await requestConfirmation(action.confirmation)) mutation.mutate({ params: { id: action.requestId } });
+    if (await requestConfirmation(action.confirmation))
+      mutation.mutate({ params: { id: action.requestId } }, { onSuccess });
   }
 
   return (

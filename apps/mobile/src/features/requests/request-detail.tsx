@@ -3,6 +3,7 @@ import type { Role } from '@reach/contracts/users';
 import type { ReactNode } from 'react';
 
 import { useCurrentUser } from '../../api/session';
+import { useStackNavigation } from '../../navigation/routes';
 import { CompactHeader } from '../../ui/compact-header';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
@@ -31,12 +32,18 @@ function canSendAgain(request: PaidRequest, role: Role): boolean {
   return role === 'seeker' && !request.needsAnotherCard && !isCreatorDeleted(request);
 }
 
-function renderPrimaryAction(request: PaidRequest, role: Role, hasUpload: boolean): ReactNode {
+/** A decline returns to the previous screen, where the next DM is. */
+function PendingDmFooter({ request }: { request: PaidRequest }): ReactNode {
+  const navigation = useStackNavigation();
+  const hasUpload = useSubmittedRequestIds().includes(request.id);
+  if (hasUpload) return <UploadStatus requestId={request.id} />;
+  return <PendingDmActions request={request} onDeclined={() => navigation.goBack()} />;
+}
+
+function renderPrimaryAction(request: PaidRequest, role: Role): ReactNode {
   if (role === 'seeker' && request.needsAnotherCard) return <AnotherCardButton request={request} />;
   if (request.status === 'scheduled') return <JoinFooter request={request} />;
-  if (role === 'creator' && request.status === 'pending') {
-    return hasUpload ? <UploadStatus requestId={request.id} /> : <PendingDmActions request={request} />;
-  }
+  if (role === 'creator' && request.status === 'pending') return <PendingDmFooter request={request} />;
   if (canSendAgain(request, role) && (request.refundReason || request.status === 'completed')) {
     return <SendAgainButton request={request} />;
   }
@@ -51,7 +58,6 @@ interface RequestDetailProps {
 export function RequestDetail({ request: cachedRequest, onRefresh }: RequestDetailProps): ReactNode {
   const request = useEffectiveRequest(cachedRequest);
   const { role } = useCurrentUser();
-  const hasUpload = useSubmittedRequestIds().includes(request.id);
   const { status, refundReason, needsAnotherCard, callStart } = request;
   const isReplyShown = status === 'answered' && !refundReason;
   const isRefundable = role === 'creator' && isDeliveredStatus(status) && !refundReason && !needsAnotherCard;
@@ -64,7 +70,7 @@ export function RequestDetail({ request: cachedRequest, onRefresh }: RequestDeta
           trailing={<RequestSafetyButton request={request} />}
         />
       }
-      footer={renderPrimaryAction(request, role, hasUpload)}
+      footer={renderPrimaryAction(request, role)}
       onRefresh={onRefresh}
     >
       {isReplyShown ? <ReplySection request={request} /> : <OutcomeSummary request={request} />}

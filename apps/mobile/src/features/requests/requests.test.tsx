@@ -1,11 +1,14 @@
 import { DAY_MS, HOUR_MS } from '@reach/contracts/durations';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { setStringAsync } from 'expo-clipboard';
 import { buildRequest } from '../../../test/build-request';
 import { network } from '../../../test/network';
 import { api, renderApp } from '../../../test/render-app';
 import { pressButton } from '../../../test/user-actions';
 import { describeOutcome } from './request-outcome';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 beforeEach(() => api.setClock('2027-01-11T00:00:00Z'));
 
@@ -185,7 +188,17 @@ describe('Receipt', () => {
     await renderApp({ account: seeker, initialUrl });
     await pressButton(/\$110\.00 charged/);
     await screen.findByText('Before GST');
+    return { requestId: id };
   }
+
+  test('copies the full reference', async () => {
+    const { requestId } = await openGstReceipt();
+
+    await pressButton('Copy reference');
+    await screen.findByText('Reference copied');
+
+    expect(setStringAsync).toHaveBeenCalledWith(requestId);
+  });
 
   test('shows the net amount and GST', async () => {
     await openGstReceipt();
