@@ -51,6 +51,7 @@ function createProject(displayName, { watchPlugins: _watchPlugins, ...preset }) 
 
 module.exports = {
   projects: [createProject('ios', iosPreset), createProject('android', androidPreset)],
+  globalSetup: '<rootDir>/test/jest-global-setup.js',
   // Each worker's server opens up to 16 connections, and PostgreSQL allows 100 by default.
   maxWorkers: Math.min(availableParallelism(), 4),
   // With a cold transform cache, the first test of a file also transforms the lazily loaded modules.

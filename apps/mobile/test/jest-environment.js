@@ -19,8 +19,8 @@ module.exports = class AppEnvironment extends TestEnvironment {
     this.global.host = {
       fetch,
       WebSocket,
-      startServer: async (options) => {
-        this.serverPromise = startDevServer(options);
+      startServer: async () => {
+        this.serverPromise = startDevServer({ entryPath: process.env.DEV_SERVER_ENTRY_PATH });
         return new TestApi((await this.serverPromise).apiUrl);
       },
     };

@@ -64,7 +64,8 @@ export async function startDevServer({
   const databaseName = `app_test_${randomBytes(8).toString('hex')}`;
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'app-test-media-'));
   const flags = hasDemoData ? [] : ['--no-demo-data'];
-  const serverProcess = spawn(process.execPath, ['--import', 'tsx', entryPath, ...flags], {
+  const loaderArguments = entryPath.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  const serverProcess = spawn(process.execPath, [...loaderArguments, entryPath, ...flags], {
     cwd: getServerDirectory(),
     env: {
       ...process.env,

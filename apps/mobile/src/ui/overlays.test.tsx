@@ -12,11 +12,10 @@ import { showToast } from './toast';
 import { UiProvider } from './ui-provider';
 import { useConfirmation } from './use-confirmation';
 
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  useReducedMotion: jest.fn(),
-}));
+// Spreading the module would load every lazily imported export.
+jest.mock('react-native-reanimated', () =>
+  Object.create(jest.requireActual('react-native-reanimated'), { useReducedMotion: { value: jest.fn() } }),
+);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
