@@ -5,7 +5,7 @@ export default defineConfig({
   globalSetup: './e2e/support/serve-preview.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 1,
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
@@ -18,6 +18,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
+      // Playwright's default arguments disable background networking, component updates and sync.
       args: [
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
@@ -28,6 +29,11 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'relay', testDir: 'e2e/relay', testMatch: '*.relay.ts' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.screenshots.ts', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      testMatch: '*.screenshots.ts',
+      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
 });
