@@ -4,9 +4,10 @@ import { CALL_DURATION_MS } from '@reach/contracts/limits';
 import type { PaidRequest } from '@reach/contracts/requests';
 import type { Role, User } from '@reach/contracts/users';
 import { and, eq, sql, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
-import { alias, type PgPreparedQuery, type PreparedQueryConfig } from 'drizzle-orm/pg-core';
+import { alias } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../infrastructure/database/database';
+import { aliasColumns, withDriverRows, type DriverRowQuery } from '../../infrastructure/database/driver-rows';
 import { definePreparedQuery } from '../../infrastructure/database/prepared-query';
 import { callSessions } from '../../infrastructure/database/schema/calls';
 import { creatorProfiles } from '../../infrastructure/database/schema/creators';
@@ -48,27 +49,27 @@ const requestColumns = {
   creatorHandle: creatorProfiles.handle,
   creatorAvatarKey: creatorProfiles.avatarKey,
 };
-const replyColumns = {
+const replyAndCallColumns = {
   durationSec: replies.durationSec,
   deleteAt: replies.deleteAt,
   playedAt: replies.playedAt,
   removedAt: replies.removedAt,
+  noShow: callSessions.noShow,
+  startedAt: callSessions.startedAt,
 };
-const callColumns = { noShow: callSessions.noShow, startedAt: callSessions.startedAt };
 
-type RequestViewRow = InferColumnsDataTypes<typeof requestColumns> & {
-  reply: InferColumnsDataTypes<typeof replyColumns> | null;
-  call: InferColumnsDataTypes<typeof callColumns> | null;
-};
+type LeftJoined<Row> = { [Key in keyof Row]: Row[Key] | null };
+type RequestViewRow = InferColumnsDataTypes<typeof requestColumns> &
+  LeftJoined<InferColumnsDataTypes<typeof replyAndCallColumns>>;
 
 /** Builds the query for up to `limit` (a placeholder) rows that `toPaidRequest` accepts. */
 export function buildRequestViewQuery(
   executor: Executor,
   condition: SQL | undefined,
   order: SQL[] = [],
-): { prepare(name: string): PgPreparedQuery<PreparedQueryConfig & { execute: RequestViewRow[] }> } {
-  return executor
-    .select({ ...requestColumns, reply: replyColumns, call: callColumns })
+): DriverRowQuery<RequestViewRow> {
+  const query = executor
+    .select(aliasColumns({ ...requestColumns, ...replyAndCallColumns }))
     .from(requests)
     .innerJoin(seekers, eq(seekers.id, requests.seekerId))
     .innerJoin(creators, eq(creators.id, requests.creatorId))
@@ -78,25 +79,25 @@ export function buildRequestViewQuery(
     .where(condition)
     .orderBy(...order)
     .limit(sql.placeholder('limit'));
+  return withDriverRows(executor, query);
 }
 
-function toReplyView(request: RequestViewRow, role: Role, now: Date): PaidRequest['reply'] {
-  const { reply } = request;
-  if (!reply) return null;
+function toReplyView(row: RequestViewRow, role: Role, now: Date): PaidRequest['reply'] {
+  const { durationSec, deleteAt, playedAt, removedAt } = row;
+  if (durationSec === null || deleteAt === null) return null;
   return {
-    availability: getReplyAvailability(request, reply, role, now),
-    durationSec: reply.durationSec,
-    deleteAt: reply.deleteAt.toISOString(),
-    isPlayed: reply.playedAt !== null,
+    availability: getReplyAvailability(row, { deleteAt, removedAt }, role, now),
+    durationSec,
+    deleteAt: deleteAt.toISOString(),
+    isPlayed: playedAt !== null,
   };
 }
 
-function toCallView(call: RequestViewRow['call']): PaidRequest['call'] {
-  const startedAt = call?.startedAt ?? null;
+function toCallView({ startedAt, noShow }: RequestViewRow): PaidRequest['call'] {
   return {
     startedAt: startedAt && startedAt.toISOString(),
     endsAt: startedAt && addDuration(startedAt, CALL_DURATION_MS).toISOString(),
-    noShow: call?.noShow ?? 'none',
+    noShow: noShow ?? 'none',
   };
 }
 
@@ -127,7 +128,7 @@ export function toPaidRequest(row: RequestViewRow, viewer: Viewer, now: Date): P
     },
     seeker: { displayName: row.seekerName },
     reply: toReplyView(row, viewer.user.role, now),
-    call: row.type === 'call' ? toCallView(row.call) : null,
+    call: row.type === 'call' ? toCallView(row) : null,
   };
 }
 

@@ -3,9 +3,9 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 /** Runs queries: either the pool or an open transaction. */
-export type Executor = NodePgDatabase;
-export type Database = Executor & { $client: pg.Pool };
-export type Transaction = Executor & { $client: pg.PoolClient };
+export type Executor = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 
 const CONNECTION_TIMEOUT_MS = 30_000;
 /** A new connection prepares and plans every statement again, so an idle one outlives the default of 10 seconds. */
