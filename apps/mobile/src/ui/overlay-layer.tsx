@@ -1,10 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Overlay } from './overlay-context';
 import { createThemedStyles } from './theme';
+import { useAndroidBack } from './use-android-back';
 
 const TRANSITION_MS = 240;
 
@@ -33,14 +34,7 @@ export function OverlayLayer({ id, content, onClose, isOpen, isActive, onExited 
     return () => clearTimeout(timeout);
   }, [id, isOpen, onExited, progress]);
 
-  useEffect(() => {
-    if (!isActive || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isActive, onClose]);
+  useAndroidBack(isActive, onClose);
 
   return (
     <View

@@ -1,10 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Button } from '../../ui/button';
 import { FormHeading } from '../../ui/form-heading';
 import { Screen } from '../../ui/screen';
 import { SubmitError } from '../../ui/submit-error';
+import { useAndroidBack } from '../../ui/use-android-back';
 import { useConfirmedSignOut } from '../auth/use-confirmed-sign-out';
 import { GstFields } from './gst-fields';
 import type { OnboardingDraft, StepName } from './onboarding-draft';
@@ -53,19 +53,12 @@ export function FormSteps({ draft, onProfileCreated }: FormStepsProps): ReactNod
   const confirmSignOut = useConfirmedSignOut();
   const { stepNumber, title, description, previousStepName } = STEPS[stepName];
 
-  useEffect(() => {
-    if (!previousStepName) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepName(previousStepName);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [previousStepName, setStepName]);
-
   function leaveStep(): void {
     if (previousStepName) setStepName(previousStepName);
     else void confirmSignOut("Your profile isn't finished, and what you've entered won't be kept.");
   }
+
+  useAndroidBack(previousStepName !== undefined, leaveStep);
 
   return (
     <Screen
