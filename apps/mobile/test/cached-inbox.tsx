@@ -20,7 +20,7 @@ const DM_COUNT = 500;
 const CREATOR = { id: 'creator', role: 'creator', displayName: 'Mia Runs', email: 'creator@example.com' };
 
 export function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+  return act(async () => jest.advanceTimersByTime(durationMs));
 }
 
 /** Builds an Inbox of 500 cached DMs that fetches nothing. The first expires in 3 hours. Requires fake timers. */

@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { searchCreatorsEndpoint } from '@reach/contracts/discovery';
 import { measureRenders } from 'reassure';
 
+import '../../../test/reassure-setup';
 import { getQueryKey } from '../../api/hooks';
 import { SessionContext } from '../../api/session';
 import { UiProvider } from '../../ui/ui-provider';

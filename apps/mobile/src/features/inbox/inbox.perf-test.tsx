@@ -1,19 +1,25 @@
-import { MINUTE_MS } from '@reach/contracts/durations';
+import { MINUTE_MS, SECOND_MS } from '@reach/contracts/durations';
 import { measureRenders } from 'reassure';
 
 import { advanceTime, createCachedInbox } from '../../../test/cached-inbox';
+import '../../../test/reassure-setup';
 
-beforeEach(() => {
-  // React's profiler reads `performance.now`.
-  jest.useFakeTimers({ now: new Date('2027-01-11T00:00:00Z'), doNotFake: ['performance'] });
-});
+/** Runs the list's deferred updates, which React would otherwise batch with the measured one. */
+function finishMount() {
+  return advanceTime(SECOND_MS);
+}
 
 test('Inbox of 500 DMs: mount', async () => {
-  await measureRenders(createCachedInbox().element, { scenario: () => advanceTime(0) });
+  await measureRenders(createCachedInbox().element, { scenario: finishMount });
 });
 
 test('Inbox of 500 DMs: mount and one countdown tick', async () => {
-  await measureRenders(createCachedInbox().element, { scenario: () => advanceTime(MINUTE_MS) });
+  await measureRenders(createCachedInbox().element, {
+    scenario: async () => {
+      await finishMount();
+      await advanceTime(MINUTE_MS);
+    },
+  });
 });
 
 test('Inbox of 500 DMs: mount and one event', async () => {
@@ -21,6 +27,9 @@ test('Inbox of 500 DMs: mount and one event', async () => {
 
   await measureRenders(inbox.element, {
     beforeEach: () => inbox.updateDm(2, {}),
-    scenario: () => inbox.updateDm(2, { body: null }),
+    scenario: async () => {
+      await finishMount();
+      await inbox.updateDm(2, { body: null });
+    },
   });
 });
