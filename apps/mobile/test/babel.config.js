@@ -1,3 +1,4 @@
+/* global __dirname */
 const TEST_CODE_PATTERNS = [__dirname, /test-support/, /[.-]test\.tsx?$/];
 
 // Each test file loads the app again, so a module loads on first use. Test code keeps eager imports, because

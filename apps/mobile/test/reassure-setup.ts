@@ -1,4 +1,3 @@
-import { performance as nodePerformance } from 'node:perf_hooks';
 import { cleanup, render } from '@testing-library/react-native';
 import { isValidElement, type ReactElement } from 'react';
 import { configure } from 'reassure';
