@@ -37,6 +37,10 @@ async function createAnsweredDm(...[api, creator, ...message]: Parameters<typeof
   return request;
 }
 
+function setPlaybackRate(page: Page, playbackRate: number) {
+  return page.locator('video').evaluate((video: HTMLVideoElement, rate) => (video.playbackRate = rate), playbackRate);
+}
+
 async function recordReply(page: Page) {
   await pressButton(page, 'Start recording');
   await pressButton(page, 'Stop recording');
@@ -136,7 +140,11 @@ test('the reply player', async ({ api, openApp }) => {
   await page.unrouteAll();
   await page.reload();
   await pressButton(page, 'Play');
-  await captureWhenVisible(page, /^0:0[1-7]$/, 'player-playing');
+  await expect(page.getByText(/^0:0[1-7]$/)).toBeVisible();
+  // At the normal rate, the 8-second sample ends before all variants are captured.
+  await setPlaybackRate(page, 0.1);
+  await captureScreen(page, 'player-playing');
+  await setPlaybackRate(page, 1);
 
   await expect(page.getByRole('button', { name: 'Watch again' })).toBeVisible();
   const track = (await page.getByRole('slider').boundingBox())!;

@@ -101,8 +101,11 @@ test('verification', async ({ api, openApp }) => {
 });
 
 test('the longest values', async ({ api, openApp }) => {
-  const page = await openApp({ account: await api.createCreator(LONGEST_PROFILE), path: '/settings' });
+  const page = await openApp({
+    account: await api.createCreator({ ...LONGEST_PROFILE, handle: 'maximiliana_wolfeschlegelstein' }),
+    path: '/settings',
+  });
   await expect(page.getByText('Days off')).toBeVisible();
   await page.getByText('Notifications, blocked users').scrollIntoViewIfNeeded();
-  await captureWhenVisible(page, 'Maximiliana', 'settings-longest');
+  await captureWhenVisible(page, '@maximiliana', 'settings-longest');
 });

@@ -69,19 +69,22 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
         {Array.from({ length: emptyCellCount }, (_, index) => (
           <View key={index} style={cellStyle} />
         ))}
-        {dates.map((date) => (
-          <View key={date.getTime()} style={cellStyle}>
-            <ChoiceTile
-              role="checkbox"
-              label={String(date.getDate())}
-              aria-label={formatLongWeekdayDate(date)}
-              isSelected={selectedDates.includes(formatIsoDate(date))}
-              isDisabled={isDisabled || date < startOfDay(now)}
-              onPress={() => onToggle(formatIsoDate(date))}
-              style={styles.date}
-            />
-          </View>
-        ))}
+        {dates.map((date) => {
+          const isSelected = selectedDates.includes(formatIsoDate(date));
+          return (
+            <View key={date.getTime()} style={cellStyle}>
+              <ChoiceTile
+                role="checkbox"
+                label={String(date.getDate())}
+                aria-label={formatLongWeekdayDate(date)}
+                isSelected={isSelected}
+                isDisabled={isDisabled || date < startOfDay(now)}
+                onPress={() => onToggle(formatIsoDate(date))}
+                style={[styles.date, isNarrowScreen && !isSelected && styles.transparentDate]}
+              />
+            </View>
+          );
+        })}
       </Row>
     </>
   );
@@ -90,8 +93,9 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
 const styles = StyleSheet.create({
   grid: { margin: -2 },
   // Seven 44-point targets fit in 320 points only with the screen margins.
-  fullWidthGrid: { marginHorizontal: 2 - SCREEN_MARGIN },
+  fullWidthGrid: { marginHorizontal: 5 - SCREEN_MARGIN },
   cell: { width: '14.28%', padding: 2 },
-  narrowCell: { padding: 0.5 },
+  narrowCell: { padding: 0 },
   date: { minWidth: 0 },
+  transparentDate: { borderColor: 'transparent', backgroundColor: 'transparent' },
 });
