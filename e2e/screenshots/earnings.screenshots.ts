@@ -5,6 +5,15 @@ import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 import { captureWhenVisible } from '../support/page-states';
 
+/** The PNG of an empty PDF viewer is smaller than this. */
+const MIN_RENDERED_PDF_BYTES = 20_000;
+
+/** Chromium's PDF viewer has no event for a rendered page. */
+async function waitForRenderedPdf(page: Page) {
+  const getImageSize = async () => (await page.locator('iframe').screenshot()).length;
+  await expect.poll(getImageSize).toBeGreaterThan(MIN_RENDERED_PDF_BYTES);
+}
+
 async function getDemoCreator(api: TestApi) {
   const email = 'creator@example.com';
   return { email, handle: 'mia_runs', user: await api.callRoute<User>({ email, user: null }, 'GET /v1/me') };
@@ -93,6 +102,7 @@ test('the highest fee, and a credit note', async ({ api, openApp }) => {
   await captureWhenVisible(page, 'CN-000001', 'earnings-credit-note');
 
   await page.getByRole('button', { name: /^CN-000001/ }).click();
+  await waitForRenderedPdf(page);
   await captureWhenVisible(page, 'Your customer never sees this document.', 'invoice');
   await captureLoadingAndError(page, '**/pdf-url', 'invoice');
 });
