@@ -3,7 +3,7 @@ import { ApiError } from '@reach/contracts/errors';
 import type { FastifyReply } from 'fastify';
 import type { MediaStore } from '../media/media-store';
 
-const READ_BUFFER_BYTES = 512 * 1024;
+const READ_BUFFER_BYTES = 1024 * 1024;
 
 interface ObjectResponse {
   key: string;
