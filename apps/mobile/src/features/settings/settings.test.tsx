@@ -221,7 +221,7 @@ describe('profile and business details', () => {
     await fillField('Bio', 'Ask me about hills.');
     await pressButton('Save');
 
-    expect(await screen.findByText('Coach Mia · @coach_mia')).toBeOnTheScreen();
+    expect(await screen.findByText('@coach_mia')).toBeOnTheScreen();
     await waitForSavedProfile(creator, { displayName: 'Coach Mia', handle: 'coach_mia', bio: 'Ask me about hills.' });
   });
 
