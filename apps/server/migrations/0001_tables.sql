@@ -1,5 +1,6 @@
 CREATE TABLE "pending_erasures" (
-	"user_id" uuid PRIMARY KEY NOT NULL
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"is_awaiting_settlement" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "identities" (

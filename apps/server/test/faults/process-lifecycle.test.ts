@@ -46,7 +46,13 @@ function listFinishedJobNames(servers) {
 describe('scheduled jobs', () => {
   test('run once a minute across three workers', async ({ deployment, expect }) => {
     const workers = await Promise.all([1, 2, 3].map(() => deployment.startServer({ PROCESS_ROLE: 'worker' })));
-    const everyMinuteJobNames = ['finalize-calls', 'reconcile-payments', 'renew-holds', 'send-reminders'];
+    const everyMinuteJobNames = [
+      'finalize-calls',
+      'reconcile-payments',
+      'renew-holds',
+      'resume-erasures',
+      'send-reminders',
+    ];
     const nextMinuteMs = new Date().setSeconds(60, 0);
 
     await vi.waitUntil(() => Date.now() > nextMinuteMs - 5000, RECOVERY_WAIT);

@@ -229,6 +229,16 @@ describe("deleting a Creator's account", () => {
     expect(await reloadRequest(context, request)).toMatchObject({ paymentStatus: 'refunded', refundAmount: 5000 });
   });
 
+  test('refunds an unplayed reply although the erasure job was lost', async () => {
+    const request = await createAnsweredDm(context);
+    await fetchResult(context, request.creator, 'DELETE /v1/me');
+    await context.database.execute(sql`select graphile_worker.remove_job(${`erase-account:${request.creator.id}`})`);
+
+    await runDueJobs(context, ['resume-erasures']);
+
+    expect((await reloadRequest(context, request)).paymentStatus).toBe('refunded');
+  });
+
   test('does not refund a played reply', async () => {
     const request = await createPlayedReply();
 

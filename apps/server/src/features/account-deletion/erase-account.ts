@@ -5,6 +5,7 @@ import { pendingErasures } from '../../infrastructure/database/schema/account-de
 import { reports } from '../../infrastructure/database/schema/moderation';
 import { requests } from '../../infrastructure/database/schema/requests';
 import { users } from '../../infrastructure/database/schema/users';
+import { enqueueJob } from '../../infrastructure/jobs/queue';
 import { deleteUserBlocks } from '../moderation/block-list';
 import { deleteReportReasons } from '../moderation/reports';
 import { deleteRemovedCards, removeAllCards } from '../payments/delete-cards';
@@ -13,7 +14,7 @@ import { eraseCreatorContent, eraseCreatorFinancialDetails, isCreatorSettled } f
 
 /**
  * Erases a deleted account's content and personal data. Every step can be repeated. The account's row in
- * `pendingErasures` is deleted last, so the job runs again daily after a crash and while a Creator is owed money.
+ * `pendingErasures` is deleted last, so the job runs again after a crash, and daily while a Creator is owed money.
  */
 export async function eraseAccount(context: ServerContext, { userId }: { userId: string }): Promise<void> {
   const { database } = context;
@@ -28,8 +29,22 @@ export async function eraseAccount(context: ServerContext, { userId }: { userId:
     await deleteRemovedCards(database, userId);
   } else {
     await eraseCreatorContent(context, userId, user.deletedAt);
+    await database
+      .update(pendingErasures)
+      .set({ isAwaitingSettlement: true })
+      .where(eq(pendingErasures.userId, userId));
     if (!(await isCreatorSettled(database, userId))) return;
     await eraseCreatorFinancialDetails(database, userId);
   }
   await database.delete(pendingErasures).where(eq(pendingErasures.userId, userId));
+}
+
+/**
+ * Enqueues every unfinished erasure again, and returns how many. The queue keeps a killed worker's job locked for
+ * hours, which would delay the refunds of a deleted Creator's unplayed replies.
+ */
+export async function resumeErasures({ database }: ServerContext): Promise<number> {
+  const erasures = await database.select().from(pendingErasures).where(eq(pendingErasures.isAwaitingSettlement, false));
+  for (const { userId } of erasures) await enqueueJob(database, 'erase-account', { userId });
+  return erasures.length;
 }

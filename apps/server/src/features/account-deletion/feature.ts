@@ -3,7 +3,7 @@ import type { Feature } from '../../context';
 import { addRoute } from '../../infrastructure/http/add-route';
 import { deleteAccount } from './delete-account';
 import { registerDeletionPages } from './deletion-pages';
-import { eraseAccount } from './erase-account';
+import { eraseAccount, resumeErasures } from './erase-account';
 
 export const accountDeletionFeature: Feature = {
   async registerRoutes(app, context) {
@@ -11,4 +11,5 @@ export const accountDeletionFeature: Feature = {
     await app.register((pageScope) => registerDeletionPages(pageScope, context));
   },
   jobs: { 'erase-account': eraseAccount },
+  scheduledJobs: { 'resume-erasures': resumeErasures },
 };

@@ -18,6 +18,7 @@ const JOB_DESCRIPTIONS: Record<ScheduledJobName, string> = {
   'finalize-calls': 'Completes or refunds calls that are over',
   'renew-holds': 'Renews card holds that would lapse before a call',
   'reconcile-payments': 'Retries unconfirmed charges and refunds',
+  'resume-erasures': 'Finishes account deletions that were interrupted',
   'send-reminders': 'Reminds people of calls and deadlines',
   'enqueue-monthly-reports': "Emails creators last month's report",
   'delete-expired-credentials': 'Deletes expired sign-in codes and sessions',

@@ -15,6 +15,7 @@ export const JOB_SCHEDULES = {
   'finalize-calls': '* * * * *',
   'renew-holds': '* * * * *',
   'reconcile-payments': '* * * * *',
+  'resume-erasures': '* * * * *',
   'send-reminders': '* * * * *',
   'enqueue-monthly-reports': '20 * * * *',
   'delete-expired-credentials': '40 * * * *',
