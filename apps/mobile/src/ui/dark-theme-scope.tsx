@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { DARK_THEME, ThemeContext } from './theme';
+import { DARK_THEME, DarkThemeScopeContext, ThemeContext } from './theme';
 
 /** Forces the dark theme on `children`, regardless of the system setting. */
 export function DarkThemeScope({ children }: PropsWithChildren): ReactNode {
@@ -10,7 +10,7 @@ export function DarkThemeScope({ children }: PropsWithChildren): ReactNode {
   return (
     <ThemeContext value={DARK_THEME}>
       {isFocused && <StatusBar style="light" />}
-      {children}
+      <DarkThemeScopeContext value={true}>{children}</DarkThemeScopeContext>
     </ThemeContext>
   );
 }

@@ -12,6 +12,9 @@ export const LIGHT_THEME: Theme = { isDark: false, colors: LIGHT_COLORS };
 
 export const ThemeContext = createContext(LIGHT_THEME);
 
+/** True inside a `DarkThemeScope`. */
+export const DarkThemeScopeContext = createContext(false);
+
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }

@@ -1,8 +1,8 @@
-import { useCallback, useEffect, useId, useRef } from 'react';
+import { useCallback, useContext, useEffect, useId, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { ConfirmationPanel, type ConfirmationOptions } from './confirmation-panel';
 import { useOverlayRegistry } from './overlay-context';
-import { ThemeContext, useTheme } from './theme';
+import { DARK_THEME, DarkThemeScopeContext, ThemeContext } from './theme';
 
 /**
  * Returns a function that opens a confirmation dialog. Its promise resolves to true on confirmation,
@@ -10,7 +10,7 @@ import { ThemeContext, useTheme } from './theme';
  */
 export function useConfirmation(): (options: ConfirmationOptions) => Promise<boolean> {
   const id = useId();
-  const theme = useTheme();
+  const isInDarkThemeScope = useContext(DarkThemeScopeContext);
   const { showOverlay, hideOverlay } = useOverlayRegistry();
   const resolveRef = useRef<(isConfirmed: boolean) => void>(undefined);
 
@@ -30,16 +30,13 @@ export function useConfirmation(): (options: ConfirmationOptions) => Promise<boo
     (options) => {
       settleConfirmation(false);
       Keyboard.dismiss();
-      const content = (
-        <ThemeContext value={theme}>
-          <ConfirmationPanel {...options} onAnswer={settleConfirmation} />
-        </ThemeContext>
-      );
+      const panel = <ConfirmationPanel {...options} onAnswer={settleConfirmation} />;
+      const content = isInDarkThemeScope ? <ThemeContext value={DARK_THEME}>{panel}</ThemeContext> : panel;
       showOverlay({ id, content, onClose: () => settleConfirmation(false) });
       return new Promise((resolve) => {
         resolveRef.current = resolve;
       });
     },
-    [id, settleConfirmation, showOverlay, theme],
+    [id, isInDarkThemeScope, settleConfirmation, showOverlay],
   );
 }
