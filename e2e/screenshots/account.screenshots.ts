@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { MINUTE_MS } from '@reach/contracts/durations';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/page-states';
@@ -36,6 +37,17 @@ test('code entry', async ({ openApp }) => {
   }
   await expect(page.getByText(/Too many/)).toBeVisible();
   await captureScreen(page, 'sign-in-code-too-many-attempts');
+});
+
+test('expired code', async ({ api, openApp }) => {
+  const email = api.createEmail();
+  const page = await openApp();
+  await requestCode(page, email);
+  await expect(page.getByLabel('Sign-in code')).toBeVisible();
+  await api.advanceClock(10 * MINUTE_MS);
+  await page.getByLabel('Sign-in code').fill(await api.readSignInCode(email));
+  await expect(page.getByText('That code has expired')).toBeVisible();
+  await captureScreen(page, 'sign-in-code-expired');
 });
 
 test('suspended account', async ({ api, openApp }) => {

@@ -85,6 +85,16 @@ test('a declined DM', async ({ api, openApp }) => {
   await captureWhenVisible(page, "You weren't charged", 'request-declined');
 });
 
+test('a call that the Seeker cancels', async ({ api, openApp }) => {
+  const seeker = await api.createSeeker();
+  const creator = await createCreator(api);
+  const { id } = await api.bookCall(seeker, creator, { body: 'Feedback on my training plan' });
+  await api.callRoute(seeker, `POST /v1/requests/${id}/cancel`);
+  await api.runJobs();
+  const page = await openApp({ account: seeker, path: `/requests/${id}` });
+  await captureWhenVisible(page, 'This call was cancelled', 'request-cancelled');
+});
+
 test('a call that the Creator misses', async ({ api, openApp }) => {
   const seeker = await api.createSeeker();
   const creator = await createCreator(api);
