@@ -12,6 +12,8 @@ import { Touchable } from './touchable';
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
+  /** Defaults to true when `icon`, `leading` or `subtitle` is set. */
+  hasBoldTitle?: boolean;
   subtitle?: string;
   /** Drawn in an `IconCircle`. Use `leading` for an avatar or a bare icon. */
   icon?: LucideIcon;
@@ -35,6 +37,7 @@ export function ListRow({
   icon,
   iconTone,
   leading,
+  hasBoldTitle = Boolean(icon || leading || subtitle),
   value,
   valueColor,
   trailing,
@@ -43,7 +46,6 @@ export function ListRow({
   isDisabled,
   'aria-label': accessibleName,
 }: ListRowProps): ReactNode {
-  const hasBoldTitle = Boolean(icon || leading || subtitle);
   const content = (
     <>
       {icon ? <IconCircle icon={icon} tone={iconTone} /> : leading}

@@ -53,7 +53,7 @@ function formatAge(ageMs: number): string {
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     rowGap: 0,
-    marginBottom: 4,
+    marginBottom: 8,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: VERTICAL_PADDING,
     backgroundColor: colors.warningTint,

@@ -26,20 +26,22 @@ export function ToastCard({ type, message, isVisible }: ToastCardProps): ReactNo
   return (
     <Row accessible role="alert" aria-hidden={!isVisible} gap={10} style={styles.card}>
       <IconCircle {...TOAST_ICONS[type]} size={28} />
-      <Text variant="control">{message}</Text>
+      <Text variant="control" color="background">
+        {message}
+      </Text>
     </Row>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     marginHorizontal: SCREEN_MARGIN,
     padding: 10,
     paddingRight: 18,
     borderWidth: 1,
     borderRadius: RADII.sheet,
-    borderColor: colors.border,
-    backgroundColor: isDark ? colors.surfaceRaised : colors.surface,
+    borderColor: colors.controlOutline,
+    backgroundColor: colors.text,
     boxShadow: '0 8px 24px rgba(5, 4, 8, 0.2)',
   },
 }));

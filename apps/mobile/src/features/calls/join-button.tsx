@@ -22,7 +22,6 @@ export function JoinButton({ request, isCompact }: JoinButtonProps): ReactNode {
     <Button
       label={isCompact ? 'Join' : 'Join call'}
       icon={isCompact ? undefined : Video}
-      variant={isRoomOpen ? 'primary' : 'secondary'}
       isCompact={isCompact}
       isDisabled={isOffline || !isRoomOpen}
       onPress={() => navigation.navigate('CallRoom', { requestId: request.id })}

@@ -9,10 +9,11 @@ import { useAddCardMutation } from './card-queries';
 interface AddCardButtonProps {
   label?: string;
   variant?: 'primary' | 'secondary';
+  isCompact?: boolean;
   onAdded: (card: PaymentMethod) => void;
 }
 
-export function AddCardButton({ label = 'Add a card', variant, onAdded }: AddCardButtonProps): ReactNode {
+export function AddCardButton({ label = 'Add a card', variant, isCompact, onAdded }: AddCardButtonProps): ReactNode {
   const isOffline = useIsOffline();
   const mutation = useAddCardMutation(onAdded);
   return (
@@ -20,6 +21,7 @@ export function AddCardButton({ label = 'Add a card', variant, onAdded }: AddCar
       label={label}
       icon={Plus}
       variant={variant}
+      isCompact={isCompact}
       isDisabled={isOffline}
       isLoading={mutation.isPending}
       onPress={() => mutation.mutate()}

@@ -59,7 +59,7 @@ export function CheckoutFooter({
     <>
       {!isPaying && <CheckoutNotice checkout={checkout} closedReason={closedReason} terms={terms} />}
       {needsCard ? (
-        <AddCardButton label="Add a card to pay" onAdded={checkout.selectCard} />
+        <AddCardButton label="Add a card to pay" isCompact={isNarrowScreen} onAdded={checkout.selectCard} />
       ) : (
         <Button
           label={isPaying ? 'Paying…' : payLabel}

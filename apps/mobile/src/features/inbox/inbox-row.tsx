@@ -35,7 +35,7 @@ export const InboxRow = memo(function InboxRow({ request: cachedRequest, isExpan
     <Card gap={10}>
       <Touchable onPress={() => navigation.navigate('RequestDetail', { requestId: id })} style={{ gap: 10 }}>
         <Row gap={12}>
-          <Avatar name={seeker.displayName} size={44} />
+          <Avatar name={seeker.displayName} size={isNarrowScreen ? 32 : 44} />
           <Stack flex={1}>
             <Text variant="label" numberOfLines={1}>
               {seeker.displayName}

@@ -23,6 +23,7 @@ export function PaymentCard({ request }: { request: PaidRequest }): ReactNode {
       <ListRow
         leading={!isNarrowScreen && <Icon icon={Receipt} />}
         title={`${formatAmount(request.fee)} ${request.paymentStatus === 'refunded' ? 'refunded' : chargeLabel}`}
+        hasBoldTitle
         trailing={
           <Text variant="caption" color="textSecondary">
             {isSeeker ? 'Receipt' : 'Earnings'}

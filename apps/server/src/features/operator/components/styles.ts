@@ -50,10 +50,11 @@ dialog::backdrop { background: #0D0B12B3; }
   .columns { grid-template-columns: minmax(0, 1fr); }
   .table-card { padding: 0 16px; }
   .table-card thead { display: none; }
+  .table-card time { white-space: normal; }
   .table-card tr { display: grid; grid-template-columns: minmax(0, 1fr); gap: 10px; padding: 16px 0; }
   .table-card tr + tr { border-top: 1px solid var(--border); }
   .table-card td { max-width: none; padding: 0; border: 0; text-align: left; }
-  .table-card td[data-label] { display: grid; grid-template-columns: 88px minmax(0, 1fr); gap: 8px; align-items: center; }
+  .table-card td[data-label] { display: grid; grid-template-columns: 68px minmax(0, 1fr); gap: 8px; align-items: center; }
   .table-card td[data-label]::before { content: attr(data-label); color: var(--textSecondary); font-size: 13px; }
   .table-card td[data-label]:has(> :empty) { display: none; }
   .table-card td > .row > :not(dialog) { flex: 1; }

@@ -37,7 +37,7 @@ export const PAGE_STYLES = `
   .profile main { align-content: start; gap: 0; padding: 0; }
   .portrait { height: min(92vw, 460px); }
   .details { margin-top: -28px; padding: 22px 20px 8px; border-radius: 28px 28px 0 0; background: var(--background); }
-  .primary-action { position: sticky; bottom: 0; margin: -8px -20px; padding: 12px 20px; background: var(--background); }
+  .primary-action { position: sticky; bottom: 0; margin: -8px -20px; padding: 12px 20px; background: linear-gradient(transparent, var(--background) 12px); }
 }
 
 @media (min-width: 720px) {
