@@ -101,7 +101,7 @@ interface ProfilePageProps {
 }
 
 export function ProfilePage({ creator, isInboxFull, baseUrl, settings }: ProfilePageProps): VNode {
-  const dmCaption = isInboxFull ? 'Inbox full. Check back soon' : 'Within 7 days, or you pay nothing';
+  const dmCaption = isInboxFull ? 'Inbox full. Check back soon' : 'Within 7 days, or no charge';
   return (
     <div class="page profile">
       <Logo />
