@@ -35,6 +35,8 @@ export const callPresences = pgTable(
     joinedAt: instant('joined_at').notNull(),
     /** Null while the socket is open, and after its process died. */
     leftAt: instant('left_at'),
+    /** Whether a shutdown or a fault of the server ended the presence. Stored together with `leftAt`. */
+    isInterrupted: boolean('is_interrupted').notNull().default(false),
     /** The business time of the last heartbeat. */
     lastSeenAt: instant('last_seen_at').notNull(),
     /** The database's system time of the last heartbeat, which decides whether the socket is alive. */

@@ -1,0 +1,1 @@
+ALTER TABLE "call_presences" ADD COLUMN "is_interrupted" boolean DEFAULT false NOT NULL;
