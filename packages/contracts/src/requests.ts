@@ -64,7 +64,12 @@ const paidRequestSchema = z.object({
   refundReason: refundReasonSchema.nullable(),
   refundAmount: z.int().nullable(),
   statusHistory: z.array(z.object({ status: requestStatusSchema, changedAt: timestampSchema })),
-  creator: z.object({ handle: z.string(), displayName: z.string(), avatarUrl: z.string().nullable() }),
+  creator: z.object({
+    handle: z.string(),
+    displayName: z.string(),
+    avatarUrl: z.string().nullable(),
+    isDeleted: z.boolean(),
+  }),
   seeker: z.object({ displayName: z.string() }),
   reply: z
     .object({

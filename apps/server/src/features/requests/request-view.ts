@@ -48,6 +48,7 @@ const requestColumns = {
   creatorName: creators.displayName,
   creatorHandle: creatorProfiles.handle,
   creatorAvatarKey: creatorProfiles.avatarKey,
+  creatorDeletedAt: creators.deletedAt,
 };
 const replyAndCallColumns = {
   durationSec: replies.durationSec,
@@ -125,6 +126,7 @@ export function toPaidRequest(row: RequestViewRow, viewer: Viewer, now: Date): P
       handle: row.creatorHandle,
       displayName: row.creatorName,
       avatarUrl: getAvatarUrl(viewer.baseUrl, row.creatorAvatarKey),
+      isDeleted: row.creatorDeletedAt !== null,
     },
     seeker: { displayName: row.seekerName },
     reply: toReplyView(row, viewer.user.role, now),
