@@ -164,7 +164,8 @@ const attendCall: RequestAction = async (simulation, request, input) => {
   );
   request.outcome = 'delivered';
   simulation.advanceClock(15 * MINUTE_MS);
-  await Promise.all(participants.map((participant) => leaveCall(context, participant, context.clock.getNow())));
+  const departure = { leftAt: context.clock.getNow(), isInterrupted: false };
+  await Promise.all(participants.map((participant) => leaveCall(context, participant, departure)));
 };
 
 const refundRequest: RequestAction = async (simulation, request) => {

@@ -4,15 +4,25 @@ import { decideOutcome, findStartTime, findStayDeadline } from './call-rules';
 const COMPLETED = { refundReason: null, noShow: 'none' };
 const CALL_FAILED = { refundReason: 'call_failed', noShow: 'none' };
 const SEEKER_NO_SHOW = { refundReason: null, noShow: 'seeker' };
+const CREATOR_NO_SHOW = { refundReason: 'creator_no_show', noShow: 'creator' };
+const INTERRUPTED = true;
 
 function toInstant(minuteOffset) {
   return minuteOffset === null ? null : new Date(Date.UTC(2027, 0, 13) + minuteOffset * 60_000);
 }
 
-/** A presence is `[joined, left]` in minutes after the booked time; `left` is null while the party is present. */
+/**
+ * A presence is `[joined, left]` in minutes after the booked time; `left` is null while the party is present.
+ * A third element of `INTERRUPTED` means that the server ended it.
+ */
 function buildCall({ creator = [], seeker = [], ...flags }) {
   const toPresences = (role, intervals) =>
-    intervals.map(([joined, left]) => ({ role, joinedAt: toInstant(joined), leftAt: toInstant(left) }));
+    intervals.map(([joined, left, isInterrupted = false]) => ({
+      role,
+      joinedAt: toInstant(joined),
+      leftAt: toInstant(left),
+      isInterrupted,
+    }));
   return {
     callStart: toInstant(0),
     startedAt: null,
@@ -24,37 +34,37 @@ function buildCall({ creator = [], seeker = [], ...flags }) {
 }
 
 describe('the outcome table', () => {
-  test('row 1: refunds a call that has not started', () => {
+  test('refunds a call that has not started', () => {
     const call = buildCall({ seeker: [[0, 10]] });
 
-    expect(decideOutcome(call)).toEqual({ refundReason: 'creator_no_show', noShow: 'creator' });
+    expect(decideOutcome(call)).toEqual(CREATOR_NO_SHOW);
   });
 
-  test('row 2: completes a call in which the Creator blocks a Seeker they have met', () => {
+  test('completes a call in which the Creator blocks a Seeker they have met', () => {
     const call = buildCall({ creator: [[0, 1]], seeker: [[0, 9]], hasMediaFailed: true, isBlockedByCreator: true });
 
     expect(decideOutcome(call)).toEqual(COMPLETED);
   });
 
-  test('row 3: refunds a call whose media failed and never connected', () => {
+  test('refunds a call whose media failed and never connected', () => {
     const call = buildCall({ creator: [[0, 15]], seeker: [[0, 15]], hasMediaFailed: true });
 
     expect(decideOutcome(call)).toEqual(CALL_FAILED);
   });
 
-  test('row 4: refunds a Seeker who waited 2 minutes after under 5 minutes together', () => {
+  test('refunds a Seeker who waited 2 minutes after under 5 minutes together', () => {
     const call = buildCall({ creator: [[0, 4]], seeker: [[0, 6]] });
 
     expect(decideOutcome(call)).toEqual(CALL_FAILED);
   });
 
-  test('row 5: completes a call in which the parties were together', () => {
+  test('completes a call in which the parties were together', () => {
     const call = buildCall({ creator: [[0, 15]], seeker: [[0, 1]] });
 
     expect(decideOutcome(call)).toEqual(COMPLETED);
   });
 
-  test('row 6: completes a call that the Seeker missed', () => {
+  test('completes a call that the Seeker missed', () => {
     const call = buildCall({ creator: [[0, 10]] });
 
     expect(decideOutcome(call)).toEqual(SEEKER_NO_SHOW);
@@ -81,6 +91,33 @@ describe("the Seeker's wait", () => {
     ['excludes the time from 10 minutes after the start', [[0, 9]], [[9, 15]], SEEKER_NO_SHOW],
   ])('%s', (_title, creator, seeker, expectedOutcome) => {
     expect(decideOutcome(buildCall({ creator, seeker }))).toEqual(expectedOutcome);
+  });
+});
+
+describe('a server outage', () => {
+  // prettier-ignore
+  test.each([
+    ['refunds a Seeker who could not join', [[0, 1, INTERRUPTED]], [], CALL_FAILED],
+    ['refunds a call that it cut short', [[0, 4, INTERRUPTED]], [[0, 4, INTERRUPTED]], CALL_FAILED],
+    ["refunds a Seeker whose wait it cut short", [[0, 1]], [[0, 2, INTERRUPTED]], CALL_FAILED],
+    ['is not counted as a no-show of a Creator who came early', [[-4, -2, INTERRUPTED]], [], CALL_FAILED],
+    ['counts at exactly 2 minutes', [[0, 1, INTERRUPTED], [3, 15]], [], CALL_FAILED],
+    ['is too short at just under 2 minutes', [[0, 1, INTERRUPTED], [2.99, 15]], [], SEEKER_NO_SHOW],
+    ['adds up across interruptions', [[0, 1, INTERRUPTED], [2, 3, INTERRUPTED], [4, 15]], [], CALL_FAILED],
+    ['ends when the other party joins', [[-4, -3, INTERRUPTED]], [[-2, 10]], CREATOR_NO_SHOW],
+    ['does not count while the other party is present', [[0, 15]], [[0, 1, INTERRUPTED]], COMPLETED],
+    ['does not count after 5 minutes together', [[0, 5, INTERRUPTED]], [[0, 5, INTERRUPTED]], COMPLETED],
+    ['does not count when 5 minutes together follow it', [[0, 1, INTERRUPTED], [6, 15]], [[6, 15]], COMPLETED],
+    ['excludes the time before the booked start', [[-5, -4, INTERRUPTED], [0, 15]], [], SEEKER_NO_SHOW],
+    ['excludes the time from 10 minutes after the start', [[0, 9, INTERRUPTED]], [], SEEKER_NO_SHOW],
+  ])('%s', (_title, creator, seeker, expectedOutcome) => {
+    expect(decideOutcome(buildCall({ creator, seeker }))).toEqual(expectedOutcome);
+  });
+
+  test("does not override the Creator's block", () => {
+    const call = buildCall({ creator: [[0, 1, INTERRUPTED]], seeker: [[0, 1, INTERRUPTED]], isBlockedByCreator: true });
+
+    expect(decideOutcome(call)).toEqual(COMPLETED);
   });
 });
 

@@ -7,12 +7,15 @@ import { findAccumulationTime, intersectIntervals, invertIntervals, type Interva
 const MIN_SHARED_DURATION_MS = 5 * MINUTE_MS;
 const SEEKER_WAIT_DURATION_MS = 2 * MINUTE_MS;
 const SEEKER_WAIT_WINDOW_MS = 10 * MINUTE_MS;
+const MIN_OUTAGE_DURATION_MS = 2 * MINUTE_MS;
 
 /** An interval during which one party is in the room. `leftAt` is null while they are present. */
 export interface Presence {
   role: Role;
   joinedAt: Date;
   leftAt: Date | null;
+  /** Whether a shutdown or a fault of the server ended the presence. */
+  isInterrupted: boolean;
 }
 
 /** Everything that decides a call's outcome. `presences` is in order of `joinedAt`. */
@@ -32,12 +35,18 @@ export interface CallOutcome {
   noShow: 'none' | Role;
 }
 
+const CALL_FAILED_OUTCOME: CallOutcome = { refundReason: 'call_failed', noShow: 'none' };
+
 // Each rule assumes that nobody joins or leaves any more, so its result is a forecast until the room closes.
 
 function getPresenceIntervals({ presences }: CallRecord, role: Role): Interval[] {
   return presences
     .filter((presence) => presence.role === role)
     .map(({ joinedAt, leftAt }) => ({ startMs: joinedAt.getTime(), endMs: leftAt?.getTime() ?? Infinity }));
+}
+
+function getAbsenceIntervals(call: CallRecord, role: Role): Interval[] {
+  return invertIntervals(getPresenceIntervals(call, role));
 }
 
 function getSharedIntervals(call: CallRecord): Interval[] {
@@ -69,21 +78,36 @@ function findSeekerWaitEnd(call: CallRecord, startedAt: Date): Date | null {
     startMs: Math.max(call.callStart.getTime(), firstMeetingMs),
     endMs: startedAt.getTime() + SEEKER_WAIT_WINDOW_MS,
   };
-  const creatorAbsences = invertIntervals(getPresenceIntervals(call, 'creator'));
-  const waits = intersectIntervals(getPresenceIntervals(call, 'seeker'), creatorAbsences);
+  const waits = intersectIntervals(getPresenceIntervals(call, 'seeker'), getAbsenceIntervals(call, 'creator'));
   const waitEndMs = findAccumulationTime(intersectIntervals(waits, [countedInterval]), SEEKER_WAIT_DURATION_MS);
   return waitEndMs === Infinity ? null : new Date(waitEndMs);
+}
+
+/** Returns the intervals in which the room was empty because the server had dropped its last party. */
+function getOutageIntervals(call: CallRecord): Interval[] {
+  const interruptionTimesMs = call.presences
+    .filter((presence) => presence.isInterrupted)
+    .map((presence) => presence.leftAt?.getTime());
+  const emptyIntervals = intersectIntervals(getAbsenceIntervals(call, 'creator'), getAbsenceIntervals(call, 'seeker'));
+  return emptyIntervals.filter(({ startMs }) => interruptionTimesMs.includes(startMs));
+}
+
+function wasPreventedByOutage(call: CallRecord): boolean {
+  const startedAt = findStartTime(call) ?? call.callStart;
+  if (hasMinSharedDuration(call, startedAt)) return false;
+  const countedInterval = { startMs: call.callStart.getTime(), endMs: startedAt.getTime() + SEEKER_WAIT_WINDOW_MS };
+  const outages = intersectIntervals(getOutageIntervals(call), [countedInterval]);
+  return findAccumulationTime(outages, MIN_OUTAGE_DURATION_MS) !== Infinity;
 }
 
 /** The outcome table of docs/calls.md. The first matching row applies. */
 export function decideOutcome(call: CallRecord): CallOutcome {
   const startedAt = findStartTime(call);
-  if (!startedAt) return { refundReason: 'creator_no_show', noShow: 'creator' };
   if (call.isBlockedByCreator && havePartiesMet(call)) return { refundReason: null, noShow: 'none' };
-  if (call.hasMediaFailed && !call.hasMediaConnected) return { refundReason: 'call_failed', noShow: 'none' };
-  if (!hasMinSharedDuration(call, startedAt) && findSeekerWaitEnd(call, startedAt)) {
-    return { refundReason: 'call_failed', noShow: 'none' };
-  }
+  if (wasPreventedByOutage(call)) return CALL_FAILED_OUTCOME;
+  if (!startedAt) return { refundReason: 'creator_no_show', noShow: 'creator' };
+  if (call.hasMediaFailed && !call.hasMediaConnected) return CALL_FAILED_OUTCOME;
+  if (!hasMinSharedDuration(call, startedAt) && findSeekerWaitEnd(call, startedAt)) return CALL_FAILED_OUTCOME;
   return { refundReason: null, noShow: havePartiesMet(call) ? 'none' : 'seeker' };
 }
 

@@ -33,6 +33,15 @@ async function finalizeAtMinute(request, minuteOffset) {
   return reloadRequest(context, request);
 }
 
+/** Leaves the Creator's presence as a process does that is killed now: open, and without further heartbeats. */
+async function joinThroughKilledProcess(request) {
+  await (await joinCall(context, request, 'creator')).leaveCall();
+  await context.database
+    .update(callPresences)
+    .set({ leftAt: null, heartbeatAt: new Date(0) })
+    .where(eq(callPresences.requestId, request.id));
+}
+
 test('acceptance check 9: a joined call ends by itself after 15 minutes and is Completed', async () => {
   const { request, creator, seeker } = await createJoinedCall(context);
 
@@ -185,17 +194,6 @@ describe('the outcome', () => {
     expect(await finalizeAtMinute(request, 15)).toMatchObject({ status: 'refunded', refundReason: 'call_failed' });
   });
 
-  test('ends the presence of a dead process at its last heartbeat', async () => {
-    const request = await createCallAtMinute(context, -4);
-    await (await joinCall(context, request, 'creator')).leaveCall();
-    await context.database
-      .update(callPresences)
-      .set({ leftAt: null, heartbeatAt: new Date(0) })
-      .where(eq(callPresences.requestId, request.id));
-
-    expect((await finalizeAtMinute(request, 10)).refundReason).toBe('creator_no_show');
-  });
-
   test.each([
     [['failed'], 'refunded'],
     [['failed', 'connected'], 'completed'],
@@ -218,5 +216,36 @@ describe('the outcome', () => {
     await seeker.leaveCall();
 
     expect((await finalizeAtMinute(request, 15)).status).toBe('completed');
+  });
+});
+
+describe("the death of the Creator's process", () => {
+  test('ends their presence at its last heartbeat', async () => {
+    const request = await createCallAtMinute(context, -4);
+
+    await joinThroughKilledProcess(request);
+
+    expect(await finalizeAtMinute(request, 10)).toMatchObject({ status: 'refunded', call: { startedAt: null } });
+  });
+
+  test('refunds a Seeker who could not join', async () => {
+    const request = await createCallAtMinute(context, 0);
+
+    await joinThroughKilledProcess(request);
+
+    expect(await finalizeAtMinute(request, 15)).toMatchObject({ status: 'refunded', refundReason: 'call_failed' });
+  });
+
+  test.each([
+    [1, 'completed'],
+    [12, 'refunded'],
+  ])('and their return at minute %i leave a call without the Seeker %s', async (minuteOffset, expectedStatus) => {
+    const request = await createCallAtMinute(context, 0);
+    await joinThroughKilledProcess(request);
+    setCallMinute(context, request, minuteOffset);
+
+    await joinCall(context, request, 'creator');
+
+    expect((await finalizeAtMinute(request, 15)).status).toBe(expectedStatus);
   });
 });

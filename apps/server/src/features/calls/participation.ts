@@ -13,7 +13,7 @@ import { lockRequest } from '../requests/request-store';
 import type { Viewer } from '../requests/request-view';
 import { advanceCall, saveCallSession } from './call-lifecycle';
 import { havePartiesMet } from './call-rules';
-import { endPresence, startPresence } from './presences';
+import { endPresence, startPresence, type Departure } from './presences';
 
 const SIGNALING_URL_LIFETIME_MS = 5 * MINUTE_MS;
 const CALL_CLOSED_MESSAGE = 'This call is over';
@@ -84,11 +84,11 @@ export async function joinCall(context: ServerContext, params: SignalingParams):
   return participant;
 }
 
-export async function leaveCall(context: ServerContext, participant: Participant, leftAt: Date): Promise<void> {
+export async function leaveCall(context: ServerContext, participant: Participant, departure: Departure): Promise<void> {
   await runTransaction(context.database, async (transaction) => {
     const request = await lockRequest(transaction, participant.requestId);
-    await endPresence(transaction, participant.presenceId, leftAt);
-    await advanceCall(transaction, request, leftAt);
+    await endPresence(transaction, participant.presenceId, departure);
+    await advanceCall(transaction, request, departure.leftAt);
     await roomChangeTopic.publishMessage(transaction, { requestId: request.id });
   });
 }

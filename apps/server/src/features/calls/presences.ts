@@ -7,19 +7,26 @@ import type { Presence } from './call-rules';
 
 export type StoredPresence = Presence & { id: string };
 
+export interface Departure {
+  leftAt: Date;
+  isInterrupted: boolean;
+}
+
 const hasTimedOut = sql`${callPresences.heartbeatAt} < now() - ${CALL_HEARTBEAT_TIMEOUT_MS} * interval '1 millisecond'`;
 
-/** A presence whose process died has no `leftAt`, and ends at its last heartbeat. */
+/** A presence whose process died has no `leftAt`, and was interrupted at its last heartbeat. */
 const effectiveLeftAt: SQL<Date | null> =
   sql`coalesce(${callPresences.leftAt}, case when ${hasTimedOut} then ${callPresences.lastSeenAt} end)`.mapWith(
     callPresences.leftAt,
   );
 
+const effectiveIsInterrupted = sql<boolean>`${callPresences.isInterrupted} or (${callPresences.leftAt} is null and ${hasTimedOut})`;
+
 /** Returns the presences of both parties, earliest first. */
 export function listCallPresences(executor: Executor, requestId: string): Promise<StoredPresence[]> {
   const { id, role, joinedAt } = callPresences;
   return executor
-    .select({ id, role, joinedAt, leftAt: effectiveLeftAt })
+    .select({ id, role, joinedAt, leftAt: effectiveLeftAt, isInterrupted: effectiveIsInterrupted })
     .from(callPresences)
     .where(eq(callPresences.requestId, requestId))
     .orderBy(joinedAt, callPresences.leftAt);
@@ -33,7 +40,7 @@ export async function startPresence(
 ): Promise<string> {
   await transaction
     .update(callPresences)
-    .set({ leftAt: sql`coalesce(${effectiveLeftAt}, ${now})` })
+    .set({ leftAt: sql`coalesce(${effectiveLeftAt}, ${now})`, isInterrupted: effectiveIsInterrupted })
     .where(and(eq(callPresences.requestId, requestId), eq(callPresences.role, role), isNull(callPresences.leftAt)));
   const rows = await transaction
     .insert(callPresences)
@@ -53,6 +60,6 @@ export async function recordHeartbeat(executor: Executor, presenceId: string, no
     .where(isOpenPresence(presenceId));
 }
 
-export async function endPresence(transaction: Transaction, presenceId: string, leftAt: Date): Promise<void> {
-  await transaction.update(callPresences).set({ leftAt }).where(isOpenPresence(presenceId));
+export async function endPresence(transaction: Transaction, presenceId: string, departure: Departure): Promise<void> {
+  await transaction.update(callPresences).set(departure).where(isOpenPresence(presenceId));
 }

@@ -13,12 +13,16 @@ import { min } from 'date-fns';
 import type { RawData } from 'ws';
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../infrastructure/database/database';
-import { INTERNAL_ERROR_CLOSE_CODE, POLICY_VIOLATION_CLOSE_CODE } from '../../infrastructure/http/socket-close-codes';
+import {
+  INTERNAL_ERROR_CLOSE_CODE,
+  POLICY_VIOLATION_CLOSE_CODE,
+  SERVICE_RESTART_CLOSE_CODE,
+} from '../../infrastructure/http/socket-close-codes';
 import { parseSocketMessage } from '../../infrastructure/http/socket-message';
 import { lockRequest } from '../requests/request-store';
 import { advanceCall } from './call-lifecycle';
 import { leaveCall, recordMediaReport, type Participant } from './participation';
-import { recordHeartbeat } from './presences';
+import { recordHeartbeat, type Departure } from './presences';
 import { removeNonRelayAddresses } from './relay-filter';
 import { getNextDeadline, toRoomState } from './room-state';
 import { consumeSignal, publishSignal } from './signals';
@@ -27,6 +31,7 @@ const CLOCK_CHECK_INTERVAL_MS = SECOND_MS;
 /** Nothing is published when the other party's process dies, so the room is also read periodically. */
 const MAX_REFRESH_INTERVAL_MS = 15 * SECOND_MS;
 const MAX_MESSAGES_PER_HEARTBEAT = 200;
+const INTERRUPTION_CLOSE_CODES = [INTERNAL_ERROR_CLOSE_CODE, SERVICE_RESTART_CLOSE_CODE];
 
 /** One party's signaling socket, from the upgrade until its presence has ended. */
 export class SignalingConnection {
@@ -51,7 +56,7 @@ export class SignalingConnection {
     ];
     socket.on('message', (data) => this.handleMessage(data));
     socket.on('pong', () => this.handlePong());
-    socket.once('close', () => this.leaveRoom(context.clock.getNow()));
+    socket.once('close', () => this.leaveRoom({ leftAt: context.clock.getNow(), isInterrupted: false }));
     this.sendHeartbeat();
     this.refreshRoomState();
   }
@@ -86,7 +91,10 @@ export class SignalingConnection {
 
   closeSocket(closeCode: number): void {
     this.socket.close(closeCode);
-    this.leaveRoom(this.context.clock.getNow());
+    this.leaveRoom({
+      leftAt: this.context.clock.getNow(),
+      isInterrupted: INTERRUPTION_CLOSE_CODES.includes(closeCode),
+    });
   }
 
   /** Resolves when the database work queued so far has finished. */
@@ -100,7 +108,7 @@ export class SignalingConnection {
 
   private sendHeartbeat(): void {
     if (Date.now() - this.lastPong.systemTimeMs > CALL_HEARTBEAT_TIMEOUT_MS) {
-      this.leaveRoom(this.lastPong.businessTime);
+      this.leaveRoom({ leftAt: this.lastPong.businessTime, isInterrupted: false });
       this.socket.terminate();
       return;
     }
@@ -139,9 +147,9 @@ export class SignalingConnection {
     await publishSignal(this.context.database, { requestId, presenceId: this.peerPresenceId }, filteredSignal);
   }
 
-  private leaveRoom(leftAt: Date): void {
+  private leaveRoom(departure: Departure): void {
     this.timers.forEach(clearInterval);
-    this.enqueueTask(() => leaveCall(this.context, this.participant, leftAt));
+    this.enqueueTask(() => leaveCall(this.context, this.participant, departure));
     this.isClosed = true;
   }
 

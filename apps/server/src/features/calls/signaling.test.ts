@@ -12,6 +12,7 @@ import {
   setCallMinute,
   WAIT_OPTIONS,
 } from '../../../test/call-factories';
+import { reloadRequest } from '../../../test/factories';
 import { createTestContext } from '../../../test/test-context';
 import { callSignals } from '../../infrastructure/database/schema/calls';
 import { createServer } from '../../server';
@@ -32,8 +33,9 @@ async function joinThroughSecondServer(request, role) {
   return { app, client: await openSignalingSocket(signalingUrl.href) };
 }
 
-async function listDepartureTimes(request) {
-  return (await listCallPresences(context.database, request.id)).map(({ leftAt }) => leftAt?.toISOString());
+async function listDepartures(request) {
+  const presences = await listCallPresences(context.database, request.id);
+  return presences.map(({ leftAt, isInterrupted }) => ({ leftAt: leftAt?.toISOString(), isInterrupted }));
 }
 
 describe('the signaling URL', () => {
@@ -189,7 +191,19 @@ describe('the room', () => {
 
     await app.close();
 
-    expect(await listDepartureTimes(request)).toEqual(['2027-01-13T00:04:00.000Z']);
+    expect(await listDepartures(request)).toEqual([{ leftAt: '2027-01-13T00:04:00.000Z', isInterrupted: true }]);
+  });
+
+  test('is refunded when its server stops before the Seeker joins', async () => {
+    const request = await createCallAtMinute(context, 0);
+    const { app } = await joinThroughSecondServer(request, 'creator');
+    setCallMinute(context, request, 1);
+
+    await app.close();
+    setCallMinute(context, request, 15);
+    await runDueJobs(context, ['finalize-calls']);
+
+    expect((await reloadRequest(context, request)).refundReason).toBe('call_failed');
   });
 
   test('drops a party that does not answer pings, as of its last heartbeat', { timeout: 40_000 }, async () => {
@@ -200,6 +214,8 @@ describe('the room', () => {
 
     await once(socket, 'close');
 
-    await expect.poll(() => listDepartureTimes(request), WAIT_OPTIONS).toEqual(['2027-01-13T00:00:00.000Z']);
+    await expect
+      .poll(() => listDepartures(request), WAIT_OPTIONS)
+      .toEqual([{ leftAt: '2027-01-13T00:00:00.000Z', isInterrupted: false }]);
   });
 });

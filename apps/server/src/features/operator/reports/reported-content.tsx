@@ -115,11 +115,14 @@ function CallRecordCard({
             </tr>
           </thead>
           <tbody>
-            {presences.map(({ role, joinedAt, leftAt }) => (
+            {presences.map(({ role, joinedAt, leftAt, isInterrupted }) => (
               <tr>
                 <td>{role === 'seeker' ? 'Seeker' : 'Creator'}</td>
                 <td>{formatTimeOfDay(joinedAt)}</td>
-                <td>{leftAt ? formatTimeOfDay(leftAt) : 'Still there'}</td>
+                <td>
+                  {leftAt ? formatTimeOfDay(leftAt) : 'Still there'}
+                  {isInterrupted && <p class="caption">Dropped by our server</p>}
+                </td>
               </tr>
             ))}
           </tbody>
