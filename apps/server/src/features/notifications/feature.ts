@@ -11,6 +11,7 @@ import { notifyRequestChange } from './notify-request-change';
 import { getPreferences, setPreferences } from './preferences';
 import { registerPushToken } from './push-tokens';
 import { sendReminders } from './send-reminders';
+import { unlockAbandonedJobs } from './unlock-abandoned-jobs';
 
 export const notificationsFeature: Feature = {
   registerRoutes(app, { database }) {
@@ -24,5 +25,10 @@ export const notificationsFeature: Feature = {
     registerAppLinkPage(app);
   },
   jobs: { 'notify-request-change': notifyRequestChange, 'deliver-notification': deliverNotification },
-  scheduledJobs: { 'send-reminders': sendReminders },
+  scheduledJobs: {
+    'send-reminders': async (context) => {
+      await unlockAbandonedJobs(context.database);
+      return sendReminders(context);
+    },
+  },
 };

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { describe, expect, test, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { runDueJobs, runQueuedJobs } from '../../../dev/run-jobs';
 import { callApi, fetchResult } from '../../../test/api-client';
 import {
@@ -15,6 +15,7 @@ import { createTestContext } from '../../../test/test-context';
 import { enqueueJob } from '../../infrastructure/jobs/queue';
 import { updateUser } from '../users/users';
 import { getAppLink } from './app-link-page';
+import { notifyRequestChange } from './notify-request-change';
 
 const context = await createTestContext();
 
@@ -158,6 +159,41 @@ describe('request changes', () => {
     await runQueuedJobs(context);
 
     expect(context.mailer.listSubjects(request.creator.email)).toEqual([]);
+  });
+});
+
+describe('the job of a killed worker', () => {
+  /** Locks every queued job, as a worker does that took them `ageMinutes` ago. */
+  async function lockQueuedJobs(ageMinutes) {
+    await context.database.execute(sql`
+      update graphile_worker._private_jobs
+      set locked_by = 'killed-worker', locked_at = now() - ${ageMinutes} * interval '1 minute'
+    `);
+  }
+
+  afterEach(() => context.database.execute('delete from graphile_worker._private_jobs'));
+
+  test.each([
+    [9, []],
+    [10, ['New DM from trailkid']],
+  ])('sends, after %i minutes, the emails %j', async (ageMinutes, expectedSubjects) => {
+    const { creator } = await createPendingDm(context);
+    await lockQueuedJobs(ageMinutes);
+
+    await runDueJobs(context, ['send-reminders']);
+
+    expect(context.mailer.listSubjects(creator.email)).toEqual(expectedSubjects);
+  });
+
+  test('is also resumed if it had reached the delivery', async () => {
+    const { id: requestId, creator } = await createPendingDm(context);
+    await context.database.execute('delete from graphile_worker._private_jobs');
+    await notifyRequestChange(context, { requestId, change: 'created' });
+    await lockQueuedJobs(10);
+
+    await runDueJobs(context, ['send-reminders']);
+
+    expect(context.mailer.listSubjects(creator.email)).toEqual(['New DM from trailkid']);
   });
 });
 

@@ -1,0 +1,20 @@
+import { MINUTE_MS } from '@reach/contracts/durations';
+import { sql } from 'drizzle-orm';
+import type { Database } from '../../infrastructure/database/database';
+import type { JobPayloads } from '../../infrastructure/jobs/job-names';
+
+const NOTIFICATION_JOB_NAMES: (keyof JobPayloads)[] = ['notify-request-change', 'deliver-notification'];
+
+/** Twice the 5 minutes for which `fetch` waits for Expo, which is the longest timeout in these jobs. */
+const LOCK_TIMEOUT_MS = 10 * MINUTE_MS;
+
+/** Unlocks the jobs of each worker that was killed during a notification job. The queue itself waits 4 hours. */
+export async function unlockAbandonedJobs(database: Database): Promise<void> {
+  await database.execute(sql`
+    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs
+    where task_identifier in ${NOTIFICATION_JOB_NAMES}
+      and locked_at < now() - ${LOCK_TIMEOUT_MS} * interval '1 millisecond'
+    having count(*) > 0
+  `);
+}
