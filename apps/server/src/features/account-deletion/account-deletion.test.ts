@@ -22,6 +22,7 @@ import { checkReplyFiles, countCards, findTablesContaining, listStoredKeys } fro
 import { createTestContext } from '../../../test/test-context';
 import { verifyEmail, WebClient } from '../../../test/web-client';
 import { creatorProfiles } from '../../infrastructure/database/schema/creators';
+import { changeDisplayName } from '../account/account';
 import { createSession } from '../auth/sessions';
 
 const context = await createTestContext();
@@ -88,6 +89,16 @@ describe('deleting an account', () => {
     await runQueuedJobs(context);
 
     expect(await listHoldStatuses(context, parties.seeker)).toEqual(['voided']);
+  });
+
+  test('is not undone by a change of display name that is in flight', async () => {
+    const seeker = await createSeeker(context);
+    const user = await fetchResult(context, seeker, 'GET /v1/me');
+    await deleteAccount(seeker);
+
+    await Promise.allSettled([changeDisplayName(context, user, 'numbat fan')]);
+
+    expect(await findTablesContaining(context, 'numbat')).toEqual([]);
   });
 
   test('is completed by the daily job if the queued job is lost', async () => {
