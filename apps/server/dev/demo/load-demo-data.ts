@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDuration, DAY_MS } from '@reach/contracts/durations';
+import { formatMonth } from '@reach/contracts/report-periods';
 import { eq, lt } from 'drizzle-orm';
 import { recordPayout } from '../../src/features/earnings/payouts';
 import { reportProfile } from '../../src/features/moderation/reports';
@@ -29,7 +30,7 @@ async function closePastMonths({ database, clock }: DevContext): Promise<void> {
       id: randomUUID(),
       creatorId,
       amount: salesTotal - creditsTotal,
-      reference: `Earnings ${month}`,
+      reference: `${formatMonth(month)} earnings`,
       paidAt,
     };
     if (payout.amount > 0) await runTransaction(database, (transaction) => recordPayout(transaction, payout));
