@@ -19,7 +19,11 @@ export function recordServerTime(serverTimeMs: number): void {
   const offsetMs = serverTimeMs - Date.now();
   if (Math.abs(offsetMs - clockStore.getState().offsetMs) < OFFSET_TOLERANCE_MS) return;
   clockStore.setState({ offsetMs });
-  void AsyncStorage.setItem(OFFSET_STORAGE_KEY, String(offsetMs));
+  void saveServerTime();
+}
+
+export function saveServerTime(): Promise<void> {
+  return AsyncStorage.setItem(OFFSET_STORAGE_KEY, String(clockStore.getState().offsetMs));
 }
 
 /** Loads the last known offset, so that countdowns are also correct after an offline start. */

@@ -7,7 +7,7 @@ import type { DeviceServices } from '../device/device-services';
 import { showToast } from '../ui/toast';
 import { createApiClient, type ApiClient } from './api-client';
 import { createQueryClient, startCachePersistence } from './query-client';
-import { restoreServerTime } from './server-time';
+import { restoreServerTime, saveServerTime } from './server-time';
 import { readStoredSession, SESSION_STORAGE_KEY, type Session } from './stored-session';
 import { revokeToken } from './token-revocation';
 
@@ -78,8 +78,10 @@ export function createSessionManager(apiUrl: string, deviceServices: DeviceServi
   }
 
   async function startSession(session: Session): Promise<void> {
-    // A response to the previous account can have reached the cache after its sign-out.
+    // The previous account leaves data behind if a response followed its sign-out, or its session became unreadable.
     queryClient.removeQueries();
+    await eraseDeviceData(deviceServices);
+    await saveServerTime();
     await saveSession(session);
   }
 
