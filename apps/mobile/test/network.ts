@@ -3,8 +3,8 @@ import { act } from '@testing-library/react-native';
 
 const { host } = globalThis;
 const openSockets = new Set<TestWebSocket>();
-const networkListeners = new Set<(state: { isConnected: boolean }) => void>();
-const CONNECTED_STATE = { hasNetwork: true, canReachServer: true, canOpenSockets: true };
+const networkListeners = new Set<(state: { type: string; isConnected: boolean }) => void>();
+const CONNECTED_STATE = { networkType: 'wifi', canReachServer: true, canOpenSockets: true };
 let state = CONNECTED_STATE;
 
 class TestWebSocket extends host.WebSocket {
@@ -18,21 +18,28 @@ class TestWebSocket extends host.WebSocket {
   }
 }
 
+function getNetInfoState() {
+  return { type: state.networkType, isConnected: state.networkType !== 'none' };
+}
+
 function changeState(changes: Partial<typeof CONNECTED_STATE>) {
-  const hadNetwork = state.hasNetwork;
+  const previousNetworkType = state.networkType;
   state = { ...state, ...changes };
   if (!state.canOpenSockets) openSockets.forEach((socket) => socket.terminate());
-  if (state.hasNetwork === hadNetwork) return;
-  act(() => networkListeners.forEach((listener) => listener({ isConnected: state.hasNetwork })));
+  if (state.networkType === previousNetworkType) return;
+  act(() => networkListeners.forEach((listener) => listener(getNetInfoState())));
 }
 
 /** Controls the app's connection. `api` is not affected. */
 export const network = {
-  goOffline: () => changeState({ hasNetwork: false, canReachServer: false, canOpenSockets: false }),
+  goOffline: () => changeState({ networkType: 'none', canReachServer: false, canOpenSockets: false }),
   goOnline: () => changeState(CONNECTED_STATE),
   /** The phone reports a network, but every call fails. */
   blockServer: () => changeState({ canReachServer: false, canOpenSockets: false }),
   blockSockets: () => changeState({ canOpenSockets: false }),
+  /** The open sockets receive nothing more, not even a close event. New sockets work. */
+  stallSockets: () => openSockets.forEach((socket) => socket.removeAllListeners('message')),
+  switchToCellular: () => changeState({ networkType: 'cellular' }),
 };
 
 /** Gives the app a working `fetch` (a `jest.fn`), `WebSocket` and NetInfo. */
@@ -44,7 +51,7 @@ export function resetNetwork() {
   );
   jest.mocked(addNetworkListener).mockImplementation((listener) => {
     networkListeners.add(listener);
-    listener({ isConnected: state.hasNetwork });
+    listener(getNetInfoState());
     return () => networkListeners.delete(listener);
   });
 }

@@ -37,6 +37,15 @@ export function monitorConnection(apiClient: ApiClient): () => void {
   };
 }
 
+/** Calls `listener` when the phone gains a network or moves to another one. Returns a function that removes it. */
+export function addNetworkChangeListener(listener: () => void): () => void {
+  let previousType: string | undefined;
+  return addNetworkListener(({ type, isConnected }) => {
+    if (isConnected && previousType !== undefined && type !== previousType) listener();
+    previousType = type;
+  });
+}
+
 /** Returns true while the phone has no network or the server does not answer. */
 export function useIsOffline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => !onlineManager.isOnline());

@@ -4,6 +4,7 @@ import { getRequestEndpoint } from '@reach/contracts/requests';
 import { getCurrentUserEndpoint } from '@reach/contracts/users';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import { addNetworkChangeListener } from './connection';
 import { openEventSocket } from './event-socket';
 import { refetchRequestQueries, storeRequest } from './request-cache';
 import type { SessionManager } from './session-manager';
@@ -40,7 +41,7 @@ export function startLiveUpdates({ apiClient, queryClient, getToken, updateSessi
     else void refetchRequest(event.requestId);
   }
 
-  /** A connection that was suspended or lost its network can be dead without a close event. */
+  /** A connection that was suspended, or whose network was lost or changed, can be dead without a close event. */
   function reconnectWhenActive(): void {
     if (focusManager.isFocused() && onlineManager.isOnline()) socket.reopenSocket();
   }
@@ -58,6 +59,7 @@ export function startLiveUpdates({ apiClient, queryClient, getToken, updateSessi
   const pollInterval = setInterval(pollWhileDisconnected, POLL_INTERVAL_MS);
   const unsubscribeFromFocus = focusManager.subscribe(reconnectWhenActive);
   const unsubscribeFromOnline = onlineManager.subscribe(reconnectWhenActive);
+  const removeNetworkChangeListener = addNetworkChangeListener(reconnectWhenActive);
   void refetchUser();
 
   return () => {
@@ -66,6 +68,7 @@ export function startLiveUpdates({ apiClient, queryClient, getToken, updateSessi
     clearInterval(pollInterval);
     unsubscribeFromFocus();
     unsubscribeFromOnline();
+    removeNetworkChangeListener();
     controllersByRequestId.forEach((controller) => controller.abort());
   };
 }

@@ -1,8 +1,8 @@
 import { createCallTokenEndpoint } from '@reach/contracts/calls';
-import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
 
+import { addNetworkChangeListener } from '../../../api/connection';
 import { useApiClient } from '../../../api/hooks';
 import { useCurrentUser } from '../../../api/session';
 import type { LocalStream } from '../../../device/call-media';
@@ -19,15 +19,6 @@ interface CallConnectionInput extends TrackState {
   requestId: string;
   localStream: LocalStream;
   onDisconnect: (reason: DisconnectReason) => void;
-}
-
-/** Calls `listener` when the phone gains a network or moves to another one. Returns a function that removes it. */
-function addNetworkChangeListener(listener: () => void): () => void {
-  let previousType: string | undefined;
-  return addNetworkListener(({ type, isConnected }) => {
-    if (isConnected && previousType !== undefined && type !== previousType) listener();
-    previousType = type;
-  });
 }
 
 /** Joins the call while the calling component is mounted. */
