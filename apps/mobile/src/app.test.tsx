@@ -131,7 +131,7 @@ describe('session', () => {
 
     await waitFor(async () => expect(await deviceServices.files.listDrafts()).toEqual([]));
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
-    expect(deviceServices.secureStorage.valuesByKey.size).toBe(0);
+    await waitFor(() => expect(deviceServices.secureStorage.valuesByKey.size).toBe(0));
   });
 
   test('sign-out erases the cached images', async () => {

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createFakeDeviceServices } from '../../test/fake-device-services';
 import { getServerTime, recordServerTime, restoreServerTime } from './server-time';
 import { createSessionManager } from './session-manager';
+import { retryTokenRevocation } from './token-revocation';
 
 const SESSION = { token: 'token', user: null, hasCreatorProfile: false };
 
@@ -46,4 +47,19 @@ test("a restart after a sign-out and a sign-in restores the server's time", asyn
   await restoreServerTime();
 
   expect(getServerTime().getUTCFullYear()).toBe(2040);
+});
+
+test('a token is revoked after a restart when the app was killed during its revocation', async () => {
+  const { sessionManager, secureStorage } = createSignedOutManager();
+  await sessionManager.startSession(SESSION);
+  globalThis.fetch = () => new Promise(() => undefined);
+  await sessionManager.signOut();
+  globalThis.fetch = jest.fn(async () => new Response(null, { status: 204 }));
+
+  await retryTokenRevocation(sessionManager.apiClient, secureStorage);
+
+  expect(fetch).toHaveBeenCalledWith(
+    expect.any(String),
+    expect.objectContaining({ method: 'DELETE', headers: { authorization: 'Bearer token' } }),
+  );
 });

@@ -6,21 +6,21 @@ import { hasErrorCode } from './errors';
 
 const UNREVOKED_TOKEN_KEY = 'unrevoked-token';
 
-/** Keeps `token` for a retry if the call fails, because the server sends push messages until the session is revoked. */
+/** Stores `token` until the call succeeds, because the server sends push messages until the session is revoked. */
 export async function revokeToken(
   apiClient: ApiClient,
   secureStorage: SecureStorageService,
   token: string,
 ): Promise<void> {
+  await secureStorage.setItem(UNREVOKED_TOKEN_KEY, token);
   const isRevoked = await apiClient.callEndpoint(deleteSessionEndpoint, {}, { token }).then(
     () => true,
     (error) => hasErrorCode(error, 'unauthenticated'),
   );
   if (isRevoked) await secureStorage.deleteItem(UNREVOKED_TOKEN_KEY);
-  else await secureStorage.setItem(UNREVOKED_TOKEN_KEY, token);
 }
 
-/** Completes a sign-out that happened offline. */
+/** Completes a sign-out that happened offline or was interrupted. */
 export async function retryTokenRevocation(apiClient: ApiClient, secureStorage: SecureStorageService): Promise<void> {
   const token = await secureStorage.getItem(UNREVOKED_TOKEN_KEY);
   if (token) await revokeToken(apiClient, secureStorage, token);
