@@ -31,6 +31,13 @@ const ACCESS_REASONS_BY_API_CATEGORY = {
   UserDefaults: ['CA92.1'],
 };
 
+/** Merged with the declaration in the manifest of react-native-background-actions. */
+const CALL_SERVICE = {
+  'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
+  'android:foregroundServiceType': 'microphone',
+  'android:stopWithTask': 'true',
+};
+
 if (EAS_BUILD_PROFILE && EAS_BUILD_PROFILE !== 'development' && !process.env.EXPO_PUBLIC_API_URL) {
   throw new Error(`EXPO_PUBLIC_API_URL must be set for a release build: EAS_BUILD_PROFILE=${EAS_BUILD_PROFILE}`);
 }
@@ -72,7 +79,11 @@ const android: ExpoConfig['android'] = {
     monochromeImage: './assets/icons/adaptive-monochrome.png',
     backgroundColor: ACCENT_COLOR,
   },
-  permissions: ['android.permission.BLUETOOTH_CONNECT'],
+  permissions: [
+    'android.permission.BLUETOOTH_CONNECT',
+    'android.permission.FOREGROUND_SERVICE',
+    'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+  ],
   // Libraries declare these for features that the app does not use.
   blockedPermissions: [
     'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
@@ -122,7 +133,17 @@ function withAudioCaptureDisabled(config: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withAudioCaptureDisabled({
+/** From Android 14, a foreground service can use the microphone only if the manifest declares that type. */
+function withCallService(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    const otherServices = application.service?.filter(({ $ }) => $['android:name'] !== CALL_SERVICE['android:name']);
+    application.service = [...(otherServices ?? []), { $: CALL_SERVICE }];
+    return manifestConfig;
+  });
+}
+
+const baseConfig: ExpoConfig = {
   name: APP_NAME,
   slug: APP_SCHEME,
   scheme: APP_SCHEME,
@@ -136,4 +157,6 @@ export default withAudioCaptureDisabled({
   android,
   plugins,
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
-});
+};
+
+export default withCallService(withAudioCaptureDisabled(baseConfig));

@@ -36,6 +36,8 @@ describe('native configuration', () => {
       'BLUETOOTH',
       'BLUETOOTH_CONNECT',
       'CAMERA',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MICROPHONE',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'RECORD_AUDIO',
@@ -69,6 +71,16 @@ describe('native configuration', () => {
 
   test('disallows audio capture on Android', () => {
     expect(manifest.application[0].$['android:allowAudioPlaybackCapture']).toBe('false');
+  });
+
+  test("declares the call's foreground service with the microphone type on Android", () => {
+    expect(manifest.application[0].service).toContainEqual({
+      $: {
+        'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
+        'android:foregroundServiceType': 'microphone',
+        'android:stopWithTask': 'true',
+      },
+    });
   });
 
   test('keeps the audio background mode on iOS', () => {

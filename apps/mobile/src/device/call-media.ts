@@ -67,7 +67,10 @@ export interface CallMediaService {
   /** Opens the front camera and the microphone. */
   openLocalStream(): Promise<LocalStream>;
   StreamView: ComponentType<StreamViewProps>;
-  /** Routes call audio to a connected headset, or otherwise to the loudspeaker. Call it after `openLocalStream`. */
+  /**
+   * Routes call audio to a connected headset, or otherwise to the loudspeaker, and keeps the microphone running in the
+   * background. Call it after `openLocalStream`, while the app is in the foreground.
+   */
   startAudioSession(): void;
   stopAudioSession(): void;
   /** `true` forces the loudspeaker; `false` selects a connected headset or the earpiece. */

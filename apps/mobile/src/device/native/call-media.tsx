@@ -1,7 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { PermissionsAndroid, Platform } from 'react-native';
-import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, RTCPeerConnection, RTCView, type MediaStream } from 'react-native-webrtc';
 
 import type {
@@ -11,6 +10,7 @@ import type {
   PeerConnectionOptions,
   StreamViewProps,
 } from '../call-media';
+import { setLoudspeakerEnabled, startAudioSession, stopAudioSession } from './call-audio';
 
 const VIDEO_CONSTRAINTS = { width: 1280, height: 720, frameRate: 30 };
 const KEEP_AWAKE_TAG = 'call';
@@ -107,9 +107,9 @@ function StreamView({ streamId, isMirrored = false, isOverlay = false, style, te
 export const callMedia: CallMediaService = {
   openLocalStream,
   StreamView,
-  startAudioSession: () => InCallManager.start({ media: 'video' }),
-  stopAudioSession: () => InCallManager.stop(),
-  setLoudspeakerEnabled: (isEnabled) => InCallManager.setForceSpeakerphoneOn(isEnabled),
+  startAudioSession,
+  stopAudioSession,
+  setLoudspeakerEnabled: (isEnabled) => void setLoudspeakerEnabled(isEnabled),
   setKeepAwakeEnabled: (isEnabled) =>
     isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
 };
