@@ -63,5 +63,6 @@ dialog::backdrop { background: #0D0B12B3; }
   .masthead { justify-content: space-between; }
   .masthead > span { display: none; }
   .filters a { flex: auto; padding: 0 10px; }
+  .table-card td[data-label] { grid-template-columns: minmax(0, 1fr); gap: 2px; }
 }
 `;

@@ -17,7 +17,10 @@ export const PAGE_STYLES = `
 .portrait { position: relative; display: grid; place-items: center; overflow: hidden; color: ${LIGHT_PALETTE.text}; font: 700 140px/1 Heading, system-ui, sans-serif; }
 .portrait img { position: absolute; width: 100%; height: 100%; object-fit: cover; object-position: 50% 25%; font-size: 15px; }
 .details { position: relative; display: flex; flex-direction: column; gap: 14px; }
-.verified { margin-left: 8px; color: var(--accentText); font-size: 24px; }
+.identity { --max-name-size: 32px; container-type: inline-size; }
+/* The size shrinks until the longest word fits on a line. An average letter is under 0.56em wide. */
+.identity h1 { font-size: clamp(18px, 100cqi / (var(--longest-word-length) * 0.56), var(--max-name-size)); line-height: 1.1; }
+.verified { margin-left: 8px; color: var(--accentText); font-size: min(24px, 0.8em); }
 .bio { white-space: pre-line; }
 .badge { display: inline-flex; align-items: center; gap: 5px; }
 .offer { display: grid; grid-template-columns: auto 1fr auto; align-items: center; gap: 12px; }
@@ -45,7 +48,8 @@ export const PAGE_STYLES = `
   .profile main { grid-template-columns: repeat(2, minmax(0, 1fr)); align-content: center; align-items: center; gap: 5%; padding: 0 40px 32px; }
   .portrait { aspect-ratio: 0.88; border-radius: 32px; font-size: 200px; }
   .details { gap: 16px; }
-  .details h1 { margin-bottom: 6px; font-size: 44px; line-height: 46px; letter-spacing: -1px; }
+  .identity { --max-name-size: 44px; }
+  .identity h1 { margin-bottom: 6px; letter-spacing: -0.02em; }
   .bio { font-size: 17px; line-height: 26px; }
   .scan-prompt { display: grid; }
 }

@@ -3,6 +3,7 @@ import { CATEGORY_LABELS, type CreatorSummary } from '@reach/contracts/creators'
 import { formatReplyTime } from '@reach/contracts/discovery';
 import { formatPrice } from '@reach/contracts/money';
 import { selectPortraitGradient } from '@reach/contracts/palette';
+import { countCodePoints } from '@reach/contracts/text';
 import type { VNode } from 'preact';
 import { Icon } from '../../../infrastructure/web/icon';
 import { LegalLinks } from '../../../infrastructure/web/legal-links';
@@ -29,12 +30,17 @@ function Portrait({ creator: { avatarUrl, displayName } }: { creator: CreatorSum
   );
 }
 
+/** A line can break at a space and after a hyphen. */
+function getLongestWordLength(text: string): number {
+  return Math.max(...text.split(/ |(?<=-)/).map(countCodePoints));
+}
+
 function Introduction({ creator }: { creator: CreatorSummary }): VNode {
   const { typicalReplyMinutes, responseRatePercent } = creator;
   return (
     <>
-      <div>
-        <h1>
+      <div class="identity">
+        <h1 style={{ '--longest-word-length': getLongestWordLength(creator.displayName) }}>
           <bdi>{creator.displayName}</bdi>
           {creator.isVerified && (
             <span class="verified" role="img" aria-label="Verified">
