@@ -9,14 +9,14 @@ import { getPromotionKey } from '../../infrastructure/media/media-keys';
 import { deleteAvailability } from '../availability/schedules';
 import { setCreatorProfileColumns } from '../creators/creator-profiles';
 import { getPayableAmount } from '../invoices/balances';
-import { removeReply } from '../replies/remove-reply';
+import { removeReplies } from '../replies/remove-reply';
 import { eraseSellerDetails } from '../requests/erase-request-data';
 import { requestRefund } from '../requests/request-actions';
 import { isReplyDeleted } from '../requests/request-rules';
 import { lockRequest } from '../requests/request-store';
 
 /** Each refund is committed before its reply is removed, so that a rerun after a crash misses none. */
-async function removeReplies(context: ServerContext, creatorId: string, deletedAt: Date): Promise<void> {
+async function refundAndRemoveReplies(context: ServerContext, creatorId: string, deletedAt: Date): Promise<void> {
   const remainingReplies = iterateRowsById((afterId) =>
     context.database
       .select()
@@ -32,7 +32,7 @@ async function removeReplies(context: ServerContext, creatorId: string, deletedA
         await requestRefund(transaction, request, 'creator_refund', context.clock.getNow());
       });
     }
-    await removeReply(context, reply.requestId);
+    await removeReplies(context, [reply.requestId]);
   }
 }
 
@@ -50,7 +50,7 @@ export async function eraseCreatorContent(context: ServerContext, creatorId: str
     sellerLegalName: null,
   });
   await deleteAvailability(database, creatorId);
-  await removeReplies(context, creatorId, deletedAt);
+  await refundAndRemoveReplies(context, creatorId, deletedAt);
 }
 
 /** Whether no payment to the Creator can still change, and nothing is owed to them. */

@@ -31,7 +31,3 @@ export async function removeReplies(context: ServerContext, requestIds: string[]
   const keys = replyFiles.flatMap(({ videoKey, posterKey }) => (posterKey ? [videoKey, posterKey] : [videoKey]));
   for (const key of keys) await context.mediaStore.deleteObject(key);
 }
-
-export async function removeReply(context: ServerContext, requestId: string): Promise<void> {
-  await removeReplies(context, [requestId]);
-}

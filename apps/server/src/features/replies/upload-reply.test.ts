@@ -17,7 +17,7 @@ import { answerDm, fetchUploadUrls, playReply, putFile } from '../../../test/rep
 import { listStoredKeys } from '../../../test/stored-data';
 import { createTestContext } from '../../../test/test-context';
 import { expireRequests } from '../requests/expire-requests';
-import { removeReply } from './remove-reply';
+import { removeReplies } from './remove-reply';
 
 const context = await createTestContext();
 
@@ -293,7 +293,7 @@ describe('the poster', () => {
   test('is not kept when it arrives after the reply was removed', async () => {
     const { request, videoUploadUrl, posterUploadUrl } = await createUploadTarget();
     await putFile(videoUploadUrl, SAMPLE_VIDEO);
-    await removeReply(context, request.id);
+    await removeReplies(context, [request.id]);
 
     await putFile(posterUploadUrl, SAMPLE_POSTER, 'image/jpeg');
 

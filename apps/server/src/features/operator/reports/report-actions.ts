@@ -6,7 +6,7 @@ import type { AuditAction } from '../../../infrastructure/database/schema/operat
 import { setCreatorProfileColumns } from '../../creators/creator-profiles';
 import { setReportStatus } from '../../moderation/reports';
 import { suspendUser } from '../../moderation/suspension';
-import { removeReply } from '../../replies/remove-reply';
+import { removeReplies } from '../../replies/remove-reply';
 import { requestRefund } from '../../requests/request-actions';
 import { getEffectiveStatus, isDelivered, isReplyDeleted } from '../../requests/request-rules';
 import { lockRequest, transitionRequest } from '../../requests/request-store';
@@ -54,7 +54,7 @@ function findRemoveReplyAction({ reply }: ReportDetail, now: Date): ReportAction
     question: 'Remove this reply?',
     consequence:
       "The video is deleted for everyone, including you. This doesn't refund the seeker, and can't be undone.",
-    applyAfterCommit: (context) => removeReply(context, reply.requestId),
+    applyAfterCommit: (context) => removeReplies(context, [reply.requestId]),
   };
 }
 
