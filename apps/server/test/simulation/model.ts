@@ -50,12 +50,12 @@ export class Model {
     this.closeRequests((request) => request.creator === creator);
     for (const request of this.requests) {
       const isPlayable = request.answeredAtMs !== undefined && nowMs < request.answeredAtMs + 60 * DAY_MS;
-      if (request.creator === creator && isPlayable) returnFee(request);
+      if (request.creator === creator && isPlayable) applyRefund(request);
     }
   }
 
   private closeRequests(isAffected: (request: ModelRequest) => boolean) {
-    this.listOpenRequests().filter(isAffected).forEach(returnFee);
+    this.listOpenRequests().filter(isAffected).forEach(applyRefund);
   }
 }
 
@@ -67,7 +67,7 @@ export function applyAnswer(request: ModelRequest, nowMs: number) {
   if (request.outcome === 'open') Object.assign(request, { outcome: 'delivered', answeredAtMs: nowMs });
 }
 
-export function returnFee(request: ModelRequest) {
+export function applyRefund(request: ModelRequest) {
   if (request.outcome === 'open') request.outcome = 'undelivered';
   if (request.outcome === 'delivered') request.outcome = 'refunded';
 }

@@ -64,13 +64,13 @@ async function assertConsistency({ model, accountIds }: Simulation, firstHoldInd
   );
 }
 
-async function runSimulation(operations, percentiles) {
+async function runSimulation(operations, randomPercentages) {
   const firstHoldIndex = (await context.paymentGateway.listHolds()).length;
-  const simulation = new Simulation(context, percentiles);
+  const simulation = new Simulation(context, randomPercentages);
   await simulation.startRun();
 
   for (const { name, ...input } of operations) {
-    const jobs = simulation.drawChance(CONCURRENT_JOBS_PERCENTAGE) && runQueuedJobs(context);
+    const jobs = simulation.sampleBoolean(CONCURRENT_JOBS_PERCENTAGE) && runQueuedJobs(context);
     await Promise.all([jobs, OPERATIONS[name].runOperation(simulation, input)]);
   }
   await simulation.drainJobs();
