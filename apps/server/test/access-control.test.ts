@@ -18,7 +18,7 @@ const routes = Object.entries(paths).flatMap(([path, operations]) =>
 const request = await createAnsweredDm(context);
 await fetchResult(context, request.seeker, `POST /v1/requests/${request.id}/block`);
 await runQueuedJobs(context);
-const strangers = { seeker: await createSeeker(context), creator: await createCreator(context) };
+const unrelatedUsers = { seeker: await createSeeker(context), creator: await createCreator(context) };
 
 /** For each collection, the id of an item that belongs to a party of `request`. */
 const OWNED_IDS = {
@@ -35,7 +35,7 @@ async function getResponseStatus(caller, route) {
     .replace('{handle}', request.creator.handle);
   const body = route.startsWith('GET')
     ? undefined
-    : { reason: 'Spam', paymentMethodId: strangers.seeker.paymentMethodId };
+    : { reason: 'Spam', paymentMethodId: unrelatedUsers.seeker.paymentMethodId };
   return (await callApi(context, caller, concreteRoute, body)).status;
 }
 
@@ -67,6 +67,6 @@ describe.each([
 
   const itemRoutes = [...listRoutes(role), ...listRoutes('user')].filter((route) => route.includes('{id}'));
   test.each(itemRoutes)("finds nothing of a stranger's at %s", async (route) => {
-    expect(await getResponseStatus(strangers[role], route)).toBe(404);
+    expect(await getResponseStatus(unrelatedUsers[role], route)).toBe(404);
   });
 });

@@ -1,8 +1,7 @@
-import { once } from 'node:events';
 import type { InjectOptions } from 'fastify';
 import { onTestFinished } from 'vitest';
-import { WebSocket } from 'ws';
 import { signSessionToken } from '../src/features/auth/session-tokens';
+import { openClientSocket } from './client-socket';
 import type { TestContext } from './test-context';
 
 /** A fixed token, or a session for which a token is signed on each call, so that it survives any clock change. */
@@ -45,13 +44,9 @@ export async function fetchResult(...parameters: Parameters<typeof callApi>) {
   return body;
 }
 
-/** Opens a WebSocket that collects its JSON messages and is closed when the test ends. */
+/** Like `openClientSocket`, and closes the socket when the test ends. */
 export async function openSocket(url: string) {
-  const socket = new WebSocket(url);
-  const messages: unknown[] = [];
-  socket.on('message', (data) => messages.push(JSON.parse(data.toString())));
-  const closeCode = new Promise<number>((resolve) => socket.once('close', resolve));
-  onTestFinished(() => socket.terminate());
-  await once(socket, 'open');
-  return { socket, messages, closeCode, sendMessage: (message: unknown) => socket.send(JSON.stringify(message)) };
+  const client = await openClientSocket(url);
+  onTestFinished(() => client.socket.terminate());
+  return client;
 }

@@ -4,10 +4,9 @@ import type { Role } from '@reach/contracts/users';
 import { vi } from 'vitest';
 import { listCallPresences } from '../src/features/calls/presences';
 import { fetchResult, openSocket } from './api-client';
+import { WAIT_OPTIONS } from './client-socket';
 import { createScheduledCall, type TestRequest } from './factories';
 import type { TestContext } from './test-context';
-
-export const WAIT_OPTIONS = { timeout: 20_000, interval: 10 };
 
 /** Sets the clock to `minuteOffset` minutes after the call's booked time. */
 export function setCallMinute(context: TestContext, request: TestRequest, minuteOffset: number) {
@@ -28,12 +27,8 @@ export async function fetchSignalingUrl(context: TestContext, request: TestReque
 /** Opens `signalingUrl` and waits for the first room state. */
 export async function openSignalingSocket(signalingUrl: string) {
   const client = await openSocket(signalingUrl);
-  const listMessages = (type: string) =>
-    (client.messages as { type: string }[]).filter((message) => message.type === type);
-  const waitForMessage = (type: string) => vi.waitUntil(() => listMessages(type).at(-1), WAIT_OPTIONS);
-  const getRoomState = () => listMessages('room-state').at(-1) as RoomState;
-  await waitForMessage('room-state');
-  return { ...client, listMessages, waitForMessage, getRoomState };
+  await client.waitForMessage('room-state');
+  return { ...client, getRoomState: () => client.listMessages('room-state').at(-1) as RoomState };
 }
 
 /** Joins the call as `role`. The result's `leaveCall` resolves once the server has stored the departure. */

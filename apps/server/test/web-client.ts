@@ -76,3 +76,7 @@ export async function openConsole(context: TestContext) {
 export async function openConsolePage(context: TestContext, path: string) {
   return (await openConsole(context)).openPage(path);
 }
+
+export async function submitConsoleForm(context: TestContext, path: string, fields: Record<string, string> = {}) {
+  return (await openConsole(context)).submitForm(path, fields);
+}

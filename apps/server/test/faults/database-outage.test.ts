@@ -1,12 +1,12 @@
 import { describe, vi } from 'vitest';
 import { callServer, fetchBody, openEventSocket, sendDm } from '../production/user-actions';
-import { RECOVERY_WAIT, test, waitUntilSettled } from './fixtures';
-import { listLosses, LOAD_ENVIRONMENT, startLoad } from './load';
+import { RECOVERY_WAIT_OPTIONS, test, waitUntilSettled } from './fixtures';
+import { listDataLosses, LOAD_ENVIRONMENT, startLoad } from './load';
 
 const ERROR_LOG_LEVEL = 50;
 
 function waitForLoggedError(server) {
-  return vi.waitUntil(() => server.logEntries.some((entry) => entry.level === ERROR_LOG_LEVEL), RECOVERY_WAIT);
+  return vi.waitUntil(() => server.logEntries.some((entry) => entry.level === ERROR_LOG_LEVEL), RECOVERY_WAIT_OPTIONS);
 }
 
 // These tests stop the file's cluster, so they run one at a time. None of them restarts a server process.
@@ -21,7 +21,7 @@ describe('a PostgreSQL outage', { concurrent: false }, () => {
     const acknowledgedDms = await load.stopLoad();
     await waitUntilSettled(deployment);
 
-    expect(await listLosses(deployment, server, acknowledgedDms)).toEqual([]);
+    expect(await listDataLosses(deployment, server, acknowledgedDms)).toEqual([]);
   });
 
   test('during a job is followed by the settlement of its payment', async ({

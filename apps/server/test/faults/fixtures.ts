@@ -7,7 +7,7 @@ import { signUpParties } from '../production/user-actions';
 import { createPostgresCluster } from './postgres-cluster';
 
 /** The guarantee under test: everything has recovered 5 minutes after a fault ends. */
-export const RECOVERY_WAIT = { timeout: 5 * MINUTE_MS, interval: SECOND_MS };
+export const RECOVERY_WAIT_OPTIONS = { timeout: 5 * MINUTE_MS, interval: SECOND_MS };
 
 /** Each file has its own PostgreSQL cluster, and each test its own database, media volume and processes. */
 export const test = baseTest
@@ -31,5 +31,5 @@ export async function waitUntilSettled({ database, processor }: Deployment) {
     const userIds = (await database.select().from(users)).map((user) => user.id);
     const violations = await listPaymentViolations(database, await processor.gateway.listHolds(), userIds);
     if (violations.length > 0) throw new Error(`Payments are inconsistent:\n${violations.join('\n')}`);
-  }, RECOVERY_WAIT);
+  }, RECOVERY_WAIT_OPTIONS);
 }

@@ -1,6 +1,6 @@
 import { describe } from 'vitest';
 import { bookCall, fetchBody, sendDm, setRequestColumns, uploadReply } from '../production/user-actions';
-import { RECOVERY_WAIT, test, waitUntilSettled } from './fixtures';
+import { RECOVERY_WAIT_OPTIONS, test, waitUntilSettled } from './fixtures';
 
 /**
  * Runs `causeCall`, and kills the server `before` or `after` the processor applies the next call of `kind`.
@@ -56,7 +56,7 @@ describe.each(['before', 'after'])('SIGKILL %s', (moment) => {
       setRequestColumns(deployment, requestId, { holdExpiresAt: new Date() }),
     );
 
-    await expect.poll(deployment.processor.listHoldStatuses, RECOVERY_WAIT).toEqual(['voided', 'held']);
+    await expect.poll(deployment.processor.listHoldStatuses, RECOVERY_WAIT_OPTIONS).toEqual(['voided', 'held']);
     await waitUntilSettled(deployment);
   });
 

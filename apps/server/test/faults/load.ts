@@ -18,7 +18,7 @@ const CLIENT_COUNT = 6;
 const MAX_DMS_PER_CLIENT = 2000;
 const MAX_GATEWAY_LATENCY_MS = 200;
 /** Shorter than a reservation, so that a repeated checkout is never refused as timed out. */
-const RETRY_OPTIONS = { timeout: 110_000, interval: 200 };
+const RETRY_WAIT_OPTIONS = { timeout: 110_000, interval: 200 };
 
 export const LOAD_ENVIRONMENT = { RATE_LIMIT_PER_MINUTE: '1000000', DATABASE_POOL_SIZE: '10' };
 
@@ -30,7 +30,7 @@ interface AcknowledgedDm {
 
 /** Sends a DM and answers, declines or refunds it. Each step is repeated, on a random process, until it is acknowledged. */
 async function completeDm(servers: ServerProcess[], parties: Parties): Promise<AcknowledgedDm> {
-  const retryStep = (runStep) => vi.waitFor(() => runStep(servers[randomInt(servers.length)]), RETRY_OPTIONS);
+  const retryStep = (runStep) => vi.waitFor(() => runStep(servers[randomInt(servers.length)]), RETRY_WAIT_OPTIONS);
   const idempotencyKey = crypto.randomUUID();
   const requestId = await retryStep((server) => sendDm(server, parties, { idempotencyKey }));
   const postAction = (action: string) =>
@@ -64,7 +64,7 @@ export async function startLoad(deployment: Deployment, servers: ServerProcess[]
 
   async function waitForMoreDms(dmCount: number) {
     const expectedCount = acknowledgedDms.length + dmCount;
-    await vi.waitUntil(() => acknowledgedDms.length >= expectedCount, RETRY_OPTIONS);
+    await vi.waitUntil(() => acknowledgedDms.length >= expectedCount, RETRY_WAIT_OPTIONS);
   }
 
   await waitForMoreDms(2 * CLIENT_COUNT);
@@ -81,7 +81,11 @@ export async function startLoad(deployment: Deployment, servers: ServerProcess[]
 }
 
 /** Describes each stored DM that differs from what its client was told, and each paid reply that does not play. */
-export async function listLosses({ database }: Deployment, server: ServerProcess, acknowledgedDms: AcknowledgedDm[]) {
+export async function listDataLosses(
+  { database }: Deployment,
+  server: ServerProcess,
+  acknowledgedDms: AcknowledgedDm[],
+) {
   const paymentStatuses = new Map((await database.select().from(requests)).map((row) => [row.id, row.paymentStatus]));
   const losses: string[] = [];
   if (paymentStatuses.size !== acknowledgedDms.length) {

@@ -1,11 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { describe, vi } from 'vitest';
-import { openClientSocket } from '../production/client-socket';
-import { callServer, fetchBody, fetchUploadUrl, sendDm, signUpParties, submitDm } from '../production/user-actions';
+import { openClientSocket } from '../client-socket';
+import {
+  callServer,
+  fetchBody,
+  fetchUploadUrl,
+  sendDm,
+  signUpParties,
+  submitRequest,
+} from '../production/user-actions';
 import { readFixture } from '../read-fixture';
 import { putFile } from '../reply-factories';
-import { RECOVERY_WAIT, test } from './fixtures';
+import { RECOVERY_WAIT_OPTIONS, test } from './fixtures';
 import { createThreeMinuteVideo } from './uploads';
 
 const MEGABYTE = 1024 * 1024;
@@ -65,7 +72,10 @@ describe('memory', { concurrent: false }, () => {
 
     await Promise.all([
       ...uploadUrls.map(async (url) => uploadStatuses.push((await putFile(url, ReadableStream.from([video]))).status)),
-      vi.waitUntil(() => timeRead().then(() => uploadStatuses.length === 20), { ...RECOVERY_WAIT, interval: 50 }),
+      vi.waitUntil(() => timeRead().then(() => uploadStatuses.length === 20), {
+        ...RECOVERY_WAIT_OPTIONS,
+        interval: 50,
+      }),
     ]);
 
     const peakMegabytes = await readPeakMegabytes(server);
@@ -85,8 +95,8 @@ describe('memory', { concurrent: false }, () => {
     socket.sendMessage({ type: 'authenticate', token: 'x'.repeat(MEGABYTE) });
     const refusals = {
       socketMessage: await socket.closeCode,
-      jsonBody: await readErrorCode(submitDm(server, parties, { body: 'x'.repeat(65_536) })),
-      message: await readErrorCode(submitDm(server, parties, { body: '0 '.repeat(30_000) })),
+      jsonBody: await readErrorCode(submitRequest(server, parties, { body: 'x'.repeat(65_536) })),
+      message: await readErrorCode(submitRequest(server, parties, { body: '0 '.repeat(30_000) })),
       bio: await readErrorCode(
         callServer(server, creator, 'PATCH /v1/me/creator-profile', { bio: 'a@'.repeat(30_000) }),
       ),

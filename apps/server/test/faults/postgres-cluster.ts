@@ -12,7 +12,7 @@ import { createUniqueName } from '../factories';
 
 /** `immediate` skips the checkpoint, so the next start runs crash recovery. */
 const SHUTDOWN_SIGNALS = { fast: 'SIGINT', immediate: 'SIGQUIT' } as const;
-const START_WAIT = { timeout: 60_000, interval: 200 };
+const START_WAIT_OPTIONS = { timeout: 60_000, interval: 200 };
 
 const runCommand = promisify(execFile);
 
@@ -73,7 +73,7 @@ export async function createPostgresCluster() {
       stdio: 'ignore',
     });
     postmasterExit = once(postmaster, 'exit');
-    await vi.waitFor(() => withConnection(adminUrl, (client) => client.query('select 1')), START_WAIT);
+    await vi.waitFor(() => withConnection(adminUrl, (client) => client.query('select 1')), START_WAIT_OPTIONS);
   }
 
   async function stopCluster(mode: keyof typeof SHUTDOWN_SIGNALS) {

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 import { test, waitUntilSettled } from './fixtures';
-import { listLosses, LOAD_ENVIRONMENT, startLoad } from './load';
+import { listDataLosses, LOAD_ENVIRONMENT, startLoad } from './load';
 
 const MAX_KILL_DELAY_MS = 1000;
 
@@ -30,5 +30,5 @@ test('50 kills at random moments under load lose no acknowledged request', async
   await waitUntilSettled(deployment);
 
   await annotate(`acknowledgedDmCount=${acknowledgedDms.length}`);
-  expect(await listLosses(deployment, api, acknowledgedDms)).toEqual([]);
+  expect(await listDataLosses(deployment, api, acknowledgedDms)).toEqual([]);
 });

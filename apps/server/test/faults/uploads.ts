@@ -13,7 +13,7 @@ import {
 } from 'mediabunny';
 import { vi } from 'vitest';
 import { SAMPLE_VIDEO } from '../../dev/demo/sample-media';
-import { WAIT_OPTIONS } from '../call-factories';
+import { WAIT_OPTIONS } from '../client-socket';
 import type { Deployment } from '../production/deployment';
 
 const FRAME_RATE = 30;

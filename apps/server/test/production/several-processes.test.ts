@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { signInCodes } from '../../src/infrastructure/database/schema/auth';
-import { createTemporaryDatabase } from '../test-database';
-import { createDeployment } from './deployment';
+import { createFileDeployment } from './file-deployment';
 import {
   bookCall,
   callServer,
@@ -14,16 +13,11 @@ import {
   setRequestColumns,
   signUpParties,
   signUpUser,
-  submitDm,
+  submitRequest,
   uploadReply,
 } from './user-actions';
 
-const temporaryDatabase = await createTemporaryDatabase();
-const deployment = await createDeployment(temporaryDatabase.url);
-afterAll(async () => {
-  await deployment.stopDeployment();
-  await temporaryDatabase.dropDatabase();
-});
+const deployment = await createFileDeployment();
 
 let firstApi;
 let secondApi;
@@ -116,7 +110,7 @@ test('the inbox limit holds across processes', async () => {
   const parties = await signUpParties(deployment, firstApi);
   await fetchBody(firstApi, parties.creator, 'PATCH /v1/me/creator-profile', { dmActiveLimit: 1 });
 
-  const responses = await callBothProcesses(8, (api) => submitDm(api, parties));
+  const responses = await callBothProcesses(8, (api) => submitRequest(api, parties));
 
   expect(countAccepted(responses)).toBe(1);
 });

@@ -5,10 +5,9 @@ import { eq } from 'drizzle-orm';
 import { vi } from 'vitest';
 import { SAMPLE_VIDEO } from '../../dev/demo/sample-media';
 import { requests } from '../../src/infrastructure/database/schema/requests';
-import { WAIT_OPTIONS } from '../call-factories';
+import { openClientSocket, WAIT_OPTIONS } from '../client-socket';
 import { ALWAYS_AVAILABLE, buildCreatorProfile, createUniqueName } from '../factories';
 import { putFile } from '../reply-factories';
-import { openClientSocket } from './client-socket';
 import type { Deployment } from './deployment';
 import type { ServerProcess } from './server-process';
 
@@ -70,7 +69,8 @@ export async function signUpParties(deployment: Deployment, server: ServerProces
   return { creator: { ...creator, handle }, seeker: { ...seeker, paymentMethodId: card.id } };
 }
 
-export function submitDm(server: ServerProcess, { seeker, creator }: Parties, overrides: object = {}) {
+/** Submits a DM, or whatever `overrides` makes of it, and returns the response. */
+export function submitRequest(server: ServerProcess, { seeker, creator }: Parties, overrides: object = {}) {
   return callServer(server, seeker, 'POST /v1/requests', {
     type: 'dm',
     creatorHandle: creator.handle,
@@ -82,14 +82,14 @@ export function submitDm(server: ServerProcess, { seeker, creator }: Parties, ov
 }
 
 /** Returns the id of a new pending DM. */
-export async function sendDm(...parameters: Parameters<typeof submitDm>): Promise<string> {
-  return getSuccessBody(await submitDm(...parameters)).id;
+export async function sendDm(...parameters: Parameters<typeof submitRequest>): Promise<string> {
+  return getSuccessBody(await submitRequest(...parameters)).id;
 }
 
 /** Returns the id of a new call that starts in about 30 hours. */
-export function bookCall(server: ServerProcess, parties: Parties) {
+export async function bookCall(server: ServerProcess, parties: Parties): Promise<string> {
   const callStart = new Date((Math.floor(Date.now() / HOUR_MS) + 30) * HOUR_MS);
-  return sendDm(server, parties, { type: 'call', expectedFee: 15_000, callStart });
+  return getSuccessBody(await submitRequest(server, parties, { type: 'call', expectedFee: 15_000, callStart })).id;
 }
 
 /** The production clock cannot be moved, so a test moves a request's instants instead. */
@@ -128,15 +128,16 @@ export async function openEventSocket(server: ServerProcess, { token }: NonNulla
   return client;
 }
 
+export async function joinCall(server: ServerProcess, caller: NonNullable<Caller>, requestId: string) {
+  const { signalingUrl } = await fetchBody(server, caller, `POST /v1/requests/${requestId}/call/token`);
+  const client = await openClientSocket(server.resolveUrl(signalingUrl));
+  return { ...client, firstRoomState: await client.waitForMessage('room-state') };
+}
+
 /** Joins each party to the call through the process that `servers` gives for its role, and waits until they meet. */
 export async function joinParties(servers: Record<Role, ServerProcess>, parties: Parties, requestId: string) {
-  async function joinCall(role: Role) {
-    const { signalingUrl } = await fetchBody(servers[role], parties[role], `POST /v1/requests/${requestId}/call/token`);
-    const client = await openClientSocket(servers[role].resolveUrl(signalingUrl));
-    return { ...client, firstRoomState: await client.waitForMessage('room-state') };
-  }
-  const creator = await joinCall('creator');
-  const seeker = await joinCall('seeker');
+  const creator = await joinCall(servers.creator, parties.creator, requestId);
+  const seeker = await joinCall(servers.seeker, parties.seeker, requestId);
   await vi.waitUntil(
     async () => (await creator.waitForMessage('room-state')).peerPresenceId === seeker.firstRoomState.presenceId,
     WAIT_OPTIONS,

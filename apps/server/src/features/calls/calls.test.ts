@@ -8,8 +8,8 @@ import {
   fetchSignalingUrl,
   joinCall,
   setCallMinute,
-  WAIT_OPTIONS,
 } from '../../../test/call-factories';
+import { WAIT_OPTIONS } from '../../../test/client-socket';
 import {
   createCreator,
   createPendingDm,

@@ -10,8 +10,8 @@ import {
   joinCall,
   openSignalingSocket,
   setCallMinute,
-  WAIT_OPTIONS,
 } from '../../../test/call-factories';
+import { WAIT_OPTIONS } from '../../../test/client-socket';
 import { reloadRequest } from '../../../test/factories';
 import { createTestContext } from '../../../test/test-context';
 import { callSignals } from '../../infrastructure/database/schema/calls';
