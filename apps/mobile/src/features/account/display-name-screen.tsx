@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { updateCurrentUserEndpoint } from '@reach/contracts/users';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,6 +10,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
 import { Button } from '../../ui/button';
 import { CompactHeader } from '../../ui/compact-header';
+import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
@@ -24,7 +24,10 @@ export function DisplayNameScreen(): ReactNode {
   const { data: creatorProfile } = useOwnProfileQuery();
   const navigation = useStackNavigation();
   const isOffline = useIsOffline();
-  const form = useForm({ resolver: zodResolver(updateCurrentUserEndpoint.body), defaultValues: { displayName } });
+  const form = useForm({
+    resolver: createFormResolver(updateCurrentUserEndpoint.body),
+    defaultValues: { displayName },
+  });
   const { errors, isDirty, isSubmitting } = form.formState;
   const allowLeaving = useDiscardConfirmation(isDirty);
 

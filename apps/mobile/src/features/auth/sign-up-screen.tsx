@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { APP_NAME } from '@reach/contracts/brand';
 import { getCurrentUserEndpoint, signUpEndpoint, type Role, type User } from '@reach/contracts/users';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -15,6 +14,7 @@ import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';
 import { CompactHeader } from '../../ui/compact-header';
 import { FormHeading } from '../../ui/form-heading';
+import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
 import { OptionCard } from '../../ui/option-card';
 import { Row } from '../../ui/row';
@@ -50,7 +50,7 @@ export function SignUpScreen(): ReactNode {
   const confirmSignOut = useConfirmedSignOut();
   const openWebPage = useOpenWebPage();
   const form = useForm({
-    resolver: zodResolver(signUpEndpoint.body),
+    resolver: createFormResolver(signUpEndpoint.body),
     defaultValues: { role: 'seeker' as Role, displayName: '', hasAcceptedTerms: false },
   });
   const { errors, isSubmitting } = form.formState;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { sendSignInCodeEndpoint } from '@reach/contracts/auth';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { setFormErrors } from '../../api/form-errors';
 import { useApiClient } from '../../api/hooks';
 import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
+import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
@@ -27,7 +27,7 @@ export function WelcomeScreen(): ReactNode {
   const navigation = useStackNavigation();
   const bottomInset = useBottomInset();
   const isNarrowScreen = useIsNarrowScreen();
-  const form = useForm({ resolver: zodResolver(sendSignInCodeEndpoint.body), defaultValues: { email: '' } });
+  const form = useForm({ resolver: createFormResolver(sendSignInCodeEndpoint.body), defaultValues: { email: '' } });
   const { errors, isSubmitting } = form.formState;
 
   const sendCode = form.handleSubmit(async (body) => {

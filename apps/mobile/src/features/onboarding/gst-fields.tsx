@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { OwnCreatorProfile } from '@reach/contracts/creators';
 import { abnSchema, formatAbn, sellerLegalNameSchema } from '@reach/contracts/seller-details';
 import type { ReactNode } from 'react';
 import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
 import { InfoLine } from '../../ui/info-line';
 import { OptionCard } from '../../ui/option-card';
@@ -32,7 +32,7 @@ type GstForm = UseFormReturn<z.input<typeof gstFormSchema>, unknown, z.output<ty
 
 export function useGstForm({ gstRegistered = false, gstNumber, sellerLegalName }: Partial<GstDetails>): GstForm {
   return useForm({
-    resolver: zodResolver(gstFormSchema),
+    resolver: createFormResolver(gstFormSchema),
     defaultValues: { gstRegistered, gstNumber: formatAbn(gstNumber ?? ''), sellerLegalName: sellerLegalName ?? '' },
   });
 }

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { payoutDetailsSchema } from '@reach/contracts/seller-details';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
 import { InfoLine } from '../../ui/info-line';
 import { Stack } from '../../ui/stack';
@@ -15,7 +15,7 @@ type PayoutForm = UseFormReturn<z.output<typeof payoutFormSchema>>;
 
 export function usePayoutForm(): PayoutForm {
   return useForm({
-    resolver: zodResolver(payoutFormSchema),
+    resolver: createFormResolver(payoutFormSchema),
     defaultValues: { payout: { accountName: '', bsb: '', accountNumber: '' } },
   });
 }

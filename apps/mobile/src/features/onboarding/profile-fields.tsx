@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { findContactDetails } from '@reach/contact-masking';
 import {
   bioSchema,
@@ -20,6 +19,7 @@ import { useDebouncedValue } from '../../api/use-debounced-value';
 import { Badge } from '../../ui/badge';
 import { ChipRow } from '../../ui/chip-row';
 import { FieldError } from '../../ui/field-error';
+import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
 import { Notice } from '../../ui/notice';
 import { Stack } from '../../ui/stack';
@@ -41,7 +41,10 @@ export function useProfileForm({
   category,
   bio = '',
 }: Partial<ProfileValues>): UseFormReturn<ProfileValues> {
-  return useForm<ProfileValues>({ resolver: zodResolver(profileFormSchema), defaultValues: { handle, category, bio } });
+  return useForm<ProfileValues>({
+    resolver: createFormResolver(profileFormSchema),
+    defaultValues: { handle, category, bio },
+  });
 }
 
 export function ProfileFields({ form }: ProfileFieldsProps): ReactNode {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { createTextSchema } from '@reach/contracts/text';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -7,6 +6,7 @@ import { z } from 'zod';
 import { useIsOffline } from '../../api/connection';
 import { setFormErrors } from '../../api/form-errors';
 import { Button } from '../../ui/button';
+import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
@@ -38,7 +38,10 @@ interface ReportSheetProps {
 /** The form keeps its values while the sheet is closed, until the report is sent. */
 export function ReportSheet({ description, presetReasons, sendReport, ...sheetProps }: ReportSheetProps): ReactNode {
   const isOffline = useIsOffline();
-  const form = useForm({ resolver: zodResolver(reportFormSchema), defaultValues: { presetReason: '', details: '' } });
+  const form = useForm({
+    resolver: createFormResolver(reportFormSchema),
+    defaultValues: { presetReason: '', details: '' },
+  });
   const { field: reasonField } = useController({ control: form.control, name: 'presetReason' });
   const { errors, isSubmitting } = form.formState;
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   normalizeHandle,
   updateCreatorProfileEndpoint,
@@ -12,6 +11,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { setFormErrors } from '../../api/form-errors';
 import { useSession } from '../../api/session';
 import { CompactHeader } from '../../ui/compact-header';
+import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
@@ -32,7 +32,7 @@ function EditProfileForm({ profile }: { profile: OwnCreatorProfile }): ReactNode
   const { apiClient, queryClient, updateSession } = useSession();
   const profileForm = useProfileForm(profile);
   const nameForm = useForm({
-    resolver: zodResolver(updateCurrentUserEndpoint.body),
+    resolver: createFormResolver(updateCurrentUserEndpoint.body),
     defaultValues: { displayName: profile.displayName },
   });
   const { isDirty: isNameDirty, isSubmitting } = nameForm.formState;

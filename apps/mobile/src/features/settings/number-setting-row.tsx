@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useIsOffline } from '../../api/connection';
 import { Button } from '../../ui/button';
+import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
@@ -34,7 +34,7 @@ export function NumberSettingRow({
   const isOffline = useIsOffline();
   const mutation = useUpdateProfile();
   const [isOpen, setIsOpen] = useState(false);
-  const form = useForm({ resolver: zodResolver(z.object({ value: textSchema })) });
+  const form = useForm({ resolver: createFormResolver(z.object({ value: textSchema })) });
 
   function openSheet(): void {
     form.reset({ value: initialText });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { requestVerificationEndpoint, type OwnCreatorProfile } from '@reach/contracts/creators';
 import { formatDisplayUrl } from '@reach/contracts/promotion';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -14,6 +13,7 @@ import { CompactHeader } from '../../ui/compact-header';
 import { copyText } from '../../ui/copy-text';
 import { EmptyState } from '../../ui/empty-state';
 import { FormHeading } from '../../ui/form-heading';
+import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
 import { IconButton } from '../../ui/icon-button';
 import { ListCard } from '../../ui/list-card';
@@ -50,7 +50,7 @@ function VerifiedState(): ReactNode {
 
 function VerificationForm({ profile }: { profile: OwnCreatorProfile }): ReactNode {
   const apiClient = useApiClient();
-  const form = useForm({ resolver: zodResolver(requestVerificationEndpoint.body), defaultValues: { url: '' } });
+  const form = useForm({ resolver: createFormResolver(requestVerificationEndpoint.body), defaultValues: { url: '' } });
   const { errors, isDirty, isSubmitting } = form.formState;
   const finishEditing = useFinishEditing(isDirty);
 
