@@ -18,7 +18,7 @@ export function buildRequest(overrides: Partial<PaidRequest> = {}): PaidRequest 
     refundReason: null,
     refundAmount: null,
     statusHistory: [{ status: 'pending', changedAt: '2027-01-10T00:00:00.000Z' }],
-    creator: { handle: 'mia_runs', displayName: 'Mia Runs', avatarUrl: null },
+    creator: { handle: 'mia_runs', displayName: 'Mia Runs', avatarUrl: null, isDeleted: false },
     seeker: { displayName: 'trailkid' },
     reply: null,
     call: null,

@@ -10,7 +10,7 @@ import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { ExpiryBadge } from './expiry-badge';
 import { describeOutcome } from './request-outcome';
-import { getOtherParty, isCreatorDeleted } from './request-party';
+import { getOtherParty } from './request-party';
 import { StatusBadge } from './status-badge';
 
 export function OutcomeSummary({ request }: { request: PaidRequest }): ReactNode {
@@ -22,7 +22,7 @@ export function OutcomeSummary({ request }: { request: PaidRequest }): ReactNode
 
   return (
     <Stack gap={12} align="center" style={{ paddingHorizontal: 12, paddingVertical: 6 }}>
-      {role === 'seeker' && !isCreatorDeleted(request) ? (
+      {role === 'seeker' && !request.creator.isDeleted ? (
         <Touchable
           aria-label={`Open ${displayName}'s profile`}
           onPress={() => navigation.navigate('Profile', { handle: request.creator.handle })}

@@ -21,7 +21,7 @@ import { RefundActionButton } from './refund-action-button';
 import { createCreatorRefundAction } from './refund-actions';
 import { ReplySection } from './reply-section';
 import { describeOutcome } from './request-outcome';
-import { getOtherParty, isCreatorDeleted } from './request-party';
+import { getOtherParty } from './request-party';
 import { hasCharge, isActiveStatus, isDeliveredStatus } from './request-rules';
 import { RequestTimeline } from './request-timeline';
 import { ScheduledCallActions } from './scheduled-call-actions';
@@ -29,7 +29,7 @@ import { SendAgainButton } from './send-again-button';
 import { useEffectiveRequest } from './use-effective-request';
 
 function canSendAgain(request: PaidRequest, role: Role): boolean {
-  return role === 'seeker' && !request.needsAnotherCard && !isCreatorDeleted(request);
+  return role === 'seeker' && !request.needsAnotherCard && !request.creator.isDeleted;
 }
 
 /** A decline returns to the previous screen, where the next DM is. */

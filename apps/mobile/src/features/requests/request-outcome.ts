@@ -3,7 +3,6 @@ import { getCancellationDeadline, type PaidRequest, type RefundReason } from '@r
 import type { Role } from '@reach/contracts/users';
 
 import { formatWeekdayDateTime } from '../../format/dates';
-import { isCreatorDeleted } from './request-party';
 
 /** Where a request stands, and what happens to its money. */
 interface Outcome {
@@ -50,7 +49,7 @@ function describeRefund(request: PaidRequest, reason: RefundReason): OutcomesByR
     refunded: { titles: { seeker: 'You were refunded', creator: 'The fee was refunded' }, action: 'we refunded' },
   }[request.paymentStatus];
   const causes = describeRefundCause(request, reason);
-  const seekerCause = isCreatorDeleted(request)
+  const seekerCause = request.creator.isDeleted
     ? 'This creator has deleted their account, and'
     : `${causes.seeker}, so`;
   const amount = formatAmount(request.fee);
