@@ -1,12 +1,16 @@
 import { expect } from '@playwright/test';
 import { MINUTE_MS } from '@reach/contracts/durations';
 import type { PaidRequest } from '@reach/contracts/requests';
+import { expectRemoteAudioToPlay, instrumentPages } from './relay/page-instrumentation';
 import { expectRemoteVideoToPlay, joinFirstCall, restrictMediaToLoopback, setCallMinute } from './support/call-actions';
 import { test } from './support/fixtures';
 
-test.beforeEach(({ context }) => restrictMediaToLoopback(context));
+test.beforeEach(async ({ context }) => {
+  await restrictMediaToLoopback(context);
+  await instrumentPages(context);
+});
 
-test('a booked call carries video both ways and ends as Completed', async ({ api, openApp }) => {
+test('a booked call carries video and audio both ways and ends as Completed', async ({ api, openApp }) => {
   const seeker = await api.createSeeker();
   const creator = await api.createCreator({ callEnabled: true });
   const seekerPage = await openApp({ account: seeker, path: `/@${creator.handle}` });
@@ -32,6 +36,11 @@ test('a booked call carries video both ways and ends as Completed', async ({ api
     await joinFirstCall(creatorPage);
     await expectRemoteVideoToPlay(seekerPage);
     await expectRemoteVideoToPlay(creatorPage);
+  });
+
+  await test.step('both hear each other', async () => {
+    await expectRemoteAudioToPlay(seekerPage);
+    await expectRemoteAudioToPlay(creatorPage);
   });
 
   await test.step('the call ends after 15 minutes', async () => {

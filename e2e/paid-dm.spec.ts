@@ -37,7 +37,7 @@ async function payAndSend(page: Page) {
   await expect(getVisibleText(page, 'Waiting for a reply')).toBeVisible();
 }
 
-test('a paid DM is answered on video, and a second one is declined and refunded', async ({ api, openApp }) => {
+test('a paid DM is answered on video', async ({ api, openApp }) => {
   const creatorPage = await openApp();
   const seekerPage = await openApp();
 
@@ -80,16 +80,23 @@ test('a paid DM is answered on video, and a second one is declined and refunded'
       .toBeGreaterThan(10);
     await expect(getVisibleText(seekerPage, '$50.00 charged')).toBeVisible();
   });
+});
 
-  await test.step('a second DM is declined and shows Refunded', async () => {
-    await pressButton(seekerPage, 'Send another DM');
-    await seekerPage.getByRole('textbox', { name: 'Message' }).fill(SECOND_QUESTION);
-    await payAndSend(seekerPage);
-    await expect(getVisibleText(creatorPage, SECOND_QUESTION)).toBeVisible();
-    await pressButton(creatorPage, 'Decline');
-    await pressButton(creatorPage, 'Decline DM');
+test('a second DM that the Creator declines shows Refunded', async ({ api, openApp }) => {
+  const seeker = await api.createSeeker();
+  const creator = await api.createCreator();
+  const { id } = await api.sendDm(seeker, creator, FIRST_QUESTION);
+  await api.answerDm(creator, id);
+  const creatorPage = await openApp({ account: creator, path: '/inbox' });
+  const seekerPage = await openApp({ account: seeker, path: `/requests/${id}` });
+  await pressButton(seekerPage, 'Send another DM');
+  await seekerPage.getByRole('textbox', { name: 'Message' }).fill(SECOND_QUESTION);
+  await payAndSend(seekerPage);
+  await expect(getVisibleText(creatorPage, SECOND_QUESTION)).toBeVisible();
 
-    await expect(getVisibleText(seekerPage, /^Refunded$/)).toBeVisible();
-    await expect(getVisibleText(seekerPage, 'we released your $50.00 in full')).toBeVisible();
-  });
+  await pressButton(creatorPage, 'Decline');
+  await pressButton(creatorPage, 'Decline DM');
+
+  await expect(getVisibleText(seekerPage, /^Refunded$/)).toBeVisible();
+  await expect(getVisibleText(seekerPage, 'we released your $50.00 in full')).toBeVisible();
 });

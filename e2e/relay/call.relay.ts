@@ -4,7 +4,12 @@ import { startDevServer } from '@reach/test-support/dev-server';
 import { TestApi } from '@reach/test-support/test-api';
 import { expectRemoteVideoToPlay, joinFirstCall, setCallMinute } from '../support/call-actions';
 import { test as appTest } from '../support/fixtures';
-import { getSelectedCandidatePair, instrumentPages, listReceivedAddresses } from './page-instrumentation';
+import {
+  expectRemoteAudioToPlay,
+  getSelectedCandidatePair,
+  instrumentPages,
+  listReceivedAddresses,
+} from './page-instrumentation';
 import { startTurnServer } from './turn-server';
 
 const RELAY_PAIR = { local: { candidateType: 'relay' }, remote: { candidateType: 'relay' } };
@@ -45,6 +50,11 @@ const test = appTest.extend<{ call: { seekerPage: Page; creatorPage: Page } }, {
 test('the selected candidate pair is relay to relay on both sides', async ({ call }) => {
   await expect.poll(() => getSelectedCandidatePair(call.seekerPage)).toMatchObject(RELAY_PAIR);
   await expect.poll(() => getSelectedCandidatePair(call.creatorPage)).toMatchObject(RELAY_PAIR);
+});
+
+test('audio passes through the relay both ways', async ({ call }) => {
+  await expectRemoteAudioToPlay(call.seekerPage);
+  await expectRemoteAudioToPlay(call.creatorPage);
 });
 
 test('a host candidate sent by one party never reaches the other', async ({ call: { seekerPage, creatorPage } }) => {

@@ -1,4 +1,7 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
+
+/** Silence has an energy of about 0, and one beep of Chromium's fake microphone exceeds this. */
+const MIN_AUDIO_ENERGY = 0.001;
 
 declare global {
   interface Window {
@@ -36,6 +39,20 @@ export function getSelectedCandidatePair(page: Page) {
     const pair = statistics.get(transport.selectedCandidatePairId);
     return { local: statistics.get(pair.localCandidateId), remote: statistics.get(pair.remoteCandidateId) };
   });
+}
+
+function getReceivedAudioEnergy(page: Page): Promise<number> {
+  return page.evaluate(async () => {
+    const statistics = await window.latestPeerConnection.getStats();
+    const audio = [...statistics.values()].find(({ type, kind }) => type === 'inbound-rtp' && kind === 'audio');
+    return audio?.totalAudioEnergy ?? 0;
+  });
+}
+
+/** Waits until the page has played further sound from the other party's microphone. */
+export async function expectRemoteAudioToPlay(page: Page) {
+  const initialEnergy = await getReceivedAudioEnergy(page);
+  await expect.poll(() => getReceivedAudioEnergy(page)).toBeGreaterThan(initialEnergy + MIN_AUDIO_ENERGY);
 }
 
 /** Returns the distinct IPv4 addresses in all signaling messages that the page has received. */
