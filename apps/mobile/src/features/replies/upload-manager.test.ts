@@ -51,18 +51,28 @@ test('sends the video when no poster can be created', async () => {
   expect(await files.listDrafts()).toEqual([]);
 });
 
-test.each([
+describe.each([
   ['a network error', () => Promise.reject(new Error('Connection lost'))],
   ['a proxy error', async () => ({ status: 502, body: 'Bad Gateway' })],
-])('retries 3 times after %s, then keeps the draft', async (_name, failUpload) => {
-  const { manager, files, uploadVideo } = await createManagerWithDraft();
-  uploadVideo.mockImplementation(failUpload);
+])('%s on every attempt', (_name, failUpload) => {
+  test('is retried 3 times', async () => {
+    const { manager, uploadVideo } = await createManagerWithDraft();
+    uploadVideo.mockImplementation(failUpload);
 
-  await sendDraft(manager);
+    await sendDraft(manager);
 
-  expect(uploadVideo).toHaveBeenCalledTimes(4);
-  expect(getStatus(manager)).toBe('failed');
-  expect(await files.listDrafts()).toHaveLength(1);
+    expect(uploadVideo).toHaveBeenCalledTimes(4);
+  });
+
+  test('leaves a failed draft', async () => {
+    const { manager, files, uploadVideo } = await createManagerWithDraft();
+    uploadVideo.mockImplementation(failUpload);
+
+    await sendDraft(manager);
+
+    expect(getStatus(manager)).toBe('failed');
+    expect(await files.listDrafts()).toHaveLength(1);
+  });
 });
 
 test('does not retry a video that the server refuses', async () => {

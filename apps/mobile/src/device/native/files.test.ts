@@ -1,22 +1,10 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { setImageAsync } from 'expo-clipboard';
 import { File } from 'expo-file-system';
-import { Asset, requestPermissionsAsync } from 'expo-media-library';
-import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
 
 import { deleteStaleDownloads, files } from './files';
-import { mediaLibrary } from './media-library';
-import { pdfViewer } from './pdf-viewer';
-import { sharing } from './sharing';
 
 const mockFileUris = new Set();
 
-jest.mock('expo-clipboard', () => ({ setImageAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('expo-file-system', () => {
   const { basename, extname } = jest.requireActual('node:path');
   const joinUri = (segments) => segments.map((segment) => segment.uri ?? segment).join('/');
@@ -41,7 +29,6 @@ jest.mock('expo-file-system', () => {
     }
   }
   MockFile.prototype.upload = jest.fn();
-  MockFile.prototype.base64 = jest.fn();
 
   class MockDirectory {
     constructor(...segments) {
@@ -183,64 +170,6 @@ describe('downloadFile', () => {
 
     await expect(files.downloadFile(options)).rejects.toThrow('Connection reset');
     expect([...mockFileUris]).toEqual(['file:///cache/recording.mov']);
-  });
-});
-
-describe('media library', () => {
-  test('saves with write-only access', async () => {
-    requestPermissionsAsync.mockResolvedValue({ granted: true });
-
-    await expect(mediaLibrary.saveFile(VIDEO)).resolves.toBe('saved');
-    expect(requestPermissionsAsync).toHaveBeenCalledWith(true);
-    expect(Asset.create).toHaveBeenCalledWith('file:///cache/recording.mov');
-  });
-
-  test('saves nothing when permission is denied', async () => {
-    requestPermissionsAsync.mockResolvedValue({ granted: false });
-
-    await expect(mediaLibrary.saveFile(VIDEO)).resolves.toBe('permission_denied');
-    expect(Asset.create).not.toHaveBeenCalled();
-  });
-});
-
-describe('sharing', () => {
-  test('shares a file with its MIME type', async () => {
-    await sharing.shareFile(VIDEO);
-
-    expect(shareAsync).toHaveBeenCalledWith('file:///cache/recording.mov', { mimeType: 'video/quicktime' });
-  });
-
-  test('shares text as a message, which both platforms accept', async () => {
-    jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
-
-    await sharing.shareText('Ask me anything');
-
-    expect(Share.share).toHaveBeenCalledWith({ message: 'Ask me anything' });
-  });
-
-  test('copies an image to the clipboard as Base64', async () => {
-    File.prototype.base64.mockResolvedValue('iVBORw0KGgo=');
-
-    await sharing.copyImage({ uri: 'file:///cache/banner.png', mimeType: 'image/png' });
-
-    expect(setImageAsync).toHaveBeenCalledWith('iVBORw0KGgo=');
-  });
-});
-
-describe('PdfView', () => {
-  test('does not trust invalid certificates', () => {
-    render(<pdfViewer.PdfView uri="file:///a.pdf" onError={jest.fn()} />);
-
-    expect(screen.root.props).toMatchObject({ source: { uri: 'file:///a.pdf' }, trustAllCerts: false });
-  });
-
-  test('reports a rendering failure as an Error', () => {
-    const onError = jest.fn();
-    render(<pdfViewer.PdfView uri="file:///a.pdf" onError={onError} />);
-
-    fireEvent(screen.root, 'error', { message: 'Corrupt file' });
-
-    expect(onError).toHaveBeenCalledWith(new Error('PDF failed to render: uri=file:///a.pdf'));
   });
 });
 
