@@ -29,7 +29,6 @@ interface PersistenceOptions {
 }
 
 interface PagedQueryOptions extends PersistenceOptions {
-  enabled?: boolean;
   /** Shows the previous input's pages while the next input loads. */
   keepsPreviousData?: boolean;
 }
@@ -70,7 +69,7 @@ export function useApiQuery<E extends Endpoint>(
 export function useApiPagedQuery<E extends PagedEndpoint>(
   endpoint: E,
   input: EndpointInput<E> & { query: object },
-  { isPersisted = true, enabled, keepsPreviousData }: PagedQueryOptions = {},
+  { isPersisted = true, keepsPreviousData }: PagedQueryOptions = {},
 ): ApiPagedQuery<E> {
   const apiClient = useApiClient();
   return useInfiniteQuery({
@@ -80,7 +79,6 @@ export function useApiPagedQuery<E extends PagedEndpoint>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (lastPage) => (lastPage as Page<unknown>).nextCursor,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-    enabled,
     ...getCacheOptions(isPersisted),
   });
 }

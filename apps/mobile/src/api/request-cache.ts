@@ -23,7 +23,7 @@ const DERIVED_ENDPOINTS = [
 ];
 
 export type RequestFilter = Partial<Omit<RequestListQuery, 'cursor'>>;
-type RequestList = Page<PaidRequest> | InfiniteData<Page<PaidRequest>>;
+type RequestList = InfiniteData<Page<PaidRequest>>;
 
 function getRequestKey(requestId: string): QueryKey {
   return getQueryKey(getRequestEndpoint, { params: { id: requestId } });
@@ -35,14 +35,11 @@ function findQueries(queryClient: QueryClient, endpoint: Endpoint): Query[] {
 
 function findListItem(listQuery: Query, requestId: string): PaidRequest | undefined {
   const list = listQuery.state.data as RequestList | undefined;
-  if (list === undefined) return undefined;
-  const pages = 'pages' in list ? list.pages : [list];
-  return pages.flatMap((page) => page.items).find((item) => item.id === requestId);
+  return list?.pages.flatMap((page) => page.items).find((item) => item.id === requestId);
 }
 
 function mapListItems(list: RequestList, mapItems: (items: PaidRequest[]) => PaidRequest[]): RequestList {
-  const mapPage = (page: Page<PaidRequest>): Page<PaidRequest> => ({ ...page, items: mapItems(page.items) });
-  return 'pages' in list ? { ...list, pages: list.pages.map(mapPage) } : mapPage(list);
+  return { ...list, pages: list.pages.map((page) => ({ ...page, items: mapItems(page.items) })) };
 }
 
 function matchesFilter(request: PaidRequest, { status, type, phase }: RequestFilter): boolean {

@@ -21,10 +21,9 @@ export interface VideoViewProps {
   uri: string;
   /** Read once per `uri`, when it has loaded. Defaults to 0. */
   startPositionSec?: number;
-  /** Read once per `uri`, when it has loaded. Defaults to false. */
-  shouldAutoPlay?: boolean;
-  /** Defaults to `contain`. */
-  contentFit?: 'contain' | 'cover';
+  /** Read once per `uri`, when it has loaded. */
+  shouldAutoPlay: boolean;
+  contentFit: 'contain' | 'cover';
   onStatusChange?: (status: PlaybackStatus) => void;
   /** Called when `uri` has loaded, then about four times a second during playback. */
   onProgress?: (progress: PlaybackProgress) => void;

@@ -8,7 +8,6 @@ function PdfView({ uri, style }: PdfViewProps): ReactElement {
       <iframe
         title="PDF document"
         src={`${uri}#toolbar=0&view=FitH`}
-
         style={{ position: 'absolute', width: '100%', height: '100%', border: 0 }}
       />
     </View>

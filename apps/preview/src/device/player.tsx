@@ -20,17 +20,7 @@ function startPlayback(video: HTMLVideoElement | null): void {
   video?.play().catch(() => {});
 }
 
-function VideoView({
-  ref,
-  uri,
-  startPositionSec = 0,
-  shouldAutoPlay = false,
-  contentFit = 'contain',
-  onStatusChange,
-  onProgress,
-  onError,
-  style,
-}: VideoViewProps): ReactElement {
+function VideoView({ ref, uri, startPositionSec = 0, ...props }: VideoViewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
 
   useImperativeHandle(ref, () => ({
@@ -44,19 +34,19 @@ function VideoView({
   }));
 
   function reportStatus({ currentTarget }: VideoEvent): void {
-    onStatusChange?.(getPlaybackStatus(currentTarget));
+    props.onStatusChange?.(getPlaybackStatus(currentTarget));
   }
 
   function reportProgress({ currentTarget }: VideoEvent): void {
     if (currentTarget.readyState >= currentTarget.HAVE_METADATA) {
-      onProgress?.({ positionSec: currentTarget.currentTime, durationSec: currentTarget.duration });
+      props.onProgress?.({ positionSec: currentTarget.currentTime, durationSec: currentTarget.duration });
     }
   }
 
   function handleLoad(event: VideoEvent): void {
     event.currentTarget.currentTime = startPositionSec;
     reportProgress(event);
-    if (shouldAutoPlay) {
+    if (props.shouldAutoPlay) {
       startPlayback(event.currentTarget);
     }
   }
@@ -66,7 +56,7 @@ function VideoView({
       ref={videoRef}
       src={uri}
       preload="auto"
-      contentFit={contentFit}
+      contentFit={props.contentFit}
       onLoadStart={reportStatus}
       onLoadedMetadata={handleLoad}
       onCanPlay={reportStatus}
@@ -75,8 +65,8 @@ function VideoView({
       onWaiting={reportStatus}
       onEnded={reportStatus}
       onTimeUpdate={reportProgress}
-      onError={({ currentTarget }) => onError?.(new Error(`Playback failed: ${currentTarget.error?.message}`))}
-      style={style}
+      onError={({ currentTarget }) => props.onError?.(new Error(`Playback failed: ${currentTarget.error?.message}`))}
+      style={props.style}
       testID="video-view"
     />
   );

@@ -11,7 +11,6 @@ function PdfView({ uri, onError, style }: PdfViewProps): ReactElement {
       source={{ uri }}
       trustAllCerts={false}
       fitPolicy={FIT_WIDTH_POLICY}
-
       onError={(cause) => onError(new Error(`PDF failed to render: uri=${uri}`, { cause }))}
       style={style}
     />

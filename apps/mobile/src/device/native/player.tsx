@@ -22,31 +22,21 @@ function getPlaybackStatus(videoPlayer: VideoPlayer): PlaybackStatus {
   return videoPlayer.playing ? 'playing' : 'paused';
 }
 
-function SingleSourceVideoView({
-  ref,
-  uri,
-  startPositionSec = 0,
-  shouldAutoPlay = false,
-  contentFit = 'contain',
-  onStatusChange,
-  onProgress,
-  onError,
-  style,
-}: VideoViewProps): ReactElement {
+function SingleSourceVideoView({ ref, uri, startPositionSec = 0, ...props }: VideoViewProps): ReactElement {
   const videoPlayer = useVideoPlayer(uri, configurePlayer);
   const hasLoadedRef = useRef(false);
   const hasEndedRef = useRef(false);
 
   function reportStatus(): void {
     if (videoPlayer.status !== 'error') {
-      onStatusChange?.(hasEndedRef.current ? 'ended' : getPlaybackStatus(videoPlayer));
+      props.onStatusChange?.(hasEndedRef.current ? 'ended' : getPlaybackStatus(videoPlayer));
     }
   }
 
   function reportProgress(positionSec: number): void {
     // The native timer also runs while loading and after an error, when the position is not meaningful.
     if (videoPlayer.status === 'readyToPlay') {
-      onProgress?.({ positionSec, durationSec: videoPlayer.duration });
+      props.onProgress?.({ positionSec, durationSec: videoPlayer.duration });
     }
   }
 
@@ -54,14 +44,14 @@ function SingleSourceVideoView({
     hasLoadedRef.current = true;
     setPosition(videoPlayer, startPositionSec);
     reportProgress(startPositionSec);
-    if (shouldAutoPlay) {
+    if (props.shouldAutoPlay) {
       videoPlayer.play();
     }
   }
 
   function handleStatusChange(error?: PlayerError): void {
     if (videoPlayer.status === 'error') {
-      onError?.(new Error(`Playback failed: ${error?.message ?? 'unknown cause'}`));
+      props.onError?.(new Error(`Playback failed: ${error?.message ?? 'unknown cause'}`));
     } else if (videoPlayer.status === 'readyToPlay' && !hasLoadedRef.current) {
       handleLoad();
     }
@@ -98,13 +88,13 @@ function SingleSourceVideoView({
   return (
     <ExpoVideoView
       player={videoPlayer}
-      contentFit={contentFit}
+      contentFit={props.contentFit}
       nativeControls={false}
       fullscreenOptions={{ enable: false }}
       allowsPictureInPicture={false}
       allowsVideoFrameAnalysis={false}
       surfaceType="textureView"
-      style={style}
+      style={props.style}
     />
   );
 }

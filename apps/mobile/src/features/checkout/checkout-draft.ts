@@ -29,10 +29,6 @@ export function saveDraft(storageKey: string, draft: CheckoutDraft): Promise<voi
   return AsyncStorage.setItem(storageKey, JSON.stringify({ draft, expiresAtMs }));
 }
 
-export function deleteDraft(storageKey: string): Promise<void> {
-  return AsyncStorage.removeItem(storageKey);
-}
-
 async function findUnexpiredDraft(storageKey: string): Promise<CheckoutDraft | undefined> {
   const json = await AsyncStorage.getItem(storageKey);
   const { data: stored } = storedDraftSchema.safeParse(json && JSON.parse(json));
@@ -47,6 +43,6 @@ export async function loadDraft(storageKey: string): Promise<CheckoutDraft> {
 export async function deleteExpiredDrafts(): Promise<void> {
   const storageKeys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(STORAGE_KEY_PREFIX));
   for (const storageKey of storageKeys) {
-    if (!(await findUnexpiredDraft(storageKey))) await deleteDraft(storageKey);
+    if (!(await findUnexpiredDraft(storageKey))) await AsyncStorage.removeItem(storageKey);
   }
 }

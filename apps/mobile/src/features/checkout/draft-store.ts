@@ -1,7 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { deleteDraft, saveDraft, type CheckoutDraft } from './checkout-draft';
+import { saveDraft, type CheckoutDraft } from './checkout-draft';
 
 /** The draft of one open checkout screen. Each change applies synchronously, and its promise resolves once stored. */
 export interface DraftStore extends StoreApi<CheckoutDraft> {
@@ -22,6 +23,6 @@ export function createDraftStore(storageKey: string, initialDraft: CheckoutDraft
     ...store,
     updateDraft,
     replaceIdempotencyKey: () => updateDraft({ idempotencyKey: randomUUID(), isUnconfirmed: false }),
-    deleteStoredDraft: () => deleteDraft(storageKey),
+    deleteStoredDraft: () => AsyncStorage.removeItem(storageKey),
   };
 }

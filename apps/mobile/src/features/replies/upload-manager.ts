@@ -13,16 +13,14 @@ export class UploadManager {
   /** The drafts by request id. */
   readonly store = createStore<{ uploads: ReadonlyMap<string, ReplyUpload> }>(() => ({ uploads: new Map() }));
 
-  /** Stops the running attempt or the retry timer of a request. */
+  /** Stops the running attempt or the retry timeout of a request. */
   private readonly abortCallbacks = new Map<string, () => void>();
-  private readonly services: UploadServices;
-  private readonly onSettled: (request: PaidRequest) => void;
 
   /** `onSettled` receives the request when an upload ends because it is answered or closed. */
-  constructor(services: UploadServices, onSettled: (request: PaidRequest) => void) {
-    this.services = services;
-    this.onSettled = onSettled;
-  }
+  constructor(
+    private readonly services: UploadServices,
+    private readonly onSettled: (request: PaidRequest) => void,
+  ) {}
 
   /** Loads the drafts of an earlier launch, and resumes those that were being sent. */
   async restoreDrafts(): Promise<void> {
@@ -76,8 +74,8 @@ export class UploadManager {
     const controller = new AbortController();
     const { signal } = controller;
     const onProgress = (fraction: number): void => {
-      if (!signal.aborted)
-        this.setUpload(requestId, { status: 'uploading', percentage: Math.floor(fraction * 100), file });
+      if (signal.aborted) return;
+      this.setUpload(requestId, { status: 'uploading', percentage: Math.floor(fraction * 100), file });
     };
     this.abortCallbacks.set(requestId, () => controller.abort());
     onProgress(0);
@@ -97,8 +95,8 @@ export class UploadManager {
   }
 
   private scheduleRetry(requestId: string, file: LocalFile, retryNumber: number): void {
-    const timer = setTimeout(() => void this.runAttempt(requestId, file, retryNumber), getRetryDelayMs(retryNumber));
-    this.abortCallbacks.set(requestId, () => clearTimeout(timer));
+    const timeout = setTimeout(() => void this.runAttempt(requestId, file, retryNumber), getRetryDelayMs(retryNumber));
+    this.abortCallbacks.set(requestId, () => clearTimeout(timeout));
   }
 
   private abortUpload(requestId: string): void {

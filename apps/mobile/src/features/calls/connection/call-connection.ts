@@ -8,7 +8,7 @@ import { getRemainingMs } from '../../../format/durations';
 import { MediaNegotiator } from './media-negotiator';
 import { SignalingChannel } from './signaling-channel';
 
-const RETRY_PERIOD_MS = 2 * MINUTE_MS;
+const RETRY_TIMEOUT_MS = 2 * MINUTE_MS;
 const MEDIA_TIMEOUT_MS = 15 * SECOND_MS;
 
 export interface TrackState {
@@ -194,7 +194,7 @@ export class CallConnection {
     const status = this.getStatus();
     // Media does not pass through the API server, so an outage there is no reason to end a working call.
     if (status === 'retrying' && this.mediaStatus !== 'connected') {
-      this.retryTimeout ??= setTimeout(() => this.abortCall('failed'), RETRY_PERIOD_MS);
+      this.retryTimeout ??= setTimeout(() => this.abortCall('failed'), RETRY_TIMEOUT_MS);
     } else {
       clearTimeout(this.retryTimeout);
       this.retryTimeout = undefined;

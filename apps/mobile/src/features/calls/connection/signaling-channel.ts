@@ -14,6 +14,8 @@ import { hasErrorCode } from '../../../api/errors';
 /** There is no backoff, because every second without a socket is paid time. */
 const RECONNECT_DELAY_MS = SECOND_MS;
 
+type RefusalReason = 'ended' | 'replaced';
+
 interface SignalingChannelOptions {
   fetchToken: (abortSignal: AbortSignal) => Promise<CallToken>;
   onToken: (token: CallToken) => void;
@@ -21,7 +23,7 @@ interface SignalingChannelOptions {
   /** The socket was lost or could not be opened, and another attempt follows. */
   onFailure: () => void;
   /** The server will not accept this party again, so no attempt follows. */
-  onRefusal: (reason: 'ended' | 'replaced') => void;
+  onRefusal: (reason: RefusalReason) => void;
 }
 
 /** The call's WebSocket. Reconnects, with a new token each time, until it is closed. */
@@ -48,7 +50,8 @@ export class SignalingChannel {
       this.socket.onclose = ({ code }) => this.handleClose(code);
     } catch (error) {
       if (abortController.signal.aborted) return;
-      this.handleClose(hasErrorCode(error, 'request_closed') ? CALL_ENDED_CLOSE_CODE : undefined);
+      if (hasErrorCode(error, 'request_closed')) this.handleRefusal('ended');
+      else this.handleFailure();
     }
   }
 
@@ -69,7 +72,7 @@ export class SignalingChannel {
 
   private restartHeartbeatTimeout(): void {
     clearTimeout(this.timeout);
-    this.timeout = setTimeout(() => this.handleClose(undefined), CALL_HEARTBEAT_TIMEOUT_MS);
+    this.timeout = setTimeout(() => this.handleFailure(), CALL_HEARTBEAT_TIMEOUT_MS);
   }
 
   private handleMessage(json: string): void {
@@ -80,9 +83,18 @@ export class SignalingChannel {
   }
 
   private handleClose(closeCode: number | undefined): void {
+    if (closeCode === CALL_ENDED_CLOSE_CODE) this.handleRefusal('ended');
+    else if (closeCode === CALL_REPLACED_CLOSE_CODE) this.handleRefusal('replaced');
+    else this.handleFailure();
+  }
+
+  private handleRefusal(reason: RefusalReason): void {
     this.closeSocket();
-    if (closeCode === CALL_ENDED_CLOSE_CODE) return this.options.onRefusal('ended');
-    if (closeCode === CALL_REPLACED_CLOSE_CODE) return this.options.onRefusal('replaced');
+    this.options.onRefusal(reason);
+  }
+
+  private handleFailure(): void {
+    this.closeSocket();
     this.timeout = setTimeout(() => void this.openSocket(), RECONNECT_DELAY_MS);
     this.options.onFailure();
   }

@@ -14,7 +14,7 @@ const EXPIRY_MARGIN_MS = 5 * SECOND_MS;
 
 interface ReplyPlayback extends Omit<Playback, 'listeners'> {
   /** Undefined until the user presses Play, because loading the video marks the reply as played. */
-  videoProps: VideoViewProps | undefined;
+  videoProps: Omit<VideoViewProps, 'contentFit'> | undefined;
   error: Error | null;
   retryPlayback: () => void;
 }

@@ -11,6 +11,7 @@ import { showToast } from '../../../ui/toast';
 import { useUploadManager } from '../use-reply-upload';
 
 const TIMER_INTERVAL_MS = 250;
+const FAILURE_MESSAGE = "The recording wasn't saved. Check your storage space and try again.";
 
 interface Recording {
   isRecording: boolean;
@@ -67,8 +68,7 @@ export function useRecording(cameraRef: RefObject<CameraHandle | null>, requestI
       if (isMountedRef.current) await uploadManager.saveDraft(requestId, recording);
       else await files.deleteFile(recording.uri);
     } catch {
-      if (isMountedRef.current)
-        showToast("The recording wasn't saved. Check your storage space and try again.", 'error');
+      if (isMountedRef.current) showToast(FAILURE_MESSAGE, 'error');
     } finally {
       setIsRecording(false);
       setElapsedSec(0);
