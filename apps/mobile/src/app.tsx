@@ -1,7 +1,6 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ApiProvider } from './api/api-provider';
 import { DeviceServicesProvider, type DeviceServices } from './device/device-services';
@@ -16,15 +15,13 @@ interface AppProps {
   apiUrl: string;
 }
 
-/** Requires a safe-area context, which the entry point provides. */
+/** Requires a safe-area context and `FontScaleContext`, which the entry point provides. */
 export function App({ deviceServices, apiUrl }: AppProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   return (
-    <GestureHandlerRootView>
-      <DeviceServicesProvider deviceServices={deviceServices}>
-        <ApiProvider apiUrl={apiUrl}>{(areFontsLoaded || fontError !== null) && <LoadedApp />}</ApiProvider>
-      </DeviceServicesProvider>
-    </GestureHandlerRootView>
+    <DeviceServicesProvider deviceServices={deviceServices}>
+      <ApiProvider apiUrl={apiUrl}>{(areFontsLoaded || fontError !== null) && <LoadedApp />}</ApiProvider>
+    </DeviceServicesProvider>
   );
 }
 

@@ -1,3 +1,4 @@
+import { FontScaleContext } from '@reach/mobile/src/ui/font-scale';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext, type Rect } from 'react-native-safe-area-context';
@@ -11,6 +12,11 @@ function measureFrame(): Rect {
   return { x: 0, y: 0, width: document.body.clientWidth, height: document.body.clientHeight };
 }
 
+/** A browser has no text size setting. The screenshots simulate one, and set this attribute before they resize. */
+function readFontScale(): number {
+  return Number(document.body.dataset.fontScale ?? 1);
+}
+
 /** Provides the safe area of a phone whose screen has the size of the page body. */
 export function PhoneFrame({ children }: { children: ReactNode }): ReactElement {
   const [frame, setFrame] = useState(measureFrame);
@@ -19,7 +25,9 @@ export function PhoneFrame({ children }: { children: ReactNode }): ReactElement 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={() => setFrame(measureFrame())}>
       <SafeAreaFrameContext value={frame}>
-        <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
+        <SafeAreaInsetsContext value={insets}>
+          <FontScaleContext value={readFontScale()}>{children}</FontScaleContext>
+        </SafeAreaInsetsContext>
       </SafeAreaFrameContext>
     </View>
   );

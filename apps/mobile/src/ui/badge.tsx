@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from './icon';
+import { InlineIcon } from './icon';
 import { Row } from './row';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -20,7 +20,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
   return (
     <Row style={styles.container}>
       <Row gap={5} style={[styles.badge, { backgroundColor: colors[background] }]}>
-        {icon && <Icon icon={icon} size={13} color={foreground} />}
+        {icon && <InlineIcon icon={icon} size={13} color={foreground} />}
         <Text variant="badge" color={foreground}>
           {label}
         </Text>

@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { playHaptic } from './haptics';
-import { Icon } from './icon';
+import { InlineIcon } from './icon';
+import { useIsLargeText } from './screen-size';
 import { Spinner } from './spinner';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -31,7 +32,7 @@ interface ButtonProps {
   isLoading?: boolean;
   isDisabled?: boolean;
   hasHaptic?: boolean;
-  /** The share of a parent `Row` that the button fills. */
+  /** The share of a parent `ButtonRow` that the button fills. */
   flex?: number;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -51,6 +52,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const isDisabledPrimary = variant === 'primary' && isDisabled && !isLoading;
   const { foreground, background } = isDisabledPrimary ? DISABLED_COLORS : VARIANT_COLORS[variant];
 
@@ -69,13 +71,14 @@ export function Button({
         styles.button,
         isCompact ? styles.compact : styles.regular,
         background ? { backgroundColor: colors[background] } : styles.unfilled,
-        flex !== undefined && [styles.flexible, { flex }],
+        flex !== undefined && [styles.flexible, { flexGrow: flex, flexBasis: isLargeText ? 'auto' : 0 }],
+        isLargeText && background && styles.largeText,
         (isLoading || isDisabledPrimary) && styles.opaque,
         style,
       ]}
     >
       {isLoading && <Spinner color={foreground} />}
-      {!isLoading && icon && <Icon icon={icon} size={18} color={foreground} />}
+      {!isLoading && icon && <InlineIcon icon={icon} color={foreground} />}
       <Text variant={isCompact ? 'control' : 'label'} color={foreground} align="center">
         {label}
       </Text>
@@ -96,6 +99,7 @@ const styles = StyleSheet.create({
   regular: { minHeight: 54, paddingHorizontal: 28 },
   compact: { paddingHorizontal: 18 },
   flexible: { paddingHorizontal: 8 },
+  largeText: { paddingHorizontal: 16, paddingVertical: 8 },
   unfilled: { paddingHorizontal: 4 },
   opaque: { opacity: 1 },
 });

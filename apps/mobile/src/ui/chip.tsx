@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from './icon';
+import { InlineIcon } from './icon';
 import { Row } from './row';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -46,7 +46,7 @@ export function Chip({
       style={styles.target}
     >
       <Row gap={6} justify="center" style={[styles.chip, { backgroundColor: colors[background] }]}>
-        {icon && <Icon icon={icon} size={15} color={foreground} />}
+        {icon && <InlineIcon icon={icon} size={15} color={foreground} />}
         <Text variant="captionStrong" color={foreground}>
           {label}
         </Text>

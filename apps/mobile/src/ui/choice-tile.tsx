@@ -13,12 +13,21 @@ interface ChoiceTileProps {
   onPress: () => void;
   role?: 'radio' | 'checkbox';
   isDisabled?: boolean;
+  /** The default suits a grid whose cells cannot grow. */
+  maxFontScale?: number;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** One short option in a grid, such as a time or a date. */
-export function ChoiceTile({ label, isSelected, onPress, style, ...touchableProps }: ChoiceTileProps): ReactNode {
+export function ChoiceTile({
+  label,
+  isSelected,
+  onPress,
+  maxFontScale = REDUCED_MAX_FONT_SCALE,
+  style,
+  ...touchableProps
+}: ChoiceTileProps): ReactNode {
   const styles = useStyles();
 
   function handlePress(): void {
@@ -38,7 +47,7 @@ export function ChoiceTile({ label, isSelected, onPress, style, ...touchableProp
         variant="control"
         color={isSelected ? 'accentText' : 'text'}
         align="center"
-        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {label}
       </Text>

@@ -2,12 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from './button';
+import { useFontScale } from './font-scale';
 import { IconCircle } from './icon-circle';
 import { Stack } from './stack';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { RADII, TONE_COLORS, type Tone } from './tokens';
-import { useIsNarrowScreen } from './use-is-narrow-screen';
+import { useIsNarrowScreen } from './screen-size';
+
+const MESSAGE_WIDTH = 272;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -22,6 +25,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone = 'accent', action, children }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
   const isNarrowScreen = useIsNarrowScreen();
+  const messageWidth = MESSAGE_WIDTH * useFontScale();
   return (
     <Stack gap={20} align="center" justify="center" style={styles.container}>
       <View style={styles.illustration}>
@@ -38,7 +42,7 @@ export function EmptyState({ icon, title, message, tone = 'accent', action, chil
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
-        <Text color="textSecondary" align="center" style={styles.message}>
+        <Text color="textSecondary" align="center" style={[styles.message, { width: messageWidth }]}>
           {message}
         </Text>
       </Stack>
@@ -53,5 +57,5 @@ const styles = StyleSheet.create({
   illustration: { padding: 16 },
   outerCircle: { borderRadius: RADII.full, opacity: 0.4 },
   description: { width: '100%', maxWidth: 330 },
-  message: { alignSelf: 'center', width: '100%', maxWidth: 272 },
+  message: { alignSelf: 'center' },
 });

@@ -1,8 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from './font-scale';
 import { useTheme } from './theme';
 import type { ColorName } from './tokens';
+
+const MAX_INLINE_ICON_SCALE = 1.6;
 
 interface IconProps {
   icon: LucideIcon;
@@ -19,4 +22,9 @@ export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled }: IconP
       <Glyph size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
     </View>
   );
+}
+
+/** An icon beside text. It grows with the text size. */
+export function InlineIcon({ size = 18, ...iconProps }: IconProps): ReactNode {
+  return <Icon size={size * Math.min(useFontScale(), MAX_INLINE_ICON_SCALE)} {...iconProps} />;
 }

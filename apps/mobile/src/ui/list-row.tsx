@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { IconCircle } from './icon-circle';
+import { Row } from './row';
+import { useIsLargeText } from './screen-size';
 import { Stack } from './stack';
 import { Text } from './text';
 import type { ColorName, Tone } from './tokens';
@@ -15,7 +17,7 @@ interface ListRowProps {
   /** Defaults to true when `icon`, `leading` or `subtitle` is set. */
   hasBoldTitle?: boolean;
   subtitle?: string;
-  /** Drawn in an `IconCircle`. Use `leading` for an avatar or a bare icon. */
+  /** Drawn in an `IconCircle`. Use `leading` for an avatar or a bare icon. Large text omits both. */
   icon?: LucideIcon;
   iconTone?: Tone;
   leading?: ReactNode;
@@ -46,25 +48,28 @@ export function ListRow({
   isDisabled,
   'aria-label': accessibleName,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon ? <IconCircle icon={icon} tone={iconTone} /> : leading}
-      <Stack flex={1}>
-        <Text variant={hasBoldTitle ? 'label' : 'body'} color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+      {!isLargeText && (icon ? <IconCircle icon={icon} tone={iconTone} /> : leading)}
+      <Row flex={1} gap={12} isWrapping={isLargeText} style={styles.columns}>
+        <Stack flex={1} style={isLargeText && styles.wideDescription}>
+          <Text variant={hasBoldTitle ? 'label' : 'body'} color={titleColor}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {value ? (
+          <Text variant="bodyStrong" color={valueColor} style={!isLargeText && styles.valueColumn}>
+            {value}
           </Text>
         ) : null}
-      </Stack>
-      {value ? (
-        <Text variant="bodyStrong" color={valueColor} align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
+        {trailing}
+      </Row>
       {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
     </>
   );
@@ -79,5 +84,8 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 12 },
-  value: { maxWidth: '55%' },
+  columns: { rowGap: 4 },
+  // A value that needs more than the remaining width moves to the next line.
+  wideDescription: { minWidth: '70%' },
+  valueColumn: { maxWidth: '55%', textAlign: 'right' },
 });

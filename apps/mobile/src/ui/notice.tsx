@@ -3,8 +3,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from './icon';
+import { InlineIcon } from './icon';
 import { Row } from './row';
+import { useIsLargeText } from './screen-size';
 import { Stack } from './stack';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -22,13 +23,14 @@ interface NoticeProps {
 
 export function Notice({ message, title, tone = 'warning', icon, children }: NoticeProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = TONE_COLORS[tone];
   const isAlert = tone === 'warning' || tone === 'danger';
   useAnnouncement(isAlert ? message : undefined);
   return (
     <Stack gap={12} style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Row accessible role={isAlert ? 'alert' : undefined} gap={12}>
-        <Icon icon={icon ?? (isAlert ? CircleAlert : Info)} size={18} color={foreground} />
+        {!isLargeText && <InlineIcon icon={icon ?? (isAlert ? CircleAlert : Info)} color={foreground} />}
         <Stack flex={1} gap={2}>
           {title ? (
             <Text variant="control" color={foreground}>

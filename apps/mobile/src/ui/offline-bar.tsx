@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@reach/contracts/durations';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from './icon';
+import { InlineIcon } from './icon';
 import { Row } from './row';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
@@ -11,7 +11,7 @@ import { SCREEN_MARGIN } from './tokens';
 export const OFFLINE_MESSAGE = "You're offline";
 const VERTICAL_PADDING = 9;
 
-/** Placed directly below the top inset. Its background extends under the status bar. */
+/** Placed at the top of the screen. Its background extends under the status bar. */
 export function OfflineBar({ updatedAtMs }: { updatedAtMs?: number }): ReactNode {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top;
@@ -28,9 +28,9 @@ export function OfflineBar({ updatedAtMs }: { updatedAtMs?: number }): ReactNode
       role="status"
       justify="center"
       isWrapping
-      style={[styles.bar, { marginTop: -topInset, paddingTop: topInset + VERTICAL_PADDING }]}
+      style={[styles.bar, { paddingTop: topInset + VERTICAL_PADDING }]}
     >
-      <Icon icon={WifiOff} size={16} color="warning" />
+      <InlineIcon icon={WifiOff} size={16} color="warning" />
       <Text variant="captionStrong" color="warning">
         {OFFLINE_MESSAGE}
       </Text>
@@ -53,7 +53,7 @@ function formatAge(ageMs: number): string {
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     rowGap: 0,
-    marginBottom: 8,
+
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: VERTICAL_PADDING,
     backgroundColor: colors.warningTint,

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { IconCircle } from './icon-circle';
+import { useIsLargeText } from './screen-size';
 import { SelectionIndicator } from './selection-indicator';
 import { Stack } from './stack';
 import { Text } from './text';
@@ -20,6 +21,7 @@ interface OptionCardProps {
 /** One option of a radio group. */
 export function OptionCard({ title, subtitle, icon, isSelected, onPress, isDisabled }: OptionCardProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="radio"
@@ -28,7 +30,7 @@ export function OptionCard({ title, subtitle, icon, isSelected, onPress, isDisab
       onPress={() => onPress()}
       style={[styles.card, isSelected && styles.selected]}
     >
-      {icon && <IconCircle icon={icon} />}
+      {icon && !isLargeText && <IconCircle icon={icon} />}
       <Stack flex={1} gap={2}>
         <Text variant="label">{title}</Text>
         {subtitle ? (

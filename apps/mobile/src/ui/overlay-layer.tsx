@@ -5,9 +5,8 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Overlay } from './overlay-context';
 import { createThemedStyles } from './theme';
+import { OVERLAY_TRANSITION_MS } from './tokens';
 import { useAndroidBack } from './use-android-back';
-
-const TRANSITION_MS = 240;
 
 interface OverlayLayerProps extends Overlay {
   isOpen: boolean;
@@ -27,10 +26,13 @@ export function OverlayLayer({ id, content, onClose, isOpen, isActive, onExited 
 
   useEffect(() => {
     progress.set(
-      withTiming(isOpen ? 1 : 0, { duration: TRANSITION_MS, easing: isOpen ? Easing.out(Easing.cubic) : Easing.quad }),
+      withTiming(isOpen ? 1 : 0, {
+        duration: OVERLAY_TRANSITION_MS,
+        easing: isOpen ? Easing.out(Easing.cubic) : Easing.quad,
+      }),
     );
     if (isOpen) return undefined;
-    const timeout = setTimeout(() => onExited(id), TRANSITION_MS);
+    const timeout = setTimeout(() => onExited(id), OVERLAY_TRANSITION_MS);
     return () => clearTimeout(timeout);
   }, [id, isOpen, onExited, progress]);
 

@@ -1,5 +1,5 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { useContext, useRef, useState, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -9,6 +9,7 @@ import {
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBar } from './offline-bar';
 import { OfflineContext } from './offline-context';
+import { useIsLargeText } from './screen-size';
 import { TabScrollReset } from './tab-scroll-reset';
 import { createThemedStyles } from './theme';
 import { SCREEN_MARGIN } from './tokens';
@@ -16,9 +17,10 @@ import { useBottomInset } from './use-bottom-inset';
 import { useRefreshControl } from './use-refresh-control';
 
 const FOOTER_PADDING = 14;
+const OFFLINE_BAR_MARGIN = 8;
 /** The space kept below the caret for the field's frame and its error. */
 const CARET_MARGIN = 56;
-/** A taller footer, as with large text, would leave no space for the focused field above the keyboard. */
+/** A taller footer, as with an error on a small phone, would leave no space for the focused field above the keyboard. */
 const MAX_STICKY_FOOTER_FRACTION = 0.3;
 /** The scroll offset after which an edge-to-edge header is opaque, so that text stays clear of the status bar. */
 const OPAQUE_HEADER_OFFSET = 140;
@@ -26,7 +28,10 @@ const OPAQUE_HEADER_OFFSET = 140;
 interface ScreenProps {
   /** A `LargeHeader` or a `CompactHeader`. It does not scroll. */
   header?: ReactNode;
-  /** Stays above the home indicator and, while it leaves space for the content, above the keyboard. */
+  /**
+   * Stays above the home indicator and, while it leaves space for the content, above the keyboard.
+   * With large text it follows the content of the `scroll` layout instead.
+   */
   footer?: ReactNode;
   /** `scroll` adds margins, gaps and keyboard avoidance. `fixed` adds none, for a `PagedList` or media. */
   layout?: 'scroll' | 'fixed';
@@ -34,6 +39,8 @@ interface ScreenProps {
   isEdgeToEdge?: boolean;
   /** Enables pull-to-refresh in the `scroll` layout. */
   onRefresh?: () => Promise<unknown>;
+  /** Receives the scroll view of the `scroll` layout. */
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
   children: ReactNode;
 }
 
@@ -43,10 +50,12 @@ export function Screen({
   layout = 'scroll',
   isEdgeToEdge,
   onRefresh,
+  scrollRef: callerScrollRef,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const ownScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollRef = callerScrollRef ?? ownScrollRef;
   const topInset = useSafeAreaInsets().top;
   const screenHeight = useSafeAreaFrame().height;
   const bottomInset = useBottomInset();
@@ -56,7 +65,9 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   const footerInset = Math.max(0, bottomInset - FOOTER_PADDING);
-  const hasStickyFooter = Boolean(footer) && footerHeight <= screenHeight * MAX_STICKY_FOOTER_FRACTION;
+  const hasInlineFooter = useIsLargeText() && layout === 'scroll' && Boolean(footer);
+  const hasPinnedFooter = Boolean(footer) && !hasInlineFooter;
+  const hasStickyFooter = hasPinnedFooter && footerHeight <= screenHeight * MAX_STICKY_FOOTER_FRACTION;
 
   function updateHeaderBackground(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     setIsHeaderOpaque(event.nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET);
@@ -64,43 +75,55 @@ export function Screen({
 
   return (
     <View style={styles.screen}>
-      <View
-        style={[{ paddingTop: topInset }, isEdgeToEdge && styles.floatingHeader, isHeaderOpaque && styles.opaqueHeader]}
-      >
-        {isOffline && <OfflineBar updatedAtMs={updatedAtMs} />}
-        {header}
-      </View>
-      {layout === 'scroll' ? (
-        <KeyboardAwareScrollView
-          ref={scrollRef}
-          bottomOffset={(hasStickyFooter ? footerHeight : 0) + CARET_MARGIN}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          onScroll={isEdgeToEdge ? updateHeaderBackground : undefined}
-          style={styles.body}
-          contentContainerStyle={[
-            styles.content,
-            !isEdgeToEdge && styles.paddedContent,
-            { paddingBottom: (footer ? 0 : bottomInset) + 16 },
+      {isOffline && <OfflineBar updatedAtMs={updatedAtMs} />}
+      <View style={styles.body}>
+        <View
+          style={[
+            { paddingTop: isOffline ? OFFLINE_BAR_MARGIN : topInset },
+            isEdgeToEdge && styles.floatingHeader,
+            isHeaderOpaque && styles.opaqueHeader,
           ]}
         >
-          <TabScrollReset scrollRef={scrollRef} />
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={styles.body}>{children}</View>
-      )}
-      {footer ? (
+          {header}
+        </View>
+        {layout === 'scroll' ? (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={(hasStickyFooter ? footerHeight : 0) + CARET_MARGIN}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            onScroll={isEdgeToEdge ? updateHeaderBackground : undefined}
+            style={styles.body}
+            contentContainerStyle={[
+              styles.content,
+              !isEdgeToEdge && styles.paddedContent,
+              { paddingBottom: (hasPinnedFooter ? 0 : bottomInset) + 16 },
+            ]}
+          >
+            <TabScrollReset scrollRef={scrollRef} />
+            {children}
+            {hasInlineFooter && (
+              <View style={[styles.inlineFooter, isEdgeToEdge && styles.paddedFooter]}>{footer}</View>
+            )}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={styles.body}>{children}</View>
+        )}
+      </View>
+      {hasPinnedFooter && (
         <KeyboardStickyView
           enabled={hasStickyFooter}
           offset={{ opened: footerInset + tabBarHeight }}
           style={[styles.footer, { paddingBottom: footerInset }]}
         >
-          <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footerContent}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footerContent, styles.paddedFooter]}
+          >
             {footer}
           </View>
         </KeyboardStickyView>
-      ) : null}
+      )}
     </View>
   );
 }
@@ -113,5 +136,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1 },
   paddedContent: { gap: 14, paddingTop: 2, paddingHorizontal: SCREEN_MARGIN },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.background },
-  footerContent: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingVertical: FOOTER_PADDING },
+  footerContent: { gap: 10, paddingVertical: FOOTER_PADDING },
+  inlineFooter: { gap: 10, marginTop: 'auto', paddingTop: FOOTER_PADDING },
+  paddedFooter: { paddingHorizontal: SCREEN_MARGIN },
 }));

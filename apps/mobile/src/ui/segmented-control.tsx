@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SingleSelectProps } from './option';
+import { useIsLargeText } from './screen-size';
 import { TabList } from './tab-list';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
-import { RADII, REDUCED_MAX_FONT_SCALE } from './tokens';
+import { RADII } from './tokens';
 import { Touchable } from './touchable';
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: SingleSelectProps<Value>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <TabList aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -19,15 +21,10 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Sin
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isLargeText && styles.contentWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text
-                variant="captionStrong"
-                color={isSelected ? 'text' : 'textSecondary'}
-                align="center"
-                maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
-              >
+              <Text variant="captionStrong" color={isSelected ? 'text' : 'textSecondary'} align="center">
                 {option.label}
               </Text>
             </View>
@@ -39,8 +36,9 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Sin
 }
 
 const useStyles = createThemedStyles(({ colors, isDark }) => ({
-  track: { flexDirection: 'row', borderRadius: RADII.field, backgroundColor: colors.surfaceRaised },
-  target: { flex: 1, padding: 3 },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.field, backgroundColor: colors.surfaceRaised },
+  target: { flexGrow: 1, flexBasis: 0, padding: 3 },
+  contentWidth: { flexBasis: 'auto' },
   segment: { flexGrow: 1, justifyContent: 'center', padding: 4, borderRadius: RADII.field - 3 },
   selectedSegment: { backgroundColor: isDark ? colors.background : colors.surface },
 }));

@@ -1,13 +1,18 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Row } from './row';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
-import { RADII, SCREEN_MARGIN } from './tokens';
+import { OVERLAY_TRANSITION_MS, RADII, SCREEN_MARGIN } from './tokens';
 import { useAnnouncement } from './use-announcement';
+import { useDrag, type Drag } from './use-drag';
+
+/** Dragging the header down this far closes the sheet. */
+const CLOSE_DISTANCE = 72;
 
 export interface SheetPanelProps {
   title: string;
@@ -20,15 +25,33 @@ export interface SheetPanelProps {
 export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   useAnnouncement(title);
+
+  function endDrag({ translationY }: Drag): void {
+    const shouldClose = translationY >= CLOSE_DISTANCE;
+    if (shouldClose) onClose();
+    dragOffset.set(withDelay(shouldClose ? OVERLAY_TRANSITION_MS : 0, withTiming(0)));
+  }
+
+  const dragProps = useDrag({
+    onMove: ({ translationY }) => dragOffset.set(Math.max(0, translationY)),
+    onRelease: endDrag,
+    onCancel: () => dragOffset.set(withTiming(0)),
+  });
+
   return (
-    <View role="dialog" aria-label={title} style={[styles.panel, { paddingBottom: insets.bottom }]}>
-      <Row gap={12} justify="space-between" style={styles.header}>
-        <Text role="heading" variant="heading" style={styles.title}>
-          {title}
-        </Text>
-        <IconButton icon={X} label="Close" onPress={onClose} />
-      </Row>
+    <Animated.View role="dialog" aria-label={title} style={[styles.panel, { paddingBottom: insets.bottom }, dragStyle]}>
+      <View {...dragProps} style={styles.header}>
+        <View style={styles.dragHandle} />
+        <Row gap={12} justify="space-between">
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon={X} label="Close" onPress={onClose} />
+        </Row>
+      </View>
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
@@ -37,7 +60,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
         {children}
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </View>
+    </Animated.View>
   );
 }
 
@@ -49,7 +72,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
     boxShadow: `0 -1px 0 ${colors.border}`,
   },
-  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 16, paddingBottom: 8 },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+  dragHandle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: 7,
+    borderRadius: RADII.full,
+    backgroundColor: colors.controlOutline,
+  },
   title: { flex: 1, minWidth: 0 },
   content: { gap: 14, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 16 },
   footer: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12 },

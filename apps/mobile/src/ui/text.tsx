@@ -1,14 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from './theme';
-import {
-  FONT_FAMILIES,
-  MAX_FONT_SCALE,
-  REDUCED_MAX_FONT_SCALE,
-  TEXT_STYLES,
-  type ColorName,
-  type TextVariant,
-} from './tokens';
+import { MAX_FONT_SCALE, MAX_FONT_SCALES_BY_VARIANT, TEXT_STYLES, type ColorName, type TextVariant } from './tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -27,14 +20,13 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
-  const variantStyle = TEXT_STYLES[variant];
-  const isDisplayType = variantStyle.fontFamily === FONT_FAMILIES.display;
+
   return (
     <NativeText
-      maxFontSizeMultiplier={isDisplayType ? REDUCED_MAX_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[
         styles.text,
-        variantStyle,
+        TEXT_STYLES[variant],
         { color: colors[color], textAlign: align },
         isTabular && styles.tabular,
         style,

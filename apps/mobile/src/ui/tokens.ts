@@ -52,6 +52,7 @@ export const ACCENT_GRADIENT: Gradient = [DARK_PALETTE.accent, '#9B3FE0'];
 
 export const SCREEN_MARGIN = 20;
 export const MIN_TOUCH_SIZE = 44;
+export const OVERLAY_TRANSITION_MS = 240;
 export const RADII = { field: 16, card: 20, sheet: 28, full: 999 };
 
 export const FONT_FAMILIES = {
@@ -79,5 +80,12 @@ export const TEXT_STYLES = {
 export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const MAX_FONT_SCALE = 2;
-/** Applies to display type and to labels inside controls of fixed size. */
-export const REDUCED_MAX_FONT_SCALE = 1.3;
+/** Applies to labels in a fixed grid or over a video, such as the calendar and the call timer. */
+export const REDUCED_MAX_FONT_SCALE = 1.4;
+/** As in the systems' own type scales, large type grows less. It always stays larger than body text. */
+export const MAX_FONT_SCALES_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.3,
+  headline: 1.45,
+  heading: 1.7,
+};

@@ -2,9 +2,10 @@ import { APP_NAME } from '@reach/contracts/brand';
 import { getCurrentUserEndpoint, signUpEndpoint, type Role, type User } from '@reach/contracts/users';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useRef, type ReactNode } from 'react';
+import { useController, useForm, type FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { ApiClient, EndpointInput } from '../../api/api-client';
 import { hasErrorCode } from '../../api/errors';
@@ -40,15 +41,11 @@ async function signUp(apiClient: ApiClient, input: EndpointInput<typeof signUpEn
   }
 }
 
-/** The keyboard can cover the checkbox's error. */
-function dismissKeyboard(): void {
-  Keyboard.dismiss();
-}
-
 export function SignUpScreen(): ReactNode {
   const { apiClient, updateSession } = useSession();
   const confirmSignOut = useConfirmedSignOut();
   const openWebPage = useOpenWebPage();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useForm({
     resolver: createFormResolver(signUpEndpoint.body),
     defaultValues: { role: 'seeker' as Role, displayName: '', hasAcceptedTerms: false },
@@ -57,16 +54,25 @@ export function SignUpScreen(): ReactNode {
   const roleField = useController({ control: form.control, name: 'role' }).field;
   const termsField = useController({ control: form.control, name: 'hasAcceptedTerms' }).field;
 
-  const submitForm = form.handleSubmit(async (body) => {
-    try {
-      await updateSession({ user: await signUp(apiClient, { body }) });
-    } catch (error) {
-      setFormErrors(form, error);
-    }
-  }, dismissKeyboard);
+  /** The form focuses an invalid name by itself. The checkbox can be under the keyboard or off the screen. */
+  function revealTermsError({ displayName: nameError }: FieldErrors): void {
+    if (nameError) return;
+    Keyboard.dismiss();
+    scrollRef.current?.scrollToEnd();
+  }
+
+  const submitForm = (): Promise<void> =>
+    form.handleSubmit(async (body) => {
+      try {
+        await updateSession({ user: await signUp(apiClient, { body }) });
+      } catch (error) {
+        setFormErrors(form, error);
+      }
+    }, revealTermsError)();
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <CompactHeader
           leading="close"

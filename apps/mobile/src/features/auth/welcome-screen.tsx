@@ -16,7 +16,7 @@ import { SubmitError } from '../../ui/submit-error';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/tokens';
 import { useBottomInset } from '../../ui/use-bottom-inset';
-import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
+import { useIsNarrowScreen } from '../../ui/screen-size';
 import { PortraitCollage } from './portrait-collage';
 
 /** The space kept between the caret and the keyboard, for an error and the button. */

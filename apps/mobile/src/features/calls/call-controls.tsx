@@ -8,8 +8,8 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/row';
+import { useIsSmallScreen } from '../../ui/screen-size';
 import { DARK_COLORS, RADII } from '../../ui/tokens';
-import { useIsSmallScreen } from './use-is-small-screen';
 import type { LocalMedia } from './use-local-media';
 
 export function CallControl(props: Omit<ComponentProps<typeof IconButton>, 'size'>): ReactNode {

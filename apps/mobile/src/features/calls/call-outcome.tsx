@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useCurrentUser } from '../../api/session';
 import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { CompactHeader } from '../../ui/compact-header';
-import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { useAnnouncement } from '../../ui/use-announcement';
@@ -24,7 +24,7 @@ export function CallOutcome({ request }: { request: PaidRequest }): ReactNode {
       footer={
         <>
           <NextCallCard />
-          <Row gap={10}>
+          <ButtonRow>
             <Button
               label="View details"
               variant="secondary"
@@ -32,7 +32,7 @@ export function CallOutcome({ request }: { request: PaidRequest }): ReactNode {
               onPress={() => navigation.popTo('RequestDetail', { requestId: request.id })}
             />
             <Button label="Done" flex={1} onPress={() => navigation.goBack()} />
-          </Row>
+          </ButtonRow>
         </>
       }
     >

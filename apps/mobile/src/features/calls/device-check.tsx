@@ -12,7 +12,6 @@ import { useIsOffline } from '../../api/connection';
 import { useCurrentUser } from '../../api/session';
 import { useTimeSelector } from '../../api/use-time-selector';
 import type { CaptureProtectionStatus } from '../../device/use-capture-protection';
-import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -21,6 +20,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { InfoLine } from '../../ui/info-line';
 import { MessageText } from '../../ui/message-text';
 import { Notice } from '../../ui/notice';
+import { PersonRow } from '../../ui/person-row';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
@@ -42,33 +42,25 @@ function CameraPreview({ localMedia }: { localMedia: LocalMedia }): ReactNode {
   const { stream, isCameraEnabled, isMicrophoneEnabled } = localMedia;
   const enabledLabel = isCameraEnabled ? 'Camera and microphone on' : 'Microphone on';
   return (
-    <Stack justify="space-between" style={styles.preview}>
-      <SelfView localMedia={localMedia} style={StyleSheet.absoluteFill} />
-      <Row>
-        {stream && isMicrophoneEnabled && <Badge tone="media" icon={Check} label={enabledLabel} />}
-        {!isMicrophoneEnabled && <Badge tone="warning" icon={MicOff} label="You're muted" />}
-      </Row>
+    <>
+      <Stack style={styles.preview}>
+        <SelfView localMedia={localMedia} style={StyleSheet.absoluteFill} />
+        <Row>
+          {stream && isMicrophoneEnabled && <Badge tone="media" icon={Check} label={enabledLabel} />}
+          {!isMicrophoneEnabled && <Badge tone="warning" icon={MicOff} label="You're muted" />}
+        </Row>
+      </Stack>
       <CallControls localMedia={localMedia} />
-    </Stack>
+    </>
   );
 }
 
 function BookingCard({ request }: { request: PaidRequest }): ReactNode {
-  const { displayName, avatarUrl } = getOtherParty(request, useCurrentUser().role);
+  const person = getOtherParty(request, useCurrentUser().role);
   const timing = useTimeSelector((now) => formatCallTiming(request, now));
   return (
     <Card>
-      <Row gap={12}>
-        <Avatar name={displayName} uri={avatarUrl} size={44} />
-        <Stack flex={1}>
-          <Text variant="label" numberOfLines={2}>
-            Call with {displayName}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {timing}
-          </Text>
-        </Stack>
-      </Row>
+      <PersonRow person={person} title={`Call with ${person.displayName}`} subtitle={timing} />
       {request.body ? <MessageText text={request.body} /> : null}
     </Card>
   );
@@ -136,5 +128,5 @@ export function DeviceCheck(props: DeviceCheckProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  preview: { flexGrow: 1, minHeight: 280, padding: 12 },
+  preview: { flexGrow: 1, minHeight: 220, padding: 12 },
 });

@@ -14,6 +14,7 @@ import { CompactHeader } from '../../ui/compact-header';
 import { EmptyState } from '../../ui/empty-state';
 import { InfoLine } from '../../ui/info-line';
 import { ListCard } from '../../ui/list-card';
+import { PersonRow } from '../../ui/person-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -23,7 +24,6 @@ import { CheckoutFooter } from './checkout-footer';
 import { CheckoutLoader } from './checkout-loader';
 import { MessageField } from './message-field';
 import { PaymentCardRow } from './payment-card-row';
-import { RecipientRow } from './recipient-row';
 import { SlotPicker, SlotPickerSkeleton } from './slot-picker';
 import { useCheckout, type CheckoutInput } from './use-checkout';
 
@@ -70,11 +70,7 @@ function BookCallForm({ creator, draftStore }: CheckoutInput): ReactNode {
         />
       }
     >
-      <RecipientRow
-        creator={creator}
-        subtitle="15-minute video call"
-        trailing={<Text variant="heading">{price}</Text>}
-      />
+      <PersonRow person={creator} subtitle="15-minute video call" trailing={<Text variant="heading">{price}</Text>} />
       <QueryView query={slotsQuery} skeleton={<SlotPickerSkeleton />}>
         {({ slots }) => <SlotPicker slots={slots} selectedSlot={callStart} onSelect={selectSlot} />}
       </QueryView>

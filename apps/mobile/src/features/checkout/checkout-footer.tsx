@@ -7,7 +7,7 @@ import { getErrorMessage, hasErrorCode } from '../../api/errors';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
-import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
+import { useIsNarrowScreen } from '../../ui/screen-size';
 import { AddCardButton } from '../cards/add-card-button';
 import type { Checkout, Purchase } from './use-checkout';
 

@@ -14,14 +14,14 @@ import { CompactHeader } from '../../ui/compact-header';
 import { InfoLine } from '../../ui/info-line';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
+import { PersonRow } from '../../ui/person-row';
 import { Screen } from '../../ui/screen';
-import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
+import { useIsLargeText, useIsNarrowScreen, useIsSmallScreen } from '../../ui/screen-size';
 import { getDmClosedReason } from '../discovery/closed-mode-reasons';
 import { CheckoutFooter } from './checkout-footer';
 import { CheckoutLoader } from './checkout-loader';
 import { MessageField } from './message-field';
 import { PaymentCardRow } from './payment-card-row';
-import { RecipientRow } from './recipient-row';
 import { useCheckout, type CheckoutInput } from './use-checkout';
 
 const HEADER = <CompactHeader title="New DM" leading="close" />;
@@ -42,11 +42,13 @@ function describeReplyTime({ typicalReplyMinutes }: CreatorProfile): string {
 
 function ComposeDmForm({ creator, draftStore }: CheckoutInput): ReactNode {
   const checkout = useCheckout({ creator, draftStore });
+  // On a small phone the end of the form is off the screen while Pay is visible. With large text, Pay follows it.
+  const isLargeText = useIsLargeText();
+  const hasTermsInFooter = useIsSmallScreen() && !isLargeText;
   const isNarrowScreen = useIsNarrowScreen();
-  const expiresAt = addDuration(useServerTime(), DM_LIFETIME_MS);
+  const expiryDate = formatWeekdayDate(addDuration(useServerTime(), DM_LIFETIME_MS));
   const bodyError = dmBodySchema.safeParse(checkout.draft.body).error?.issues[0]?.message;
   const isBodyEmpty = checkout.draft.body.trim() === '';
-  const amount = formatAmount(creator.dmFee);
 
   return (
     <Screen
@@ -58,10 +60,11 @@ function ComposeDmForm({ creator, draftStore }: CheckoutInput): ReactNode {
           purchase={bodyError ? undefined : { type: 'dm' }}
           payLabel={`Pay ${formatPrice(creator.dmFee)} and send`}
           payIcon={Lock}
+          terms={hasTermsInFooter && <BriefTerms creator={creator} expiryDate={expiryDate} />}
         />
       }
     >
-      <RecipientRow creator={creator} subtitle={describeReplyTime(creator)} />
+      <PersonRow person={creator} subtitle={describeReplyTime(creator)} />
       <MessageField
         checkout={checkout}
         recipientName={creator.displayName}
@@ -71,16 +74,42 @@ function ComposeDmForm({ creator, draftStore }: CheckoutInput): ReactNode {
         error={isBodyEmpty ? undefined : bodyError}
       />
       <ListCard>
-        <ListRow title="Video reply" titleColor="textSecondary" value={`${amount} ${creator.currency}`} />
+        <ListRow
+          title="Video reply"
+          titleColor="textSecondary"
+          value={`${formatAmount(creator.dmFee)} ${creator.currency}`}
+        />
         <PaymentCardRow checkout={checkout} />
       </ListCard>
-      <InfoLine>
-        {`We hold ${amount} now and charge it only when you get a reply. `}
-        {`No reply by ${formatWeekdayDate(expiresAt)}, and the hold is released in full.`}
-      </InfoLine>
-      <InfoLine icon={CirclePlay}>
-        {`Watch it in the app for 60 days. You can't save it, and ${creator.displayName} may share it publicly.`}
-      </InfoLine>
+      {!hasTermsInFooter && <FullTerms creator={creator} expiryDate={expiryDate} />}
     </Screen>
+  );
+}
+
+interface TermsProps {
+  creator: CreatorProfile;
+  expiryDate: string;
+}
+
+function FullTerms({ creator, expiryDate }: TermsProps): ReactNode {
+  return (
+    <>
+      <InfoLine>
+        {`We hold ${formatAmount(creator.dmFee)} now and charge it only when you get a reply. `}
+        {`No reply by ${expiryDate}, and the hold is released in full.`}
+      </InfoLine>
+      <InfoLine
+        icon={CirclePlay}
+      >{`Watch it in the app for 60 days. You can't save it, and ${creator.displayName} may share it publicly.`}</InfoLine>
+    </>
+  );
+}
+
+function BriefTerms({ creator, expiryDate }: TermsProps): ReactNode {
+  return (
+    <InfoLine>
+      {`${formatPrice(creator.dmFee)} ${creator.currency} is held, and charged only for a reply by ${expiryDate}. `}
+      {"Watch it here for 60 days. You can't save it; they may share it."}
+    </InfoLine>
   );
 }

@@ -5,8 +5,10 @@ import { formatTime } from '../../format/dates';
 import { ChipRow } from '../../ui/chip-row';
 import { ChoiceTile } from '../../ui/choice-tile';
 import { Row } from '../../ui/row';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { MAX_FONT_SCALE } from '../../ui/tokens';
 import { groupSlotsByDayPart } from './slot-days';
 
 /** A day with more slots shows one part at a time, which keeps the note and the refund rule near the times. */
@@ -50,11 +52,17 @@ export function DaySlots({ slots, selectedSlot, onSelect }: SlotSelectionProps):
 }
 
 function SlotGrid({ name, slots, selectedSlot, onSelect }: SlotSelectionProps & { name: string }): ReactNode {
+  const cellWidth = useIsLargeText() ? '50%' : '33.33%';
   return (
     <Row role="radiogroup" aria-label={`${name} times`} gap={0} isWrapping style={styles.grid}>
       {slots.map((slot) => (
-        <View key={slot} style={styles.cell}>
-          <ChoiceTile label={formatTime(slot)} isSelected={slot === selectedSlot} onPress={() => onSelect(slot)} />
+        <View key={slot} style={[styles.cell, { width: cellWidth }]}>
+          <ChoiceTile
+            maxFontScale={MAX_FONT_SCALE}
+            label={formatTime(slot)}
+            isSelected={slot === selectedSlot}
+            onPress={() => onSelect(slot)}
+          />
         </View>
       ))}
     </Row>
@@ -63,5 +71,5 @@ function SlotGrid({ name, slots, selectedSlot, onSelect }: SlotSelectionProps & 
 
 const styles = StyleSheet.create({
   grid: { margin: -4 },
-  cell: { width: '33.33%', padding: 4 },
+  cell: { padding: 4 },
 });

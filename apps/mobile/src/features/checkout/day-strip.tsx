@@ -4,16 +4,18 @@ import { ScrollView, View } from 'react-native';
 
 import { formatCount } from '../../format/counts';
 import { formatLongWeekdayDate } from '../../format/dates';
+import { useFontScale } from '../../ui/font-scale';
 import { playHaptic } from '../../ui/haptics';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { RADII, REDUCED_MAX_FONT_SCALE, SCREEN_MARGIN } from '../../ui/tokens';
+import { RADII, SCREEN_MARGIN } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import type { SlotDay } from './slot-days';
 
 const DAY_WIDTH = 58;
 const DAY_GAP = 8;
+const MAX_WIDTH_SCALE = 1.3;
 
 interface DayStripProps {
   days: SlotDay[];
@@ -21,13 +23,18 @@ interface DayStripProps {
   onSelect: (date: Date) => void;
 }
 
+function useDayWidth(): number {
+  return DAY_WIDTH * Math.min(useFontScale(), MAX_WIDTH_SCALE);
+}
+
 export function DayStrip({ days, selectedDay, onSelect }: DayStripProps): ReactNode {
   const styles = useStyles();
+  const dayWidth = useDayWidth();
   const scrollViewRef = useRef<ScrollView>(null);
 
   function scrollToSelectedDay(): void {
     const firstVisibleIndex = Math.max(0, days.indexOf(selectedDay) - 2);
-    scrollViewRef.current?.scrollTo({ x: firstVisibleIndex * (DAY_WIDTH + DAY_GAP), animated: false });
+    scrollViewRef.current?.scrollTo({ x: firstVisibleIndex * (dayWidth + DAY_GAP), animated: false });
   }
 
   function selectDay({ date }: SlotDay): void {
@@ -55,6 +62,7 @@ export function DayStrip({ days, selectedDay, onSelect }: DayStripProps): ReactN
 
 function DayTile({ day, isSelected, onPress }: { day: SlotDay; isSelected: boolean; onPress: () => void }): ReactNode {
   const styles = useStyles();
+  const width = useDayWidth();
   const hasSlots = day.slots.length > 0;
   const color = isSelected ? 'onAccent' : 'text';
   return (
@@ -64,9 +72,9 @@ function DayTile({ day, isSelected, onPress }: { day: SlotDay; isSelected: boole
       aria-checked={isSelected}
       isDisabled={!hasSlots}
       onPress={onPress}
-      style={[styles.day, isSelected && styles.selectedDay]}
+      style={[styles.day, { width }, isSelected && styles.selectedDay]}
     >
-      <Text variant="caption" color={color} maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
+      <Text variant="caption" color={color}>
         {format(day.date, 'EEE')}
       </Text>
       <Text variant="heading" color={color}>
@@ -81,7 +89,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
   days: { paddingHorizontal: SCREEN_MARGIN },
   day: {
-    width: DAY_WIDTH,
     alignItems: 'center',
     gap: 3,
     paddingVertical: 10,

@@ -5,7 +5,7 @@ import { memo, useMemo, useState, type ReactNode } from 'react';
 
 import type { Instant } from '../../format/dates';
 import { formatTimeZoneCity, getDeviceTimeZone } from '../../format/time-zones';
-import { Icon } from '../../ui/icon';
+import { InlineIcon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { SectionHeading } from '../../ui/section-heading';
 import { Skeleton } from '../../ui/skeleton';
@@ -28,7 +28,7 @@ export const SlotPicker = memo(function SlotPicker({ slots, selectedSlot, onSele
         title={format(selectedDay.date, 'MMMM')}
         trailing={
           <Row gap={5}>
-            <Icon icon={Globe} size={14} color="textSecondary" />
+            <InlineIcon icon={Globe} size={14} color="textSecondary" />
             <Text variant="caption" color="textSecondary">
               {`Your time (${formatTimeZoneCity(getDeviceTimeZone())})`}
             </Text>

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { EmptyState } from '../../ui/empty-state';
 import { PagedList } from '../../ui/paged-list';
 import { Row } from '../../ui/row';
+import { useIsLargeText } from '../../ui/screen-size';
 import { useCreatorSearchQuery, type CreatorFilter } from './creator-queries';
 import { CreatorTile, CreatorTileSkeleton } from './creator-tile';
 
@@ -16,6 +17,7 @@ interface CreatorResultsProps extends CreatorFilter {
 
 export function CreatorResults(props: CreatorResultsProps): ReactNode {
   const query = useCreatorSearchQuery(props);
+  const columnCount = useIsLargeText() ? 1 : 2;
 
   // The key resets the scroll position. It changes when the new filter's results arrive, not while they load.
   const filterKey = `${props.category}:${props.searchText}`;
@@ -26,7 +28,7 @@ export function CreatorResults(props: CreatorResultsProps): ReactNode {
     <PagedList
       key={listKey}
       query={query}
-      numColumns={2}
+      numColumns={columnCount}
       rowGap={18}
       getKey={(creator) => creator.handle}
       renderItem={(creator) => <CreatorTile creator={creator} />}

@@ -13,13 +13,13 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStackNavigation } from '../../navigation/routes';
 import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
-import { Icon } from '../../ui/icon';
+import { InlineIcon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
-import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/screen-size';
 import { VerifiedBadge } from '../../ui/verified-badge';
 
 /** The narrowest screen on which "Replies in 12 hours" fits one line of a tile. */
@@ -69,7 +69,9 @@ export const CreatorTile = memo(function CreatorTile({ creator }: { creator: Cre
 
 function TileBadges({ creator }: { creator: CreatorSummary }): ReactNode {
   const { dmEnabled, callEnabled, typicalReplyMinutes } = creator;
-  const replyTimePrefix = useIsNarrowScreen(FULL_BADGE_MIN_WIDTH) ? 'In' : 'Replies in';
+  const isNarrowScreen = useIsNarrowScreen(FULL_BADGE_MIN_WIDTH);
+  const hasTwoColumns = !useIsLargeText();
+  const replyTimePrefix = isNarrowScreen && hasTwoColumns ? 'In' : 'Replies in';
   if (dmEnabled && callEnabled && typicalReplyMinutes !== null) {
     return <Badge label={`${replyTimePrefix} ${formatReplyTime(typicalReplyMinutes)}`} tone="media" icon={Zap} />;
   }
@@ -84,7 +86,7 @@ function TileBadges({ creator }: { creator: CreatorSummary }): ReactNode {
 function ModeFee({ icon, fee, isEnabled }: { icon: LucideIcon; fee: number; isEnabled: boolean }): ReactNode {
   return (
     <Row gap={5}>
-      <Icon icon={icon} size={15} color="textSecondary" />
+      <InlineIcon icon={icon} size={15} color="textSecondary" />
       <Text variant="control" color={isEnabled ? 'text' : 'textSecondary'}>
         {formatPrice(fee)}
       </Text>

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 
 import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { Notice } from '../../ui/notice';
-import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/screen-size';
 import { getCallClosedReason, getDmClosedReason } from './closed-mode-reasons';
 
 interface ProfileActionsProps {
@@ -25,7 +25,9 @@ export function ProfileActions({ creator, nextSlots }: ProfileActionsProps): Rea
   const navigation = useStackNavigation();
   const isNarrowScreen = useIsNarrowScreen();
   const { handle } = creator;
-  const hasTwoLineLabels = isNarrowScreen && Math.max(creator.dmFee, creator.callFee) >= MIN_TWO_LINE_FEE;
+  const isSharingLine = !useIsLargeText();
+  const hasTwoLineLabels =
+    isNarrowScreen && isSharingLine && Math.max(creator.dmFee, creator.callFee) >= MIN_TWO_LINE_FEE;
   const separator = hasTwoLineLabels ? '\n' : ' · ';
   const dmClosedReason = getDmClosedReason(creator);
   const callClosedReason = getCallClosedReason(creator, nextSlots);
@@ -47,7 +49,7 @@ export function ProfileActions({ creator, nextSlots }: ProfileActionsProps): Rea
           ))}
         </Stack>
       )}
-      <Row gap={10} align="stretch">
+      <ButtonRow>
         <Button
           label={isCallOpen ? `Book call${separator}${formatPrice(creator.callFee)}` : 'Book call'}
           variant={isCallOpen && !isDmOpen ? 'primary' : 'secondary'}
@@ -64,7 +66,7 @@ export function ProfileActions({ creator, nextSlots }: ProfileActionsProps): Rea
           isDisabled={!isDmOpen}
           onPress={() => navigation.navigate('ComposeDm', { handle })}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

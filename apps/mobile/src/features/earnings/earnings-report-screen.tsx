@@ -12,10 +12,10 @@ import { useState, type ReactNode } from 'react';
 import { useApiPagedQuery, useApiQuery } from '../../api/hooks';
 import { getServerTime } from '../../api/server-time';
 import { useScreenParams } from '../../navigation/routes';
+import { ButtonRow } from '../../ui/button-row';
 import { CompactHeader } from '../../ui/compact-header';
 import { EmptyState } from '../../ui/empty-state';
 import { PagedList } from '../../ui/paged-list';
-import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { SummarySkeleton } from './earnings-skeletons';
 import { InvoiceRow } from './invoice-row';
@@ -47,10 +47,10 @@ export function EarningsReportScreen(): ReactNode {
       layout="fixed"
       header={<CompactHeader title="Report" />}
       footer={
-        <Row gap={10}>
+        <ButtonRow>
           <ShareReportButton period={period} format="csv" />
           <ShareReportButton period={period} format="pdf" />
-        </Row>
+        </ButtonRow>
       }
     >
       <PagedList

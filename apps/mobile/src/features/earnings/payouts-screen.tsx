@@ -13,7 +13,7 @@ import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
-import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
+import { useIsNarrowScreen } from '../../ui/screen-size';
 import { AmountRowsSkeleton } from './earnings-skeletons';
 
 function BalanceSummary({ earnings }: { earnings: Earnings }): ReactNode {

@@ -3,14 +3,11 @@ import type { PaidRequest } from '@reach/contracts/requests';
 import { memo, type ReactNode } from 'react';
 
 import { useStackNavigation } from '../../navigation/routes';
-import { Avatar } from '../../ui/avatar';
 import { Card } from '../../ui/card';
 import { MessageText } from '../../ui/message-text';
-import { Row } from '../../ui/row';
-import { Stack } from '../../ui/stack';
-import { Text } from '../../ui/text';
+import { PersonRow } from '../../ui/person-row';
 import { Touchable } from '../../ui/touchable';
-import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
+import { useIsNarrowScreen } from '../../ui/screen-size';
 import { UploadStatus } from '../replies/upload-status';
 import { arePropsEqual } from '../requests/are-props-equal';
 import { ExpiryBadge } from '../requests/expiry-badge';
@@ -31,22 +28,15 @@ export const InboxRow = memo(function InboxRow({ request: cachedRequest, isExpan
   const isNarrowScreen = useIsNarrowScreen();
   const { id, status, seeker, expiresAt } = request;
   const isPending = status === 'pending';
+  const price = formatPrice(request.fee);
   return (
     <Card gap={10}>
       <Touchable onPress={() => navigation.navigate('RequestDetail', { requestId: id })} style={{ gap: 10 }}>
-        <Row gap={12}>
-          <Avatar name={seeker.displayName} size={isNarrowScreen ? 32 : 44} />
-          <Stack flex={1}>
-            <Text variant="label" numberOfLines={1}>
-              {seeker.displayName}
-            </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {formatPrice(request.fee)}
-              {!isNarrowScreen && ' video reply'}
-            </Text>
-          </Stack>
-          {isPending && expiresAt ? <ExpiryBadge expiresAt={expiresAt} /> : <StatusBadge status={status} />}
-        </Row>
+        <PersonRow
+          person={seeker}
+          subtitle={isNarrowScreen ? price : `${price} video reply`}
+          trailing={isPending && expiresAt ? <ExpiryBadge expiresAt={expiresAt} /> : <StatusBadge status={status} />}
+        />
         <MessageText text={getBodyPreview(request)} numberOfLines={isExpanded ? 6 : 2} />
       </Touchable>
       <UploadStatus requestId={id} />

@@ -14,6 +14,7 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useConfirmation } from '../../ui/use-confirmation';
 import { useStackNavigation } from '../../navigation/routes';
+import { ButtonRow } from '../../ui/button-row';
 import { MAX_RETRY_COUNT } from './upload-state';
 import { DISCARD_RECORDING_CONFIRMATION } from './use-recording-guard';
 import { useReplyUpload, useUploadManager } from './use-reply-upload';
@@ -96,7 +97,7 @@ function UploadFailure({ requestId, title }: { requestId: string; title: string 
   return (
     <Stack gap={12}>
       <Notice tone="danger" title={title} message="Check your connection. Your recording is saved on this phone." />
-      <Row>
+      <ButtonRow>
         <Button label="Discard" variant="secondary" isCompact flex={1} onPress={() => void confirmDiscard()} />
         <Button
           label="Retry"
@@ -105,7 +106,7 @@ function UploadFailure({ requestId, title }: { requestId: string; title: string 
           isDisabled={isOffline}
           onPress={() => uploadManager.sendDraft(requestId)}
         />
-      </Row>
+      </ButtonRow>
     </Stack>
   );
 }

@@ -9,7 +9,7 @@ import { Icon } from '../../ui/icon';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
+import { useIsNarrowScreen } from '../../ui/screen-size';
 
 /** The charge of a request. Opens the Seeker's receipt or the Creator's earnings. */
 export function PaymentCard({ request }: { request: PaidRequest }): ReactNode {

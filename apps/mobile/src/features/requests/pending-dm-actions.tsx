@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
-import { Row } from '../../ui/row';
+import { ButtonRow } from '../../ui/button-row';
 import { RefundActionButton } from './refund-action-button';
 import { createDeclineAction } from './refund-actions';
 
@@ -17,7 +17,7 @@ interface PendingDmActionsProps {
 export function PendingDmActions({ request, isCompact, onDeclined }: PendingDmActionsProps): ReactNode {
   const navigation = useStackNavigation();
   return (
-    <Row align="stretch">
+    <ButtonRow>
       <RefundActionButton action={createDeclineAction(request)} isCompact={isCompact} flex={5} onSuccess={onDeclined} />
       <Button
         label="Record reply"
@@ -26,6 +26,6 @@ export function PendingDmActions({ request, isCompact, onDeclined }: PendingDmAc
         flex={9}
         onPress={() => navigation.navigate('RecordReply', { requestId: request.id })}
       />
-    </Row>
+    </ButtonRow>
   );
 }

@@ -34,11 +34,13 @@ function Receipt({ request }: { request: PaidRequest }): ReactNode {
     <>
       <Stack gap={8} align="center" style={{ paddingVertical: 6 }}>
         <Avatar name={creator.displayName} uri={creator.avatarUrl} size={88} />
+        <Text variant="label" align="center">
+          {creator.displayName}
+        </Text>
         <Text variant="display">{formatAmount(fee)}</Text>
         {refundedAt ? <StatusBadge status="refunded" /> : <Badge label="Paid" icon={Check} tone="success" />}
       </Stack>
       <ListCard>
-        <ListRow title="Creator" value={creator.displayName} />
         <ListRow title="For" value={TYPE_LABELS[request.type]} />
         {paidAt && <ListRow title="Paid on" value={formatFullDate(paidAt)} />}
         {refundedAt && <ListRow title="Refunded on" value={formatFullDate(refundedAt)} />}

@@ -7,10 +7,9 @@ import { useCurrentUser } from '../../api/session';
 import { formatDate, formatWeekdayDateTime } from '../../format/dates';
 import { formatTimer } from '../../format/durations';
 import { useStackNavigation } from '../../navigation/routes';
-import { Avatar } from '../../ui/avatar';
 import { Card } from '../../ui/card';
+import { PersonRow } from '../../ui/person-row';
 import { Row } from '../../ui/row';
-import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { arePropsEqual } from './are-props-equal';
 import { Countdown } from './countdown';
@@ -48,20 +47,10 @@ export const RequestRow = memo(function RequestRow(props: { request: PaidRequest
   const request = useEffectiveRequest(props.request);
   const { role } = useCurrentUser();
   const navigation = useStackNavigation();
-  const { displayName, avatarUrl } = getOtherParty(request, role);
+
   return (
     <Card gap={10} onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}>
-      <Row gap={12}>
-        <Avatar name={displayName} uri={avatarUrl} />
-        <Stack flex={1}>
-          <Text variant="label" numberOfLines={1}>
-            {displayName}
-          </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {getBodyPreview(request)}
-          </Text>
-        </Stack>
-      </Row>
+      <PersonRow person={getOtherParty(request, role)} subtitle={getBodyPreview(request)} isExcerpt />
       <Row justify="space-between" isWrapping>
         <StatusBadge status={request.status} />
         <Text variant="caption" color={request.needsAnotherCard ? 'danger' : 'textSecondary'}>

@@ -1,19 +1,18 @@
 import { deleteBlockEndpoint, listBlocksEndpoint, type Block } from '@reach/contracts/moderation';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOffline } from '../../api/connection';
 import { showErrorToast } from '../../api/error-toast';
 import { getQueryKey, useApiMutation } from '../../api/hooks';
 import { useCurrentUser } from '../../api/session';
 import { formatDate } from '../../format/dates';
-import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
+import { PersonRow } from '../../ui/person-row';
 import { Row } from '../../ui/row';
 import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
-import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { MIN_TOUCH_SIZE, RADII } from '../../ui/tokens';
 import { useConfirmation } from '../../ui/use-confirmation';
@@ -46,26 +45,23 @@ export function BlockedUserRow({ block }: { block: Block }): ReactNode {
   }
 
   return (
-    <Row gap={12} style={styles.row}>
-      <Avatar name={block.displayName} uri={block.avatarUrl} size={AVATAR_SIZE} />
-      <Stack flex={1}>
-        <Text variant="label" numberOfLines={1}>
-          {block.displayName}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          Blocked {formatDate(block.createdAt)}
-        </Text>
-      </Stack>
-      <Button
-        label="Unblock"
-        aria-label={`Unblock ${block.displayName}`}
-        variant="secondary"
-        isCompact
-        isDisabled={isOffline}
-        isLoading={mutation.isPending}
-        onPress={() => void confirmUnblock()}
+    <View style={styles.row}>
+      <PersonRow
+        person={block}
+        subtitle={`Blocked ${formatDate(block.createdAt)}`}
+        trailing={
+          <Button
+            label="Unblock"
+            aria-label={`Unblock ${block.displayName}`}
+            variant="secondary"
+            isCompact
+            isDisabled={isOffline}
+            isLoading={mutation.isPending}
+            onPress={() => void confirmUnblock()}
+          />
+        }
       />
-    </Row>
+    </View>
   );
 }
 

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useIsOffline } from '../../api/connection';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { ChoiceTile } from '../../ui/choice-tile';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
@@ -60,7 +61,7 @@ export function HoursSheet({ range, isNew, availability, onClose }: HoursSheetPr
       title={isNew ? 'Add hours' : 'Edit hours'}
       onClose={onClose}
       footer={
-        <Row gap={10}>
+        <ButtonRow>
           {!isNew && (
             <Button
               label="Remove"
@@ -77,7 +78,7 @@ export function HoursSheet({ range, isNew, availability, onClose }: HoursSheetPr
             isLoading={mutation.isPending}
             onPress={() => saveRanges([...otherRanges, ...weekdays.map((weekday) => ({ ...hours, weekday }))])}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       <Row gap={12}>

@@ -13,7 +13,7 @@ import { useIsOffline } from '../../api/connection';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Switch } from '../../ui/switch';
-import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
+import { useIsNarrowScreen } from '../../ui/screen-size';
 import { NumberSettingRow } from './number-setting-row';
 import { useUpdateProfile } from './use-update-profile';
 

@@ -16,7 +16,7 @@ import { Row } from '../../ui/row';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
 import { REDUCED_MAX_FONT_SCALE, SCREEN_MARGIN } from '../../ui/tokens';
-import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
+import { useIsNarrowScreen } from '../../ui/screen-size';
 import { formatIsoDate } from './days-off';
 import { WEEKDAYS } from './weekly-hours';
 

@@ -13,13 +13,13 @@ import type { CaptureProtectionStatus } from '../../../device/use-capture-protec
 import { Badge } from '../../../ui/badge';
 import { Notice } from '../../../ui/notice';
 import { Row } from '../../../ui/row';
+import { useIsSmallScreen } from '../../../ui/screen-size';
 import { Stack } from '../../../ui/stack';
 import { DARK_COLORS, SCREEN_MARGIN } from '../../../ui/tokens';
 import { getOtherParty } from '../../requests/request-party';
 import { RequestSafetyButton } from '../../safety/request-safety-button';
 import type { DisconnectReason } from '../connection/call-connection';
 import { SelfView } from '../self-view';
-import { useIsSmallScreen } from '../use-is-small-screen';
 import type { LocalMedia } from '../use-local-media';
 import { LastMinuteNotice } from './call-timer';
 import { NextCallNotice } from './next-call-notice';

@@ -5,12 +5,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../../api/session';
 import { useTimeSelector } from '../../../api/use-time-selector';
 import { Avatar } from '../../../ui/avatar';
+import { useIsSmallScreen } from '../../../ui/screen-size';
 import { Spinner } from '../../../ui/spinner';
 import { Text } from '../../../ui/text';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { getOtherParty } from '../../requests/request-party';
 import type { CallState } from '../connection/call-connection';
-import { useIsSmallScreen } from '../use-is-small-screen';
 import { describeWait } from './wait-description';
 
 export const RETRYING_MESSAGE = 'Call unavailable, retrying';

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { PlaybackProgress } from '../../../device/player';
 import { formatTimer } from '../../../format/durations';
@@ -8,11 +7,11 @@ import { Row } from '../../../ui/row';
 import { Text } from '../../../ui/text';
 import { createThemedStyles } from '../../../ui/theme';
 import { MIN_TOUCH_SIZE, RADII, REDUCED_MAX_FONT_SCALE } from '../../../ui/tokens';
+import { useDrag, type Drag } from '../../../ui/use-drag';
 
 const ACCESSIBILITY_STEP_SEC = 10;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-/** The horizontal distance after which a touch scrubs instead of scrolling the screen. */
-const DRAG_THRESHOLD = 4;
+
 const THUMB_SIZE = 12;
 
 interface ScrubberProps extends PlaybackProgress {
@@ -25,18 +24,17 @@ export function Scrubber({ positionSec, durationSec, onSeek }: ScrubberProps): R
   const [dragPositionSec, setDragPositionSec] = useState<number>();
 
   const clampPosition = (targetSec: number): number => Math.min(Math.max(targetSec, 0), durationSec);
-  const getTouchPosition = (touch: { x: number }): number => clampPosition((touch.x / trackWidth) * durationSec);
+  const getDragPosition = ({ x }: Drag): number => clampPosition((x / trackWidth) * durationSec);
   const displayedSec = dragPositionSec ?? clampPosition(positionSec);
 
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onUpdate((touch) => setDragPositionSec(getTouchPosition(touch)))
-    .onEnd((touch) => onSeek(getTouchPosition(touch)))
-    .onFinalize(() => setDragPositionSec(undefined));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .onEnd((touch) => onSeek(getTouchPosition(touch)));
+  const dragProps = useDrag({
+    onMove: (drag) => setDragPositionSec(getDragPosition(drag)),
+    onRelease: (drag) => {
+      onSeek(getDragPosition(drag));
+      setDragPositionSec(undefined);
+    },
+    onCancel: () => setDragPositionSec(undefined),
+  });
 
   function seekByStep({ nativeEvent }: AccessibilityActionEvent): void {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
@@ -46,24 +44,25 @@ export function Scrubber({ positionSec, durationSec, onSeek }: ScrubberProps): R
   return (
     <Row flex={1} gap={14}>
       <TimeLabel seconds={displayedSec} />
-      <GestureDetector gesture={Gesture.Race(drag, tap)}>
-        <View
-          accessible
-          // On iOS `role="slider"` sets no trait, so VoiceOver would send no increment or decrement.
-          accessibilityRole="adjustable"
-          aria-label="Playback position"
-          aria-valuetext={`${formatTimer(displayedSec)} of ${formatTimer(durationSec)}`}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={seekByStep}
-          onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
-          style={styles.touchTarget}
-        >
-          <View style={styles.track} />
-          <View style={[styles.elapsed, { width: `${durationSec > 0 ? (100 * displayedSec) / durationSec : 0}%` }]}>
-            <View style={styles.thumb} />
-          </View>
+
+      <View
+        accessible
+        // On iOS `role="slider"` sets no trait, so VoiceOver would send no increment or decrement.
+        accessibilityRole="adjustable"
+        aria-label="Playback position"
+        aria-valuetext={`${formatTimer(displayedSec)} of ${formatTimer(durationSec)}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={seekByStep}
+        onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
+        {...dragProps}
+        style={styles.touchTarget}
+      >
+        <View style={styles.track} />
+        <View style={[styles.elapsed, { width: `${durationSec > 0 ? (100 * displayedSec) / durationSec : 0}%` }]}>
+          <View style={styles.thumb} />
         </View>
-      </GestureDetector>
+      </View>
+
       <TimeLabel seconds={durationSec} />
     </Row>
   );
@@ -80,7 +79,7 @@ function TimeLabel({ seconds }: { seconds: number }): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => {
   const bar = { height: 4, borderRadius: RADII.full, backgroundColor: colors.onMedia };
   return {
-    touchTarget: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+    touchTarget: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center', pointerEvents: 'box-only' },
     track: { ...bar, position: 'absolute', width: '100%', opacity: 0.35 },
     elapsed: { ...bar, justifyContent: 'center' },
     thumb: { ...bar, position: 'absolute', right: -THUMB_SIZE / 2, width: THUMB_SIZE, height: THUMB_SIZE },

@@ -10,8 +10,8 @@ import { useDeviceServices } from '../../../device/device-services';
 import type { LocalFile } from '../../../device/files';
 import type { VideoHandle } from '../../../device/player';
 import { Button } from '../../../ui/button';
+import { ButtonRow } from '../../../ui/button-row';
 import { Notice } from '../../../ui/notice';
-import { Row } from '../../../ui/row';
 import { Text } from '../../../ui/text';
 import { useConfirmation } from '../../../ui/use-confirmation';
 import { PlaybackOverlay } from '../player/playback-overlay';
@@ -76,7 +76,7 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
       ) : (
         <PlayerControls playback={playback} />
       )}
-      <Row gap={10}>
+      <ButtonRow>
         <Button label="Re-take" variant="secondary" flex={1} onPress={() => void confirmRetake()} />
         <Button
           label="Send reply"
@@ -86,7 +86,7 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
           isDisabled={isOffline}
           onPress={() => uploadManager.sendDraft(request.id)}
         />
-      </Row>
+      </ButtonRow>
       <Text variant="caption" align="center">
         {isOffline
           ? "Your recording is saved. Send it when you're online."

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 
 import { useStackNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
+import { ButtonRow } from '../../../ui/button-row';
 import { Card } from '../../../ui/card';
-import { Row } from '../../../ui/row';
 import { StatusMessage } from '../status-message';
 import { isInFlight, type UploadState } from '../upload-state';
 import { UploadStatus } from '../upload-status';
@@ -59,7 +59,7 @@ export function SendingStep({ request, uploadStatus }: SendingStepProps): ReactN
   const hasFailed = uploadStatus !== undefined && !isInFlight(uploadStatus);
 
   const footer = (
-    <Row gap={10}>
+    <ButtonRow>
       <Button
         label="Done"
         variant={nextDm || hasFailed ? 'secondary' : 'primary'}
@@ -75,7 +75,7 @@ export function SendingStep({ request, uploadStatus }: SendingStepProps): ReactN
           onPress={() => navigation.replace('RecordReply', { requestId: nextDm.id })}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 
   return (
