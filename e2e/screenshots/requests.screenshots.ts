@@ -120,7 +120,9 @@ test('a call that the Seeker misses', async ({ api, openApp }) => {
   const creator = await createCreator(api);
   const request = await api.bookCall(seeker, creator);
   await setCallMinute(api, request, 0);
-  await joinFirstCall(await openApp({ account: creator, path: '/calls' }));
+  const creatorPage = await openApp({ account: creator, path: '/calls' });
+  await joinFirstCall(creatorPage);
+  await creatorPage.getByText('Stay until').waitFor();
   await setCallMinute(api, request, 17);
   await api.runJobs();
   const page = await openApp({ account: seeker, path: `/requests/${request.id}` });

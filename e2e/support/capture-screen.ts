@@ -5,12 +5,18 @@ import { simulateFontScale } from './simulate-font-scale';
 export const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const MAX_FRAME_COUNT = 6;
 
-/** The last variant equals the configured default, so that the page is left as it was found. */
+const DEFAULT_VARIANT = {
+  suffix: 'dark',
+  colorScheme: 'dark',
+  viewport: { width: 390, height: 844 },
+  fontScale: 1,
+} as const;
+/** Large text comes last, because its layout resets the scroll position and the footer's state. */
 const VARIANTS = [
-  { suffix: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 }, fontScale: 1 },
-  { suffix: 'large-text', colorScheme: 'dark', viewport: { width: 360, height: 800 }, fontScale: 2 },
-  { suffix: 'small', colorScheme: 'dark', viewport: { width: 320, height: 568 }, fontScale: 1 },
-  { suffix: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 }, fontScale: 1 },
+  DEFAULT_VARIANT,
+  { ...DEFAULT_VARIANT, suffix: 'light', colorScheme: 'light' },
+  { ...DEFAULT_VARIANT, suffix: 'small', viewport: { width: 320, height: 568 } },
+  { ...DEFAULT_VARIANT, suffix: 'large-text', viewport: { width: 360, height: 800 }, fontScale: 2 },
 ] as const;
 
 /** Repeats the screenshot until two in a row are equal. Video and spinners end at `MAX_FRAME_COUNT`. */
@@ -30,14 +36,25 @@ function revealInvalidField() {
     field.scrollIntoView({ block: 'center' });
 }
 
-/** Saves `screenshots/NAME.SUFFIX.png` for each variant. */
+async function applyVariant(page: Page, { colorScheme, viewport, fontScale }: (typeof VARIANTS)[number]) {
+  await page.emulateMedia({ colorScheme });
+  await simulateFontScale(page, fontScale);
+  await page.setViewportSize(viewport);
+  await page.evaluate(revealInvalidField);
+}
+
+/** Saves `screenshots/NAME.SUFFIX.png` for each variant. A server-rendered page has no large-text variant. */
 export async function captureScreen(page: Page, name: string) {
   await page.bringToFront();
-  for (const { suffix, colorScheme, viewport, fontScale } of VARIANTS) {
-    await page.emulateMedia({ colorScheme });
-    await simulateFontScale(page, fontScale);
-    await page.setViewportSize(viewport);
-    await page.evaluate(revealInvalidField);
-    await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, `${name}.${suffix}.png`));
+  const isApp = page.url().startsWith(process.env.PREVIEW_URL!);
+  for (const variant of VARIANTS.filter(({ fontScale }) => isApp || fontScale === 1)) {
+    await applyVariant(page, variant);
+    await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, `${name}.${variant.suffix}.png`));
   }
+  await applyVariant(page, DEFAULT_VARIANT);
+  // The app applies a viewport change in the next frames.
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
 }

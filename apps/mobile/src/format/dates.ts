@@ -25,9 +25,9 @@ export function formatLongWeekdayDate(instant: Instant): string {
   return format(instant, 'EEEE d MMMM');
 }
 
-/** "6:15 pm" */
+/** "6:15 pm", with a non-breaking space. */
 export function formatTime(instant: Instant): string {
-  return format(instant, 'h:mm aaa');
+  return format(instant, 'h:mm\u00a0aaa');
 }
 
 /** "2 Jan, 8:14 pm" */

@@ -3,8 +3,8 @@ import { formatDateTime, formatFullDate, formatLongWeekdayDate, formatWeekdayDat
 import { formatCountdown, formatTimer, getRemainingDayCount, getRemainingMs } from './durations';
 
 test.each([
-  ['14 Jan, 6:15 pm', formatDateTime],
-  ['Thu 14 Jan, 6:15 pm', formatWeekdayDateTime],
+  ['14 Jan, 6:15\u00a0pm', formatDateTime],
+  ['Thu 14 Jan, 6:15\u00a0pm', formatWeekdayDateTime],
   ['Thursday 14 January', formatLongWeekdayDate],
   ['14 January 2027', formatFullDate],
 ])('formats a timestamp in the local zone as "%s"', (expectedText, formatInstant) => {

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useIsSignedIn, useSessionStage } from '../api/session';
@@ -35,6 +35,8 @@ import { GstDetailsScreen } from '../features/settings/gst-details-screen';
 import { PayoutDetailsScreen } from '../features/settings/payout-details-screen';
 import { TimeZoneScreen } from '../features/settings/time-zone-screen';
 import { VerificationScreen } from '../features/settings/verification-screen';
+import { CompactHeader } from '../ui/compact-header';
+import { ErrorBoundary } from '../ui/error-boundary';
 import { CreatorTabs, SeekerTabs } from './role-tabs';
 import type { RootStackParamList } from './routes';
 
@@ -52,10 +54,20 @@ function renderSignedInLayout({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** A link to the current screen only changes its params. The key discards the previous request's or Creator's state. */
-function renderScreenLayout({ route, children }: PropsWithChildren<{ route: { params?: object } }>): ReactElement {
+interface ScreenLayoutProps extends PropsWithChildren {
+  route: { params?: object };
+  navigation: { canGoBack: () => boolean };
+}
+
+/** Confines a render error to its screen, so that Back works and uploads continue. */
+function renderScreenLayout({ route, navigation, children }: ScreenLayoutProps): ReactElement {
   const { requestId, handle }: { requestId?: string; handle?: string } = route.params ?? {};
-  return <Fragment key={requestId ?? handle}>{children}</Fragment>;
+  // A link to the current screen only changes its params. The key discards the previous request's or Creator's state.
+  return (
+    <ErrorBoundary key={requestId ?? handle} header={navigation.canGoBack() && <CompactHeader />}>
+      {children}
+    </ErrorBoundary>
+  );
 }
 
 /** No screen is presented as a modal, because iOS draws modals outside the capture protection. */

@@ -78,7 +78,7 @@ export function Button({
       ]}
     >
       {isLoading && <Spinner color={foreground} />}
-      {!isLoading && icon && <InlineIcon icon={icon} color={foreground} />}
+      {!isLoading && !isLargeText && icon && <InlineIcon icon={icon} color={foreground} />}
       <Text variant={isCompact ? 'control' : 'label'} color={foreground} align="center">
         {label}
       </Text>

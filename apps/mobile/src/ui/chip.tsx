@@ -56,6 +56,6 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 4 },
   chip: { minHeight: 36, paddingHorizontal: 16, paddingVertical: 4, borderRadius: RADII.full },
 });

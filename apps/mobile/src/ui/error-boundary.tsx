@@ -7,7 +7,7 @@ interface ErrorBoundaryState {
 }
 
 /** Replaces `children` with an error screen after a render error. Retry mounts them again. */
-export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<PropsWithChildren<{ header?: ReactNode }>, ErrorBoundaryState> {
   state = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
@@ -17,7 +17,7 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Screen>
+      <Screen header={this.props.header}>
         <ErrorState
           title="Something went wrong"
           message="We couldn't show this screen. Try again, or restart the app."

@@ -15,19 +15,21 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   error,
+  onSubmitEditing,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>): ReactNode {
   return (
     <Controller
       control={control}
       name={name}
-      render={({ field, fieldState }) => (
+      render={({ field, fieldState, formState }) => (
         <TextField
           {...textFieldProps}
           ref={field.ref}
           value={field.value ?? ''}
           onChangeText={field.onChange}
           onBlur={field.onBlur}
+          onSubmitEditing={formState.isSubmitting ? undefined : onSubmitEditing}
           error={fieldState.error?.message ?? error}
         />
       )}

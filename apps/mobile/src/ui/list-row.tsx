@@ -54,7 +54,11 @@ export function ListRow({
       {!isLargeText && (icon ? <IconCircle icon={icon} tone={iconTone} /> : leading)}
       <Row flex={1} gap={12} isWrapping={isLargeText} style={styles.columns}>
         <Stack flex={1} style={isLargeText && styles.wideDescription}>
-          <Text variant={hasBoldTitle ? 'label' : 'body'} color={titleColor}>
+          <Text
+            aria-label={onPress ? undefined : accessibleName}
+            variant={hasBoldTitle ? 'label' : 'body'}
+            color={titleColor}
+          >
             {title}
           </Text>
           {subtitle ? (

@@ -26,7 +26,7 @@ export function Notice({ message, title, tone = 'warning', icon, children }: Not
   const isLargeText = useIsLargeText();
   const { foreground, background } = TONE_COLORS[tone];
   const isAlert = tone === 'warning' || tone === 'danger';
-  useAnnouncement(isAlert ? message : undefined);
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('\n') : undefined);
   return (
     <Stack gap={12} style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Row accessible role={isAlert ? 'alert' : undefined} gap={12}>

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InlineIcon } from './icon';
 import { Row } from './row';
+import { useIsLargeText } from './screen-size';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { SCREEN_MARGIN } from './tokens';
@@ -15,6 +16,7 @@ const VERTICAL_PADDING = 9;
 export function OfflineBar({ updatedAtMs }: { updatedAtMs?: number }): ReactNode {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top;
+  const isLargeText = useIsLargeText();
   const [nowMs, setNowMs] = useState(Date.now);
 
   useEffect(() => {
@@ -34,7 +36,7 @@ export function OfflineBar({ updatedAtMs }: { updatedAtMs?: number }): ReactNode
       <Text variant="captionStrong" color="warning">
         {OFFLINE_MESSAGE}
       </Text>
-      {updatedAtMs ? (
+      {updatedAtMs && !isLargeText ? (
         <Text variant="caption" color="warning">{`Updated ${formatAge(nowMs - updatedAtMs)}`}</Text>
       ) : null}
     </Row>

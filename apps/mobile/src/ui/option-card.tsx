@@ -16,17 +16,25 @@ interface OptionCardProps {
   isSelected: boolean;
   onPress: () => void;
   isDisabled?: boolean;
+  'aria-label'?: string;
 }
 
 /** One option of a radio group. */
-export function OptionCard({ title, subtitle, icon, isSelected, onPress, isDisabled }: OptionCardProps): ReactNode {
+export function OptionCard({
+  title,
+  subtitle,
+  icon,
+  isSelected,
+  onPress,
+  ...touchableProps
+}: OptionCardProps): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      isDisabled={isDisabled}
+      {...touchableProps}
       onPress={() => onPress()}
       style={[styles.card, isSelected && styles.selected]}
     >

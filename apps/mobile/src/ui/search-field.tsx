@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { IconButton } from './icon-button';
 import { Row } from './row';
+import { useIsLargeText } from './screen-size';
 import { Spinner } from './spinner';
 import { TextField } from './text-field';
 
@@ -16,7 +17,8 @@ interface SearchFieldProps {
   maxLength?: number;
 }
 
-export function SearchField({ isSearching, ...fieldProps }: SearchFieldProps): ReactNode {
+export function SearchField({ placeholder, isSearching, ...fieldProps }: SearchFieldProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const trailing = fieldProps.value !== '' && (
     <Row gap={0}>
       {isSearching && <Spinner label="Searching" />}
@@ -27,6 +29,7 @@ export function SearchField({ isSearching, ...fieldProps }: SearchFieldProps): R
     <TextField
       {...fieldProps}
       role="searchbox"
+      placeholder={isLargeText ? 'Search' : placeholder}
       icon={Search}
       trailing={trailing}
       isLabelHidden

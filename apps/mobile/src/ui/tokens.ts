@@ -81,7 +81,7 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const MAX_FONT_SCALE = 2;
 /** Applies to labels in a fixed grid or over a video, such as the calendar and the call timer. */
-export const REDUCED_MAX_FONT_SCALE = 1.4;
+export const REDUCED_MAX_FONT_SCALE = 1.3;
 /** As in the systems' own type scales, large type grows less. It always stays larger than body text. */
 export const MAX_FONT_SCALES_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   display: 1.2,

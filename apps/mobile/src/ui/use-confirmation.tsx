@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useId, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { ConfirmationPanel, type ConfirmationOptions } from './confirmation-panel';
@@ -6,10 +7,11 @@ import { DARK_THEME, DarkThemeScopeContext, ThemeContext } from './theme';
 
 /**
  * Returns a function that opens a confirmation dialog. Its promise resolves to true on confirmation,
- * and to false when the dialog is dismissed or replaced, or the calling component unmounts.
+ * and to false when the dialog is dismissed or replaced, or the calling component unmounts or loses focus.
  */
 export function useConfirmation(): (options: ConfirmationOptions) => Promise<boolean> {
   const id = useId();
+  const navigation = useContext(NavigationContext);
   const isInDarkThemeScope = useContext(DarkThemeScopeContext);
   const { showOverlay, hideOverlay } = useOverlayRegistry();
   const resolveRef = useRef<(isConfirmed: boolean) => void>(undefined);
@@ -25,6 +27,8 @@ export function useConfirmation(): (options: ConfirmationOptions) => Promise<boo
   );
 
   useEffect(() => () => settleConfirmation(false), [settleConfirmation]);
+  // A deep link or a notification can navigate away while the dialog is open.
+  useEffect(() => navigation?.addListener('blur', () => settleConfirmation(false)), [navigation, settleConfirmation]);
 
   return useCallback(
     (options) => {

@@ -2,28 +2,25 @@ import { updateCurrentUserEndpoint } from '@reach/contracts/users';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useIsOffline } from '../../api/connection';
 import { setFormErrors } from '../../api/form-errors';
 import { useOwnProfileQuery } from '../../api/own-profile-query';
 import { useCurrentUser, useSession } from '../../api/session';
 import { useStackNavigation } from '../../navigation/routes';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
-import { Button } from '../../ui/button';
 import { CompactHeader } from '../../ui/compact-header';
 import { createFormResolver } from '../../ui/form-resolver';
-import { FormTextField } from '../../ui/form-text-field';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { SubmitError } from '../../ui/submit-error';
 import { showToast } from '../../ui/toast';
-import { DISPLAY_NAME_HINTS } from '../auth/display-name-hints';
+import { DisplayNameField } from '../auth/display-name-field';
+import { SubmitFooter } from '../settings/submit-footer';
 
 export function DisplayNameScreen(): ReactNode {
   const { displayName, role } = useCurrentUser();
   const { apiClient, queryClient, updateSession } = useSession();
   const { data: creatorProfile } = useOwnProfileQuery();
   const navigation = useStackNavigation();
-  const isOffline = useIsOffline();
+
   const form = useForm({
     resolver: createFormResolver(updateCurrentUserEndpoint.body),
     defaultValues: { displayName },
@@ -38,7 +35,7 @@ export function DisplayNameScreen(): ReactNode {
       void queryClient.invalidateQueries();
       showToast('Display name saved');
       allowLeaving();
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       setFormErrors(form, error);
     }
@@ -48,29 +45,24 @@ export function DisplayNameScreen(): ReactNode {
     <Screen
       header={<CompactHeader title="Change your name" />}
       footer={
-        <Button
+        <SubmitFooter
           label="Save"
-          isDisabled={!isDirty || isOffline}
-          isLoading={isSubmitting}
-          onPress={() => void saveDisplayName()}
+          errorMessage={errors.root?.message}
+          isDirty={isDirty}
+          isSubmitting={isSubmitting}
+          onSubmit={saveDisplayName}
         />
       }
     >
-      <FormTextField
+      <DisplayNameField
         control={form.control}
-        name="displayName"
-        label="Display name"
-        hint={DISPLAY_NAME_HINTS[role]}
+        userRole={role}
         autoFocus
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
         onSubmitEditing={() => void saveDisplayName()}
       />
       {creatorProfile?.isVerified && (
         <Notice message="Changing your display name removes your verified badge. You can ask for it again in Settings." />
       )}
-      <SubmitError message={errors.root?.message} />
     </Screen>
   );
 }

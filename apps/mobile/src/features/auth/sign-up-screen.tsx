@@ -16,13 +16,12 @@ import { Checkbox } from '../../ui/checkbox';
 import { CompactHeader } from '../../ui/compact-header';
 import { FormHeading } from '../../ui/form-heading';
 import { createFormResolver } from '../../ui/form-resolver';
-import { FormTextField } from '../../ui/form-text-field';
 import { OptionCard } from '../../ui/option-card';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { SubmitError } from '../../ui/submit-error';
-import { DISPLAY_NAME_HINTS } from './display-name-hints';
+import { DisplayNameField } from './display-name-field';
 import { useConfirmedSignOut } from './use-confirmed-sign-out';
 import { useOpenWebPage } from './use-open-web-page';
 
@@ -97,15 +96,7 @@ export function SignUpScreen(): ReactNode {
           />
         ))}
       </Stack>
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label="Display name"
-        hint={DISPLAY_NAME_HINTS[roleField.value]}
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
+      <DisplayNameField control={form.control} userRole={roleField.value} />
       <Stack>
         <Checkbox
           label="I'm 18 or older and accept the terms and the privacy policy"

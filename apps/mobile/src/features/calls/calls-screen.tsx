@@ -18,7 +18,7 @@ import { RequestRow } from '../requests/request-row';
 import { UpcomingCallCard } from './upcoming-call-card';
 import { useUpcomingCallsQuery } from './use-next-call';
 
-const SEGMENTS = [
+const PHASE_OPTIONS = [
   { value: 'upcoming', label: 'Upcoming' },
   { value: 'past', label: 'Past' },
 ] as const;
@@ -85,17 +85,17 @@ function PastCalls({ onShowUpcoming }: { onShowUpcoming: () => void }): ReactNod
 }
 
 export function CallsScreen(): ReactNode {
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('upcoming');
+  const [phase, setPhase] = useState<(typeof PHASE_OPTIONS)[number]['value']>('upcoming');
   return (
     <Screen
       layout="fixed"
       header={
         <LargeHeader title="Calls">
-          <SegmentedControl label="Show calls" options={SEGMENTS} value={segment} onChange={setSegment} />
+          <SegmentedControl label="Show calls" options={PHASE_OPTIONS} value={phase} onChange={setPhase} />
         </LargeHeader>
       }
     >
-      {segment === 'upcoming' ? <UpcomingCalls /> : <PastCalls onShowUpcoming={() => setSegment('upcoming')} />}
+      {phase === 'upcoming' ? <UpcomingCalls /> : <PastCalls onShowUpcoming={() => setPhase('upcoming')} />}
     </Screen>
   );
 }

@@ -23,8 +23,10 @@ import { Notice } from '../../ui/notice';
 import { PersonRow } from '../../ui/person-row';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { JOIN_WINDOW_MESSAGE } from '../requests/request-labels';
 import { getOtherParty } from '../requests/request-party';
 import { CallControls } from './call-controls';
 import { formatCallTiming, getCallPhase, isJoinable } from './call-phase';
@@ -41,12 +43,13 @@ interface DeviceCheckProps {
 function CameraPreview({ localMedia }: { localMedia: LocalMedia }): ReactNode {
   const { stream, isCameraEnabled, isMicrophoneEnabled } = localMedia;
   const enabledLabel = isCameraEnabled ? 'Camera and microphone on' : 'Microphone on';
+  const isLargeText = useIsLargeText();
   return (
     <>
       <Stack style={styles.preview}>
         <SelfView localMedia={localMedia} style={StyleSheet.absoluteFill} />
         <Row>
-          {stream && isMicrophoneEnabled && <Badge tone="media" icon={Check} label={enabledLabel} />}
+          {stream && isMicrophoneEnabled && !isLargeText && <Badge tone="media" icon={Check} label={enabledLabel} />}
           {!isMicrophoneEnabled && <Badge tone="warning" icon={MicOff} label="You're muted" />}
         </Row>
       </Stack>
@@ -66,14 +69,14 @@ function BookingCard({ request }: { request: PaidRequest }): ReactNode {
   );
 }
 
-function JoinFooter({ request, localMedia, captureStatus, onJoin }: DeviceCheckProps): ReactNode {
+function DeviceCheckFooter({ request, localMedia, captureStatus, onJoin }: DeviceCheckProps): ReactNode {
   const { role } = useCurrentUser();
   const isOffline = useIsOffline();
   const phase = useTimeSelector((now) => getCallPhase(request, now));
   const isDeviceReady = localMedia.stream !== null && captureStatus !== 'pending';
 
   function getHint(): string {
-    if (phase === 'upcoming') return 'You can join from 5 minutes before the call.';
+    if (phase === 'upcoming') return JOIN_WINDOW_MESSAGE;
     if (phase === 'closed') return 'This call is over.';
     if (isOffline) return 'Reconnect to join this call.';
     return `${role === 'seeker' ? 'You pay' : "You're paid"} ${formatPrice(request.fee)} when the call is completed.`;
@@ -114,7 +117,7 @@ export function DeviceCheck(props: DeviceCheckProps): ReactNode {
   }
 
   return (
-    <Screen header={header} footer={<JoinFooter {...props} />}>
+    <Screen header={header} footer={<DeviceCheckFooter {...props} />}>
       {captureStatus === 'unsupported' && (
         <Notice message="This device can't block screenshots. Please don't record the call." />
       )}

@@ -13,10 +13,9 @@ import { Card } from '../../ui/card';
 import { MessageText } from '../../ui/message-text';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { CARD_PROBLEM_LABELS } from '../requests/request-labels';
 import { formatCallTiming, getCallPhase, getCallStart, isJoinable } from './call-phase';
 import { CallSummary } from './call-summary';
-
-const CARD_PROBLEM_LABELS = { seeker: 'Another card needed', creator: 'Waiting for payment' };
 
 function TimingBadge({ request }: { request: PaidRequest }): ReactNode {
   const phase = useTimeSelector((now) => getCallPhase(request, now));

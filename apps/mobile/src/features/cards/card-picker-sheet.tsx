@@ -8,7 +8,7 @@ import { Sheet } from '../../ui/sheet';
 import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
 import { AddCardButton } from './add-card-button';
-import { formatCardLabel } from './card-label';
+import { formatCardDescription, formatCardLabel } from './card-label';
 import { CardPrivacyLine } from './card-privacy-line';
 import { useCardsQuery } from './card-queries';
 
@@ -59,6 +59,7 @@ function CardOptions({ selectedCardId, onSelect }: CardOptionsProps): ReactNode 
             <OptionCard
               key={card.id}
               title={formatCardLabel(card)}
+              aria-label={formatCardDescription(card)}
               icon={CreditCard}
               isSelected={card.id === selectedCardId}
               onPress={() => onSelect(card)}

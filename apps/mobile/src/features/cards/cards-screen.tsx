@@ -86,6 +86,7 @@ function CardRow({ card }: { card: PaymentMethod }): ReactNode {
   return (
     <ListRow
       title={formatCardLabel(card)}
+      aria-label={formatCardDescription(card)}
       icon={CreditCard}
       trailing={
         <IconButton

@@ -20,7 +20,7 @@ import { Touchable } from '../../ui/touchable';
 import { NextCallCard } from '../calls/next-call-card';
 import { PushPermissionPrompt } from '../notifications/push-permission-prompt';
 import { MissingHoursNotice } from './missing-hours-notice';
-import { ModeCards } from './mode-cards';
+import { ModeSwitches } from './mode-switches';
 import { PendingDmsCard } from './pending-dms-card';
 
 function HomeHeader({ avatarUrl }: { avatarUrl?: string | null }): ReactNode {
@@ -67,7 +67,7 @@ export function CreatorHomeScreen(): ReactNode {
             <PendingDmsCard summary={summary} />
             <NextCallCard />
             <QueryView query={profileQuery} skeleton={<Skeleton height={72} />}>
-              {(profile) => <ModeCards profile={profile} />}
+              {(profile) => <ModeSwitches profile={profile} />}
             </QueryView>
             {profileQuery.data?.callEnabled && <MissingHoursNotice />}
             <PushPermissionPrompt purpose="Never miss a DM or a call" />

@@ -12,3 +12,12 @@ export function getCallClosedReason(creator: CreatorProfile, slots: string[] | u
   if (!creator.callEnabled) return `${creator.displayName} isn't taking calls right now.`;
   return slots?.length === 0 ? 'No call times are open in the next 30 days.' : undefined;
 }
+
+/** Returns the text that explains each disabled button of a profile, or undefined if both are enabled. */
+export function describeClosedModes(creator: CreatorProfile, slots: string[] | undefined): string | undefined {
+  if (!creator.dmEnabled && !creator.callEnabled) return `${creator.displayName} isn't taking DMs or calls right now.`;
+  const dmReason = getDmClosedReason(creator);
+  const callReason = getCallClosedReason(creator, slots);
+  if (dmReason === undefined || callReason === undefined) return dmReason ?? callReason;
+  return `${callReason} ${dmReason === INBOX_FULL_MESSAGE ? `${dmReason}.` : dmReason}`;
+}

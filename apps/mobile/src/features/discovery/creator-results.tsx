@@ -6,10 +6,12 @@ import { EmptyState } from '../../ui/empty-state';
 import { PagedList } from '../../ui/paged-list';
 import { Row } from '../../ui/row';
 import { useIsLargeText } from '../../ui/screen-size';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { useCreatorSearchQuery, type CreatorFilter } from './creator-queries';
 import { CreatorTile, CreatorTileSkeleton } from './creator-tile';
 
 const SKELETON_ROW_COUNT = 3;
+const NO_RESULTS_TITLE = 'No creators found';
 
 interface CreatorResultsProps extends CreatorFilter {
   onClearCategory: () => void;
@@ -32,17 +34,17 @@ export function CreatorResults(props: CreatorResultsProps): ReactNode {
       rowGap={18}
       getKey={(creator) => creator.handle}
       renderItem={(creator) => <CreatorTile creator={creator} />}
-      skeleton={<ResultsSkeleton />}
+      skeleton={<ResultsSkeleton columnCount={columnCount} />}
       empty={<NoResults {...props} />}
     />
   );
 }
 
-function ResultsSkeleton(): ReactNode {
+function ResultsSkeleton({ columnCount }: { columnCount: number }): ReactNode {
   return Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
     <Row key={index} gap={12}>
       <CreatorTileSkeleton />
-      <CreatorTileSkeleton />
+      {columnCount > 1 && <CreatorTileSkeleton />}
     </Row>
   ));
 }
@@ -54,10 +56,11 @@ function getNoResultsMessage({ searchText, category }: CreatorFilter): string {
 }
 
 function NoResults({ onClearCategory, ...filter }: CreatorResultsProps): ReactNode {
+  useAnnouncement(NO_RESULTS_TITLE);
   return (
     <EmptyState
       icon={SearchX}
-      title="No creators found"
+      title={NO_RESULTS_TITLE}
       message={getNoResultsMessage(filter)}
       action={filter.category && { label: 'Search all categories', onPress: onClearCategory }}
     />

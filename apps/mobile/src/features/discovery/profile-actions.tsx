@@ -7,10 +7,9 @@ import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
 import { Notice } from '../../ui/notice';
-import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useIsLargeText, useIsNarrowScreen } from '../../ui/screen-size';
-import { getCallClosedReason, getDmClosedReason } from './closed-mode-reasons';
+import { describeClosedModes, getCallClosedReason, getDmClosedReason } from './closed-mode-reasons';
 
 interface ProfileActionsProps {
   creator: CreatorProfile;
@@ -29,25 +28,16 @@ export function ProfileActions({ creator, nextSlots }: ProfileActionsProps): Rea
   const hasTwoLineLabels =
     isNarrowScreen && isSharingLine && Math.max(creator.dmFee, creator.callFee) >= MIN_TWO_LINE_FEE;
   const separator = hasTwoLineLabels ? '\n' : ' · ';
-  const dmClosedReason = getDmClosedReason(creator);
-  const callClosedReason = getCallClosedReason(creator, nextSlots);
-  const isDmOpen = dmClosedReason === undefined;
-  const isCallOpen = callClosedReason === undefined;
-  const closedReasons =
-    creator.dmEnabled || creator.callEnabled
-      ? [callClosedReason, dmClosedReason].filter((reason) => reason !== undefined)
-      : [`${creator.displayName} isn't taking DMs or calls right now.`];
+  const isDmOpen = getDmClosedReason(creator) === undefined;
+  const isCallOpen = getCallClosedReason(creator, nextSlots) === undefined;
+  const closedReason = describeClosedModes(creator, nextSlots);
 
   return (
     <>
-      {closedReasons.length > 0 && (
-        <Stack gap={2}>
-          {closedReasons.map((reason) => (
-            <Text key={reason} variant="caption" color="textSecondary" align="center">
-              {reason}
-            </Text>
-          ))}
-        </Stack>
+      {closedReason !== undefined && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {closedReason}
+        </Text>
       )}
       <ButtonRow>
         <Button

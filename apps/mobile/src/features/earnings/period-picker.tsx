@@ -8,6 +8,7 @@ import type { Option } from '../../ui/option';
 import { Row } from '../../ui/row';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
 
 const UNIT_OPTIONS: Option<PeriodUnit>[] = [
   { value: 'month', label: 'Month' },
@@ -32,6 +33,7 @@ export function PeriodPicker({
   onChangeUnit,
   onChangeMonth,
 }: PeriodPickerProps): ReactNode {
+  useAnnouncement(formatPeriod(period));
   return (
     <>
       <SegmentedControl label="Report period" options={UNIT_OPTIONS} value={unit} onChange={onChangeUnit} />
@@ -42,7 +44,7 @@ export function PeriodPicker({
           isDisabled={period.startMonth <= availableRange.startMonth}
           onPress={() => onChangeMonth(addMonths(period.startMonth, -1))}
         />
-        <Text role="heading" aria-live="polite" variant="label" align="center">
+        <Text role="heading" variant="label" align="center">
           {formatPeriod(period)}
         </Text>
         <IconButton

@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { useIsOffline } from '../../api/connection';
 import { useStackNavigation } from '../../navigation/routes';
 import { EmptyState } from '../../ui/empty-state';
-import { useUpdateProfile } from '../settings/use-update-profile';
+import { useUpdateProfileMutation } from '../settings/use-update-profile';
 
 export function EmptyInbox({ areDmsOff }: { areDmsOff: boolean }): ReactNode {
   const isOffline = useIsOffline();
   const navigation = useStackNavigation();
-  const updateProfile = useUpdateProfile();
+  const profileMutation = useUpdateProfileMutation();
   if (areDmsOff) {
     return (
       <EmptyState
@@ -20,7 +20,7 @@ export function EmptyInbox({ areDmsOff }: { areDmsOff: boolean }): ReactNode {
         action={{
           label: 'Turn on DMs',
           isDisabled: isOffline,
-          onPress: () => updateProfile.mutate({ dmEnabled: true }),
+          onPress: () => profileMutation.mutate({ dmEnabled: true }),
         }}
       />
     );

@@ -5,11 +5,11 @@ import { useIsOffline } from '../../api/connection';
 import { useOpenTab } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-import { useUpdateProfile } from '../settings/use-update-profile';
+import { useUpdateProfileMutation } from '../settings/use-update-profile';
 
 export function DmsOffNotice(): ReactNode {
   const isOffline = useIsOffline();
-  const updateProfile = useUpdateProfile();
+  const profileMutation = useUpdateProfileMutation();
   return (
     <Notice
       icon={MessageCircleOff}
@@ -21,7 +21,7 @@ export function DmsOffNotice(): ReactNode {
         variant="inverse"
         isCompact
         isDisabled={isOffline}
-        onPress={() => updateProfile.mutate({ dmEnabled: true })}
+        onPress={() => profileMutation.mutate({ dmEnabled: true })}
       />
     </Notice>
   );

@@ -9,6 +9,7 @@ import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { IconCircle } from '../../ui/icon-circle';
 import { Row } from '../../ui/row';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
@@ -18,6 +19,7 @@ import { usePushPermission } from './use-push-permission';
 export function PushPermissionPrompt({ purpose }: { purpose: string }): ReactNode {
   const storageKey = `push-prompt-dismissed.${useCurrentUser().id}`;
   const { status, requestPermission } = usePushPermission();
+  const isLargeText = useIsLargeText();
   const { data: isDismissed = true, refetch } = useQuery({
     queryKey: [storageKey],
     queryFn: async () => (await AsyncStorage.getItem(storageKey)) !== null,
@@ -42,7 +44,7 @@ export function PushPermissionPrompt({ purpose }: { purpose: string }): ReactNod
       <Row gap={0}>
         <Touchable onPress={() => void acceptPrompt()} style={{ flex: 1 }}>
           <Row gap={12}>
-            <IconCircle icon={Bell} />
+            {!isLargeText && <IconCircle icon={Bell} />}
             <Stack flex={1}>
               <Text variant="label" color="accentText">
                 Turn on notifications

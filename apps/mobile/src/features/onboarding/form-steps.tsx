@@ -5,6 +5,7 @@ import { FormHeading } from '../../ui/form-heading';
 import { Screen } from '../../ui/screen';
 import { SubmitError } from '../../ui/submit-error';
 import { useAndroidBack } from '../../ui/use-android-back';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { useConfirmedSignOut } from '../auth/use-confirmed-sign-out';
 import { GstFields } from './gst-fields';
 import type { OnboardingDraft, StepName } from './onboarding-draft';
@@ -58,6 +59,7 @@ export function FormSteps({ draft, onProfileCreated }: FormStepsProps): ReactNod
     else void confirmSignOut("Your profile isn't finished, and what you've entered won't be kept.");
   }
 
+  useAnnouncement(title);
   useAndroidBack(previousStepName !== undefined, leaveStep);
 
   return (

@@ -1,24 +1,10 @@
-import { payoutDetailsSchema } from '@reach/contracts/seller-details';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
 
-import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
 import { InfoLine } from '../../ui/info-line';
 import { Stack } from '../../ui/stack';
-
-/** The field paths equal those in the server's errors, such as `payout.bsb`. */
-const payoutFormSchema = z.object({ payout: payoutDetailsSchema });
-type PayoutForm = UseFormReturn<z.output<typeof payoutFormSchema>>;
-
-export function usePayoutForm(): PayoutForm {
-  return useForm({
-    resolver: createFormResolver(payoutFormSchema),
-    defaultValues: { payout: { accountName: '', bsb: '', accountNumber: '' } },
-  });
-}
+import type { PayoutForm } from './payout-form';
 
 export function PayoutFields({ form }: { form: PayoutForm }): ReactNode {
   return (

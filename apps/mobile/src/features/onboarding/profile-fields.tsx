@@ -1,50 +1,29 @@
-import { findContactDetails } from '@reach/contact-masking';
-import {
-  bioSchema,
-  CATEGORY_LABELS,
-  categorySchema,
-  checkHandleEndpoint,
-  handleSchema,
-} from '@reach/contracts/creators';
+import { findContactDetails, MASK_TEXT } from '@reach/contact-masking';
+import { CATEGORY_LABELS, categorySchema, checkHandleEndpoint, handleSchema } from '@reach/contracts/creators';
 import { MAX_BIO_LENGTH } from '@reach/contracts/limits';
 import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
-import { useController, useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
-import { z } from 'zod';
 
 import { useApiQuery } from '../../api/hooks';
 import { useDebouncedValue } from '../../api/use-debounced-value';
 import { Badge } from '../../ui/badge';
 import { ChipRow } from '../../ui/chip-row';
 import { FieldError } from '../../ui/field-error';
-import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
+import { InlineIcon } from '../../ui/icon';
 import { Notice } from '../../ui/notice';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-
-export const HANDLE_TAKEN_MESSAGE = 'That handle is taken';
+import { HANDLE_TAKEN_MESSAGE, type ProfileValues } from './profile-form';
 
 const CATEGORY_OPTIONS = categorySchema.options.map((value) => ({ value, label: CATEGORY_LABELS[value].singular }));
 
-const profileFormSchema = z.object({ handle: handleSchema, category: categorySchema, bio: bioSchema });
-type ProfileValues = z.output<typeof profileFormSchema>;
-
 interface ProfileFieldsProps {
   form: UseFormReturn<ProfileValues>;
-}
-
-export function useProfileForm({
-  handle = '',
-  category,
-  bio = '',
-}: Partial<ProfileValues>): UseFormReturn<ProfileValues> {
-  return useForm<ProfileValues>({
-    resolver: createFormResolver(profileFormSchema),
-    defaultValues: { handle, category, bio },
-  });
 }
 
 export function ProfileFields({ form }: ProfileFieldsProps): ReactNode {
@@ -71,6 +50,7 @@ function useIsHandleAvailable(text: string): boolean | undefined {
 
 function HandleField({ form: { control } }: ProfileFieldsProps): ReactNode {
   const isAvailable = useIsHandleAvailable(useWatch({ control, name: 'handle' }));
+  const isLargeText = useIsLargeText();
   return (
     <FormTextField
       control={control}
@@ -82,10 +62,17 @@ function HandleField({ form: { control } }: ProfileFieldsProps): ReactNode {
       trailing={
         isAvailable && (
           <View style={{ paddingHorizontal: 8 }}>
-            <Badge label="Available" tone="success" icon={Check} />
+            {isLargeText ? (
+              <View accessible role="img" aria-label="Available">
+                <InlineIcon icon={Check} color="success" />
+              </View>
+            ) : (
+              <Badge label="Available" tone="success" icon={Check} />
+            )}
           </View>
         )
       }
+      keyboardType="ascii-capable"
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
@@ -121,7 +108,10 @@ function BioField({ form: { control } }: ProfileFieldsProps): ReactNode {
         highlightRanges={contactDetails}
       />
       {contactDetails.length > 0 && (
-        <Notice icon={EyeOff} message='To keep you safe, people will see "[hidden]" instead of contact details.' />
+        <Notice
+          icon={EyeOff}
+          message={`To keep you safe, people will see “${MASK_TEXT}” instead of contact details.`}
+        />
       )}
     </Stack>
   );

@@ -9,10 +9,10 @@ import { setFormErrors } from '../../api/form-errors';
 import { useApiClient } from '../../api/hooks';
 import { storeOwnProfile } from '../../api/own-profile-query';
 import { getDeviceTimeZone } from '../../format/time-zones';
-import { gstFormSchema, useGstForm } from './gst-fields';
+import { gstFormSchema, useGstForm } from './gst-form';
 import { saveOnboardingDraft, type OnboardingDraft, type StepName } from './onboarding-draft';
-import { usePayoutForm } from './payout-fields';
-import { HANDLE_TAKEN_MESSAGE, useProfileForm } from './profile-fields';
+import { usePayoutForm } from './payout-form';
+import { HANDLE_TAKEN_MESSAGE, useProfileForm } from './profile-form';
 
 interface OnboardingForms {
   stepName: StepName;

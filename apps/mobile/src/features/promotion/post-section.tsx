@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { useDeviceServices } from '../../device/device-services';
 import { Button } from '../../ui/button';
@@ -16,9 +16,16 @@ import { Text } from '../../ui/text';
 
 export function PostSection({ posts }: Pick<Promotion, 'posts'>): ReactNode {
   const { sharing } = useDeviceServices();
-  const [skippedCount, setSkippedCount] = useState(0);
-  const postIndex = skippedCount % posts.length;
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  // A refetch can shorten `posts`.
+  const postIndex = selectedIndex % posts.length;
   const text = posts[postIndex]?.text ?? '';
+
+  function showNextPost(): void {
+    const nextIndex = (postIndex + 1) % posts.length;
+    setSelectedIndex(nextIndex);
+    AccessibilityInfo.announceForAccessibility(posts[nextIndex]?.text ?? '');
+  }
 
   return (
     <>
@@ -29,16 +36,14 @@ export function PostSection({ posts }: Pick<Promotion, 'posts'>): ReactNode {
         }
       />
       <Card>
-        <Text selectable aria-live="polite">
-          {text}
-        </Text>
+        <Text selectable>{text}</Text>
         <Row isWrapping>
           <Button
             label="Another"
             icon={RefreshCw}
             variant="secondary"
             isCompact
-            onPress={() => setSkippedCount(skippedCount + 1)}
+            onPress={showNextPost}
             style={styles.button}
           />
           <IconButton icon={Share} label="Share post" onPress={() => void sharing.shareText(text)} />

@@ -8,6 +8,7 @@ import { Card } from '../../ui/card';
 import { copyText } from '../../ui/copy-text';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
@@ -22,15 +23,16 @@ const ZERO_WIDTH_SPACE = '\u200B';
 
 export function ProfileLinkCard({ promotion: { handle, profileUrl, qrCodeUrl } }: { promotion: Promotion }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const buttons = useImageButtons({ url: qrCodeUrl, fileName: `${handle}-qr-code.png`, label: 'QR code' });
   const displayUrl = formatDisplayUrl(profileUrl);
   return (
     <Card>
-      <Row gap={12}>
+      <Row gap={12} justify="center" isWrapping={isLargeText}>
         <View style={styles.qrCode}>
           <PromotionImage url={qrCodeUrl} label="QR code of your profile link" />
         </View>
-        <Stack gap={10} style={styles.buttons}>
+        <Stack gap={10} style={[styles.buttons, isLargeText && styles.fullWidth]}>
           <Button {...buttons.share} label="Share QR" variant="secondary" isCompact style={styles.button} />
           <Button {...buttons.save} label="Save QR" variant="secondary" isCompact style={styles.button} />
           <Button {...buttons.copy} label="Copy QR" variant="secondary" isCompact style={styles.button} />
@@ -42,7 +44,9 @@ export function ProfileLinkCard({ promotion: { handle, profileUrl, qrCodeUrl } }
         style={styles.link}
       >
         <Stack flex={1}>
-          <Text variant="bodyStrong">{displayUrl.replace('@', `${ZERO_WIDTH_SPACE}@`)}</Text>
+          <Text variant={isLargeText ? 'captionStrong' : 'bodyStrong'}>
+            {displayUrl.replace('@', `${ZERO_WIDTH_SPACE}@`)}
+          </Text>
         </Stack>
         <Icon icon={Copy} size={20} color="accentText" />
       </Touchable>
@@ -53,6 +57,7 @@ export function ProfileLinkCard({ promotion: { handle, profileUrl, qrCodeUrl } }
 const useStyles = createThemedStyles(({ colors }) => ({
   qrCode: { width: QR_CODE_SIZE, flexShrink: 1, aspectRatio: 1 },
   buttons: { flexGrow: 1, flexShrink: 0 },
+  fullWidth: { width: '100%' },
   button: { paddingHorizontal: 12 },
   link: {
     flexDirection: 'row',

@@ -12,7 +12,7 @@ import { MediaPermissionGate } from '../permissions/media-permission-gate';
 import { useEffectiveRequest } from '../requests/use-effective-request';
 import { CameraStep } from './recorder/camera-step';
 import { PreviewStep } from './recorder/preview-step';
-import { RECORDER_TITLE, RecorderScreen } from './recorder/recorder-screen';
+import { RECORDER_TITLE, RecorderFrame } from './recorder/recorder-frame';
 import { SendingStep } from './recorder/sending-step';
 import type { ReplyUpload } from './upload-manager';
 import { useReplyUpload } from './use-reply-upload';
@@ -28,7 +28,7 @@ export function RecordReplyScreen(): ReactNode {
       {query.data ? (
         <CurrentStep cachedRequest={query.data} upload={upload} />
       ) : (
-        <RecorderScreen>
+        <RecorderFrame>
           <QueryFallback
             query={query}
             skeleton={
@@ -38,7 +38,7 @@ export function RecordReplyScreen(): ReactNode {
               </>
             }
           />
-        </RecorderScreen>
+        </RecorderFrame>
       )}
     </DarkThemeScope>
   );
@@ -60,7 +60,7 @@ function CurrentStep({ cachedRequest, upload }: { cachedRequest: PaidRequest; up
 function ClosedStep({ request }: { request: PaidRequest }): ReactNode {
   const openTab = useOpenTab();
   return (
-    <RecorderScreen>
+    <RecorderFrame>
       <EmptyState
         icon={MessageCircleOff}
         tone="warning"
@@ -68,6 +68,6 @@ function ClosedStep({ request }: { request: PaidRequest }): ReactNode {
         message={`It can no longer be answered, and ${request.seeker.displayName} pays nothing.`}
         action={{ label: 'Back to Inbox', onPress: () => openTab('Inbox') }}
       />
-    </RecorderScreen>
+    </RecorderFrame>
   );
 }

@@ -3,20 +3,14 @@ import Save from 'lucide-react-native/icons/save';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsOffline } from '../../api/connection';
-import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { InfoLine } from '../../ui/info-line';
-import { Notice } from '../../ui/notice';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { useConfirmation } from '../../ui/use-confirmation';
-import { useStackNavigation } from '../../navigation/routes';
-import { ButtonRow } from '../../ui/button-row';
+import { UploadFailure, UploadRejection } from './upload-errors';
 import { MAX_RETRY_COUNT } from './upload-state';
-import { DISCARD_RECORDING_CONFIRMATION } from './use-recording-guard';
 import { useReplyUpload, useUploadManager } from './use-reply-upload';
 
 interface UploadStatusProps {
@@ -67,7 +61,7 @@ function UploadProgress({
     <Row gap={4} style={styles.progress}>
       <Stack flex={1} gap={10}>
         <Row justify="space-between">
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {label}
           </Text>
           <Text variant="caption" color="textSecondary" isTabular style={styles.percentage}>{`${percentage}%`}</Text>
@@ -82,57 +76,6 @@ function UploadProgress({
         onPress={() => uploadManager.cancelUpload(requestId)}
       />
     </Row>
-  );
-}
-
-function UploadFailure({ requestId, title }: { requestId: string; title: string }): ReactNode {
-  const uploadManager = useUploadManager();
-  const requestConfirmation = useConfirmation();
-  const isOffline = useIsOffline();
-
-  async function confirmDiscard(): Promise<void> {
-    if (await requestConfirmation(DISCARD_RECORDING_CONFIRMATION)) await uploadManager.discardDraft(requestId);
-  }
-
-  return (
-    <Stack gap={12}>
-      <Notice tone="danger" title={title} message="Check your connection. Your recording is saved on this phone." />
-      <ButtonRow>
-        <Button label="Discard" variant="secondary" isCompact flex={1} onPress={() => void confirmDiscard()} />
-        <Button
-          label="Retry"
-          isCompact
-          flex={1.8}
-          isDisabled={isOffline}
-          onPress={() => uploadManager.sendDraft(requestId)}
-        />
-      </ButtonRow>
-    </Stack>
-  );
-}
-
-function UploadRejection({
-  requestId,
-  title,
-  message,
-}: {
-  requestId: string;
-  title: string;
-  message: string;
-}): ReactNode {
-  const uploadManager = useUploadManager();
-  const navigation = useStackNavigation();
-
-  function restartRecording(): void {
-    navigation.navigate('RecordReply', { requestId });
-    void uploadManager.discardDraft(requestId);
-  }
-
-  return (
-    <Stack gap={12}>
-      <Notice tone="danger" title={title} message={message} />
-      <Button label="Record again" isCompact onPress={restartRecording} />
-    </Stack>
   );
 }
 

@@ -5,6 +5,7 @@ import { useTimeSelector } from '../../api/use-time-selector';
 import { Text } from '../../ui/text';
 import { getCallPhase } from '../calls/call-phase';
 import { JoinButton } from '../calls/join-button';
+import { JOIN_WINDOW_MESSAGE } from './request-labels';
 
 export function JoinFooter({ request }: { request: PaidRequest }): ReactNode {
   const phase = useTimeSelector((now) => getCallPhase(request, now));
@@ -12,7 +13,7 @@ export function JoinFooter({ request }: { request: PaidRequest }): ReactNode {
     <>
       {phase === 'upcoming' && (
         <Text variant="caption" color="textSecondary" align="center">
-          You can join from 5 minutes before the call.
+          {JOIN_WINDOW_MESSAGE}
         </Text>
       )}
       <JoinButton request={request} />

@@ -32,7 +32,7 @@ export function OutcomeSummary({ request }: { request: PaidRequest }): ReactNode
       ) : (
         avatar
       )}
-      <Stack gap={8} align="center">
+      <Stack gap={8} style={{ alignSelf: 'stretch' }}>
         <Text role="heading" variant="headline" align="center">
           {title}
         </Text>

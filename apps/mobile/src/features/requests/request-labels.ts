@@ -40,3 +40,7 @@ export function getBodyPreview({ body, type }: PaidRequest): string {
   if (body === null) return DELETED_BODY_MESSAGE;
   return body || TYPE_LABELS[type];
 }
+
+export const JOIN_WINDOW_MESSAGE = 'You can join from 5 minutes before the call.';
+
+export const CARD_PROBLEM_LABELS = { seeker: 'Another card needed', creator: 'Waiting for payment' };

@@ -13,7 +13,7 @@ import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { arePropsEqual } from './are-props-equal';
 import { Countdown } from './countdown';
-import { getBodyPreview, REFUND_REASON_LABELS } from './request-labels';
+import { CARD_PROBLEM_LABELS, getBodyPreview, REFUND_REASON_LABELS } from './request-labels';
 import { getOtherParty } from './request-party';
 import { StatusBadge } from './status-badge';
 import { useEffectiveRequest } from './use-effective-request';
@@ -21,7 +21,7 @@ import { useEffectiveRequest } from './use-effective-request';
 function renderStatusDetail(request: PaidRequest, role: Role): ReactNode {
   const { status, refundReason, reply, expiresAt, callStart } = request;
   const price = formatPrice(request.fee);
-  if (request.needsAnotherCard) return role === 'seeker' ? 'Another card needed' : 'Waiting for payment';
+  if (request.needsAnotherCard) return CARD_PROBLEM_LABELS[role];
   if (refundReason && status !== 'refunded') return `${price} refund on its way`;
   if (refundReason) {
     const outcome = request.paymentStatus === 'refunded' ? 'refunded' : 'released';

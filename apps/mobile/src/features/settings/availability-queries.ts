@@ -10,7 +10,7 @@ export function useAvailabilityQuery(): AvailabilityQuery {
   return useApiQuery(getAvailabilityEndpoint, {});
 }
 
-export function useReplaceAvailability(): UseMutationResult<Availability, Error, Availability> {
+export function useReplaceAvailabilityMutation(): UseMutationResult<Availability, Error, Availability> {
   const apiClient = useApiClient();
   return useOptimisticMutation(getQueryKey(getAvailabilityEndpoint), (body: Availability) =>
     apiClient.callEndpoint(replaceAvailabilityEndpoint, { body }),

@@ -13,7 +13,7 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
-import { useAvailabilityQuery, useReplaceAvailability } from './availability-queries';
+import { useAvailabilityQuery, useReplaceAvailabilityMutation } from './availability-queries';
 import { formatDayOff, getUpcomingDates } from './days-off';
 import { MonthCalendar } from './month-calendar';
 import { toggleItem } from './toggle-item';
@@ -31,7 +31,7 @@ export function DaysOffScreen(): ReactNode {
 function DaysOffEditor({ availability }: { availability: Availability }): ReactNode {
   const now = useServerTime();
   const isOffline = useIsOffline();
-  const { mutate: replaceAvailability } = useReplaceAvailability();
+  const { mutate: replaceAvailability } = useReplaceAvailabilityMutation();
   const daysOff = getUpcomingDates(availability.excludedDates, now);
 
   function toggleDayOff(isoDate: string): void {

@@ -12,12 +12,13 @@ import { setFormErrors } from '../../api/form-errors';
 import { useSession } from '../../api/session';
 import { CompactHeader } from '../../ui/compact-header';
 import { createFormResolver } from '../../ui/form-resolver';
-import { FormTextField } from '../../ui/form-text-field';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
+import { DisplayNameField } from '../auth/display-name-field';
 import { AvatarPicker } from '../onboarding/avatar-picker';
-import { ProfileFields, useProfileForm } from '../onboarding/profile-fields';
+import { ProfileFields } from '../onboarding/profile-fields';
+import { useProfileForm } from '../onboarding/profile-form';
 import { OwnProfileLoader } from './own-profile-loader';
 import { SubmitFooter } from './submit-footer';
 import { useFinishEditing } from './use-finish-editing';
@@ -86,13 +87,9 @@ function EditProfileForm({ profile }: { profile: OwnCreatorProfile }): ReactNode
     >
       <Stack gap={18}>
         <AvatarPicker profile={profile} size={96} />
-        <FormTextField
+        <DisplayNameField
           control={nameForm.control}
-          name="displayName"
-          label="Display name"
-          autoCapitalize="words"
-          autoComplete="off"
-          autoCorrect={false}
+          userRole="creator"
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => profileForm.setFocus('handle')}

@@ -15,7 +15,7 @@ import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useConfirmation } from '../../ui/use-confirmation';
-import { useReplaceAvailability } from './availability-queries';
+import { useReplaceAvailabilityMutation } from './availability-queries';
 import { TimeList } from './time-list';
 import { toggleItem } from './toggle-item';
 import { changeStartMinute, formatHours, listMinutes, WEEKDAYS, type Hours } from './weekly-hours';
@@ -35,7 +35,7 @@ interface HoursSheetProps extends HoursSelection {
 export function HoursSheet({ range, isNew, availability, onClose }: HoursSheetProps): ReactNode {
   const isOffline = useIsOffline();
   const requestConfirmation = useConfirmation();
-  const mutation = useReplaceAvailability();
+  const mutation = useReplaceAvailabilityMutation();
   const [hours, setHours] = useState<Hours>(range);
   const [weekdays, setWeekdays] = useState([range.weekday]);
   const otherRanges = availability.ranges.filter(

@@ -15,7 +15,7 @@ import { ListRow } from '../../ui/list-row';
 import { Switch } from '../../ui/switch';
 import { useIsNarrowScreen } from '../../ui/screen-size';
 import { NumberSettingRow } from './number-setting-row';
-import { useUpdateProfile } from './use-update-profile';
+import { useUpdateProfileMutation } from './use-update-profile';
 
 const activeDmLimitTextSchema = z.string().transform(Number).pipe(activeDmLimitSchema);
 
@@ -76,7 +76,7 @@ interface ModeRowProps {
 function ModeRow({ field, title, subtitle, icon, isEnabled }: ModeRowProps): ReactNode {
   const isOffline = useIsOffline();
   const isNarrowScreen = useIsNarrowScreen();
-  const { mutate: updateProfile } = useUpdateProfile();
+  const { mutate: updateProfile } = useUpdateProfileMutation();
   return (
     <ListRow
       title={title}

@@ -9,7 +9,7 @@ import { FormTextField } from '../../ui/form-text-field';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import type { TextFieldProps } from '../../ui/text-field';
-import { useUpdateProfile } from './use-update-profile';
+import { useUpdateProfileMutation } from './use-update-profile';
 
 interface NumberSettingRowProps extends Pick<TextFieldProps, 'label' | 'prefix' | 'hint'> {
   field: 'dmFee' | 'callFee' | 'dmActiveLimit';
@@ -32,7 +32,7 @@ export function NumberSettingRow({
   ...fieldProps
 }: NumberSettingRowProps): ReactNode {
   const isOffline = useIsOffline();
-  const mutation = useUpdateProfile();
+  const mutation = useUpdateProfileMutation();
   const [isOpen, setIsOpen] = useState(false);
   const form = useForm({ resolver: createFormResolver(z.object({ value: textSchema })) });
 
@@ -65,7 +65,8 @@ export function NumberSettingRow({
           inputMode="numeric"
           autoFocus
           selectTextOnFocus
-          onSubmitEditing={() => void saveValue()}
+          enterKeyHint="done"
+          onSubmitEditing={isOffline ? undefined : () => void saveValue()}
         />
       </Sheet>
     </>

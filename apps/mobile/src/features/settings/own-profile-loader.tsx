@@ -17,12 +17,12 @@ export function OwnProfileLoader({ header, children }: OwnProfileLoaderProps): R
   if (query.data) return children(query.data);
   return (
     <Screen header={header}>
-      <QueryFallback query={query} skeleton={<FormSkeleton />} />
+      <QueryFallback query={query} skeleton={<SettingsFormSkeleton />} />
     </Screen>
   );
 }
 
-function FormSkeleton(): ReactNode {
+function SettingsFormSkeleton(): ReactNode {
   return (
     <>
       <Skeleton width="35%" />

@@ -3,6 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { ChoiceTile } from '../../ui/choice-tile';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { createThemedStyles, useTheme } from '../../ui/theme';
@@ -24,6 +25,7 @@ interface TimeListProps {
 /** A scrolling list of times. It centers `value` when it opens and when `minutes` changes length. */
 export function TimeList({ label, minutes, value, onChange }: TimeListProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { surface } = useTheme().colors;
   const transparentSurface = `${surface}00`;
   const scrollViewRef = useRef<ScrollView>(null);
@@ -36,7 +38,8 @@ export function TimeList({ label, minutes, value, onChange }: TimeListProps): Re
   return (
     <Stack flex={1} gap={8}>
       <Text aria-hidden variant="control">
-        {`${label} `}
+        {label}
+        {isLargeText ? '\n' : ' '}
         <Text variant="control" color="accentText">
           {formatMinuteOfDay(value)}
         </Text>

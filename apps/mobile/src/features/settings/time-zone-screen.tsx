@@ -16,14 +16,14 @@ import { SearchField } from '../../ui/search-field';
 import { Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { searchTimeZones } from './search-time-zones';
-import { useUpdateProfile } from './use-update-profile';
+import { useUpdateProfileMutation } from './use-update-profile';
 
 const SKELETON_ROW_COUNT = 7;
 
 export function TimeZoneScreen(): ReactNode {
   const navigation = useStackNavigation();
   const isOffline = useIsOffline();
-  const { mutate: updateProfile } = useUpdateProfile();
+  const { mutate: updateProfile } = useUpdateProfileMutation();
   const currentZone = useOwnProfileQuery().data?.timeZone ?? getDeviceTimeZone();
   const query = useApiPagedQuery(listTimeZonesEndpoint, { query: {} }, { isPersisted: false });
   const [searchText, setSearchText] = useState('');

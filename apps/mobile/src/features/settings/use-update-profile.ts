@@ -10,7 +10,7 @@ import { getQueryKey, useApiClient } from '../../api/hooks';
 import { useOptimisticMutation } from './use-optimistic-mutation';
 
 /** Changes the Creator's own profile. `useOwnProfileQuery` shows the change before the server confirms it. */
-export function useUpdateProfile(): UseMutationResult<OwnCreatorProfile, Error, CreatorProfileChanges> {
+export function useUpdateProfileMutation(): UseMutationResult<OwnCreatorProfile, Error, CreatorProfileChanges> {
   const apiClient = useApiClient();
   return useOptimisticMutation(getQueryKey(getOwnCreatorProfileEndpoint), (body: CreatorProfileChanges) =>
     apiClient.callEndpoint(updateCreatorProfileEndpoint, { body }),

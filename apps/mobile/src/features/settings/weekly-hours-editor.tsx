@@ -7,6 +7,7 @@ import { Chip } from '../../ui/chip';
 import { IconButton } from '../../ui/icon-button';
 import { ListCard } from '../../ui/list-card';
 import { Row } from '../../ui/row';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Text } from '../../ui/text';
 import { HoursSheet, type HoursSelection } from './hours-sheet';
 import { formatHours, suggestHours, WEEKDAYS } from './weekly-hours';
@@ -39,35 +40,44 @@ interface WeekdayRowProps {
 }
 
 function WeekdayRow({ weekday, name, shortName, ranges, onSelect }: WeekdayRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const rangeChips = (
+    <View style={styles.ranges}>
+      {ranges.length === 0 && <Text color="textSecondary">Unavailable</Text>}
+      {ranges.map((range, index) => (
+        <Chip
+          key={index}
+          label={formatHours(range)}
+          aria-label={`Edit ${name}, ${formatHours(range)}`}
+          tone="accent"
+          onPress={() => onSelect({ range, isNew: false })}
+        />
+      ))}
+    </View>
+  );
+
   return (
-    <Row gap={0} style={styles.row}>
-      <Text aria-label={name} variant="bodyStrong" style={styles.dayName}>
-        {shortName}
-      </Text>
-      <View style={styles.ranges}>
-        {ranges.length === 0 && <Text color="textSecondary">Unavailable</Text>}
-        {ranges.map((range, index) => (
-          <Chip
-            key={index}
-            label={formatHours(range)}
-            aria-label={`Edit ${name}, ${formatHours(range)}`}
-            tone="accent"
-            onPress={() => onSelect({ range, isNew: false })}
-          />
-        ))}
-      </View>
-      <IconButton
-        icon={Plus}
-        label={`Add hours on ${name}`}
-        variant="plain"
-        onPress={() => onSelect({ range: { weekday, ...suggestHours(ranges) }, isNew: true })}
-      />
-    </Row>
+    <View style={styles.row}>
+      <Row gap={0} justify="space-between">
+        <Text aria-label={name} variant="bodyStrong" style={styles.dayName}>
+          {isLargeText ? name : shortName}
+        </Text>
+        {!isLargeText && <View style={styles.rangeColumn}>{rangeChips}</View>}
+        <IconButton
+          icon={Plus}
+          label={`Add hours on ${name}`}
+          variant="plain"
+          onPress={() => onSelect({ range: { weekday, ...suggestHours(ranges) }, isNew: true })}
+        />
+      </Row>
+      {isLargeText && rangeChips}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { marginRight: -12, paddingVertical: 4 },
   dayName: { minWidth: 50, paddingRight: 8 },
-  ranges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  rangeColumn: { flex: 1 },
+  ranges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

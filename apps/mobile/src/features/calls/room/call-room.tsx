@@ -11,11 +11,13 @@ import type { LocalStream } from '../../../device/call-media';
 import { useDeviceServices } from '../../../device/device-services';
 import type { CaptureProtectionStatus } from '../../../device/use-capture-protection';
 import { Badge } from '../../../ui/badge';
+import { MediaGradient } from '../../../ui/media-gradient';
 import { Notice } from '../../../ui/notice';
 import { Row } from '../../../ui/row';
 import { useIsSmallScreen } from '../../../ui/screen-size';
 import { Stack } from '../../../ui/stack';
 import { DARK_COLORS, SCREEN_MARGIN } from '../../../ui/tokens';
+import { useAnnouncement } from '../../../ui/use-announcement';
 import { getOtherParty } from '../../requests/request-party';
 import { RequestSafetyButton } from '../../safety/request-safety-button';
 import type { DisconnectReason } from '../connection/call-connection';
@@ -46,7 +48,7 @@ function RoomBackground({ remoteStreamId }: { remoteStreamId: string | null }): 
   return (
     <>
       <StreamView testID="remote-video" streamId={remoteStreamId} style={StyleSheet.absoluteFill} />
-      <LinearGradient colors={[DARK_COLORS.mediaScrim, 'transparent']} locations={[0.35, 1]} style={styles.topScrim} />
+      <MediaGradient edge="top" height={220} />
     </>
   );
 }
@@ -67,7 +69,10 @@ export function CallRoom(props: CallRoomProps): ReactNode {
   const { status, room, remoteStreamId, remoteTracks } = callState;
   const visibleStreamId = remoteTracks.isCameraEnabled ? remoteStreamId : null;
   const endsAt = room?.endsAt ?? null;
+  const mutedLabel = status === 'connected' && !remoteTracks.isMicrophoneEnabled ? `${peerName} is muted` : undefined;
   useLeaveConfirmation(request, room);
+  useAnnouncement(visibleStreamId ? `Connected to ${peerName}` : undefined);
+  useAnnouncement(mutedLabel);
 
   return (
     <View style={styles.room}>
@@ -79,9 +84,9 @@ export function CallRoom(props: CallRoomProps): ReactNode {
           <SelfView localMedia={localMedia} style={isSmallScreen ? styles.smallSelfView : styles.selfView} />
         </Row>
         <Stack flex={1}>{!visibleStreamId && <PeerPlaceholder request={request} callState={callState} />}</Stack>
-        {status === 'connected' && !remoteTracks.isMicrophoneEnabled && (
+        {mutedLabel !== undefined && (
           <Row justify="center">
-            <Badge tone="media" icon={MicOff} label={`${peerName} is muted`} />
+            <Badge tone="media" icon={MicOff} label={mutedLabel} />
           </Row>
         )}
         {status === 'retrying' && visibleStreamId !== null && <Notice icon={WifiOff} message={RETRYING_MESSAGE} />}
@@ -95,7 +100,7 @@ export function CallRoom(props: CallRoomProps): ReactNode {
 
 const styles = StyleSheet.create({
   room: { flex: 1, backgroundColor: DARK_COLORS.background },
-  topScrim: { position: 'absolute', top: 0, left: 0, right: 0, height: 200 },
+
   overlay: { flex: 1, paddingHorizontal: SCREEN_MARGIN },
   selfView: { width: 100, height: 140 },
   smallSelfView: { width: 76, height: 100 },

@@ -19,7 +19,13 @@ export function RoomHeader({ peerName, endsAt, isCaptureBlocked }: RoomHeaderPro
   return (
     <Row>
       <Stack flex={1}>
-        <Text role="heading" variant="heading" color="onMedia" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="heading"
+          color="onMedia"
+          numberOfLines={1}
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        >
           {peerName}
         </Text>
         <Row gap={5}>

@@ -19,11 +19,12 @@ import { Avatar } from '../../../ui/avatar';
 import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { MediaGradient } from '../../../ui/media-gradient';
 import { Notice } from '../../../ui/notice';
+import { useIsLargeText } from '../../../ui/screen-size';
 import { Stack } from '../../../ui/stack';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADII } from '../../../ui/tokens';
-import { MediaGradient } from './media-gradient';
 import { PlaybackOverlay } from './playback-overlay';
 import { PlayerControls } from './player-controls';
 import { StatusMessage } from '../status-message';
@@ -57,6 +58,7 @@ function PlayerBackdrop({ request }: { request: PaidRequest }): ReactNode {
 export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest; durationSec: number }): ReactNode {
   const styles = useStyles();
   const { VideoView } = useDeviceServices().player;
+  const isLargeText = useIsLargeText();
   const protectionStatus = useCaptureProtection(useIsFocused());
   const videoRef = useRef<VideoHandle>(null);
   const { videoProps, error, retryPlayback, ...playback } = useReplyPlayback(videoRef, request.id, durationSec);
@@ -65,7 +67,7 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
   if (hasErrorCode(error, 'reply_unavailable')) return <UnavailableReply />;
   if (error) {
     return (
-      <Card style={styles.frame}>
+      <Card style={!isLargeText && styles.frame}>
         <StatusMessage
           icon={CircleAlert}
           tone="danger"

@@ -43,7 +43,7 @@ export function Scrubber({ positionSec, durationSec, onSeek }: ScrubberProps): R
 
   return (
     <Row flex={1} gap={14}>
-      <TimeLabel seconds={displayedSec} />
+      <TimeLabel timeSec={displayedSec} />
 
       <View
         accessible
@@ -63,15 +63,15 @@ export function Scrubber({ positionSec, durationSec, onSeek }: ScrubberProps): R
         </View>
       </View>
 
-      <TimeLabel seconds={durationSec} />
+      <TimeLabel timeSec={durationSec} />
     </Row>
   );
 }
 
-function TimeLabel({ seconds }: { seconds: number }): ReactNode {
+function TimeLabel({ timeSec }: { timeSec: number }): ReactNode {
   return (
     <Text variant="caption" color="onMedia" isTabular maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
-      {formatTimer(seconds)}
+      {formatTimer(timeSec)}
     </Text>
   );
 }

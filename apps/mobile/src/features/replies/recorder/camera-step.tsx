@@ -19,7 +19,7 @@ import { useAnnouncement } from '../../../ui/use-announcement';
 import { useRecordingGuard } from '../use-recording-guard';
 import { RecordButton } from './record-button';
 import { RecorderLayout } from './recorder-layout';
-import { RecorderScreen } from './recorder-screen';
+import { RecorderFrame } from './recorder-frame';
 import { useRecording } from './use-recording';
 
 /** The camera can take up to a second to deliver its first frame, and the server refuses a shorter reply. */
@@ -97,7 +97,7 @@ function RecordingTimer({ isRecording, elapsedSec }: { isRecording: boolean; ela
 
 function CameraFailure({ onRetry }: { onRetry: () => void }): ReactNode {
   return (
-    <RecorderScreen>
+    <RecorderFrame>
       <EmptyState
         icon={CameraOff}
         tone="danger"
@@ -105,7 +105,7 @@ function CameraFailure({ onRetry }: { onRetry: () => void }): ReactNode {
         message="Close any other app that is using it, then try again."
         action={{ label: 'Retry', onPress: onRetry }}
       />
-    </RecorderScreen>
+    </RecorderFrame>
   );
 }
 

@@ -37,7 +37,8 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
   const playback = usePlayback(videoRef);
   const [hasFailed, setHasFailed] = useState(false);
   const discardDraft = (): void => void uploadManager.discardDraft(request.id);
-  useRecordingGuard(true, discardDraft);
+  // Offline the recording cannot be sent, so leaving keeps it for later.
+  useRecordingGuard(!isOffline, discardDraft);
 
   async function confirmRetake(): Promise<void> {
     // Pausing resets the iOS audio mode to playback, so it must happen before the camera takes the microphone.

@@ -18,7 +18,7 @@ export function QuestionCard({ request }: { request: PaidRequest }): ReactNode {
   const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_FRACTION;
   return (
     <Stack gap={4} style={styles.card}>
-      <Text variant="caption" style={styles.author}>{`${request.seeker.displayName} asked`}</Text>
+      <Text variant="caption" numberOfLines={2} style={styles.author}>{`${request.seeker.displayName} asked`}</Text>
       <ScrollView indicatorStyle="white" persistentScrollbar style={{ maxHeight }}>
         <MessageText text={request.body ?? ''} variant="bodyLarge" />
       </ScrollView>

@@ -6,14 +6,15 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useStackNavigation } from '../../../navigation/routes';
+import { useFontScale } from '../../../ui/font-scale';
 import { IconButton } from '../../../ui/icon-button';
+import { MediaGradient } from '../../../ui/media-gradient';
 import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
 import { useTheme } from '../../../ui/theme';
 import { RADII, SCREEN_MARGIN } from '../../../ui/tokens';
 import { useBottomInset } from '../../../ui/use-bottom-inset';
-import { MediaGradient } from '../player/media-gradient';
 import { QuestionCard } from './question-card';
 
 interface RecorderLayoutProps {
@@ -37,6 +38,7 @@ export function RecorderLayout({
   const navigation = useStackNavigation();
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
+  const fontScale = useFontScale();
   const [isQuestionVisible, setIsQuestionVisible] = useState(isQuestionInitiallyVisible);
 
   const header = (
@@ -59,7 +61,7 @@ export function RecorderLayout({
     <Screen layout="fixed" isEdgeToEdge header={header}>
       {media}
       <MediaGradient edge="top" height={150} />
-      <MediaGradient edge="bottom" height={280} />
+      <MediaGradient edge="bottom" height={280 * fontScale} />
       <Stack gap={10} style={[styles.controls, { bottom: bottomInset + 14 }]}>
         {children}
       </Stack>

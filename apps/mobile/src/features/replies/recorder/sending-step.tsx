@@ -14,7 +14,7 @@ import { isInFlight, type UploadState } from '../upload-state';
 import { UploadStatus } from '../upload-status';
 import { useNextDm } from '../use-next-dm';
 import { NextDmCard } from './next-dm-card';
-import { RecorderScreen } from './recorder-screen';
+import { RecorderFrame } from './recorder-frame';
 
 interface SendingStepProps {
   request: PaidRequest;
@@ -79,7 +79,7 @@ export function SendingStep({ request, uploadStatus }: SendingStepProps): ReactN
   );
 
   return (
-    <RecorderScreen footer={footer}>
+    <RecorderFrame footer={footer}>
       <SendingMessage request={request} uploadStatus={uploadStatus} />
       {uploadStatus && (
         <Card>
@@ -87,6 +87,6 @@ export function SendingStep({ request, uploadStatus }: SendingStepProps): ReactN
         </Card>
       )}
       {nextDm && <NextDmCard request={nextDm} />}
-    </RecorderScreen>
+    </RecorderFrame>
   );
 }

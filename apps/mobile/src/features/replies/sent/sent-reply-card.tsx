@@ -19,6 +19,7 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/row';
+import { useIsLargeText } from '../../../ui/screen-size';
 import { Skeleton } from '../../../ui/skeleton';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
@@ -39,13 +40,14 @@ interface SentReplyCardProps {
 
 export function SentReplyCard({ reply, replyExport, onPosterError }: SentReplyCardProps): ReactNode {
   const navigation = useStackNavigation();
+  const isLargeText = useIsLargeText();
   const { requestId, seekerName } = reply;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isLargeText && styles.stackedCard]}>
       <Touchable
         aria-label={`Watch your reply to ${seekerName}`}
         onPress={() => navigation.navigate('RequestDetail', { requestId })}
-        style={styles.poster}
+        style={[styles.poster, isLargeText && styles.widePoster]}
       >
         <LinearGradient colors={ACCENT_GRADIENT} style={[StyleSheet.absoluteFill, styles.posterPlaceholder]}>
           <Icon icon={Video} size={28} color="onAccent" />
@@ -53,7 +55,7 @@ export function SentReplyCard({ reply, replyExport, onPosterError }: SentReplyCa
         <ReplyPoster requestId={requestId} url={reply.posterUrl} onError={onPosterError} />
         <Badge tone="media" icon={Play} label={formatTimer(reply.durationSec)} />
       </Touchable>
-      <Stack flex={1} gap={12} justify="space-between">
+      <Stack flex={isLargeText ? undefined : 1} gap={12} justify="space-between">
         <Stack>
           <Text variant="label" numberOfLines={1}>{`To ${seekerName}`}</Text>
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.message}>
@@ -143,6 +145,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: POSTER.radius,
   },
+  stackedCard: { flexDirection: 'column' },
+  widePoster: { width: '100%', aspectRatio: 4 / 3 },
   posterPlaceholder: { alignItems: 'center', justifyContent: 'center' },
   message: { marginBottom: 8 },
   // The minimum widths keep the row still while a label shows the percentage.

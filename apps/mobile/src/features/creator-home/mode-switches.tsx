@@ -9,16 +9,16 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
-import { useUpdateProfile } from '../settings/use-update-profile';
+import { useUpdateProfileMutation } from '../settings/use-update-profile';
 
-interface ModeCardProps {
+interface ModeSwitchProps {
   title: string;
   fee: number;
   isEnabled: boolean;
   onChange: (isEnabled: boolean) => void;
 }
 
-function ModeCard({ title, fee, isEnabled, onChange }: ModeCardProps): ReactNode {
+function ModeSwitch({ title, fee, isEnabled, onChange }: ModeSwitchProps): ReactNode {
   const isOffline = useIsOffline();
   return (
     <Card style={styles.card}>
@@ -35,21 +35,21 @@ function ModeCard({ title, fee, isEnabled, onChange }: ModeCardProps): ReactNode
   );
 }
 
-export function ModeCards({ profile }: { profile: OwnCreatorProfile }): ReactNode {
-  const updateProfile = useUpdateProfile();
+export function ModeSwitches({ profile }: { profile: OwnCreatorProfile }): ReactNode {
+  const profileMutation = useUpdateProfileMutation();
   return (
     <Row gap={12} align="stretch" isWrapping>
-      <ModeCard
+      <ModeSwitch
         title="DMs"
         fee={profile.dmFee}
         isEnabled={profile.dmEnabled}
-        onChange={(dmEnabled) => updateProfile.mutate({ dmEnabled })}
+        onChange={(dmEnabled) => profileMutation.mutate({ dmEnabled })}
       />
-      <ModeCard
+      <ModeSwitch
         title="Calls"
         fee={profile.callFee}
         isEnabled={profile.callEnabled}
-        onChange={(callEnabled) => updateProfile.mutate({ callEnabled })}
+        onChange={(callEnabled) => profileMutation.mutate({ callEnabled })}
       />
     </Row>
   );

@@ -6,7 +6,7 @@ import { Screen } from '../../../ui/screen';
 export const RECORDER_TITLE = 'Record reply';
 
 /** The frame of the steps that show neither the camera nor the recording. */
-export function RecorderScreen({ footer, children }: PropsWithChildren<{ footer?: ReactNode }>): ReactNode {
+export function RecorderFrame({ footer, children }: PropsWithChildren<{ footer?: ReactNode }>): ReactNode {
   return (
     <Screen header={<CompactHeader title={RECORDER_TITLE} leading="close" />} footer={footer}>
       {children}
