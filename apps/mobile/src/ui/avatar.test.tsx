@@ -1,0 +1,20 @@
+import { render, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { PixelRatio } from 'react-native';
+import { Avatar } from './avatar';
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  [{ size: 44 }, 3, 192],
+  [{ size: 88 }, 2, 192],
+  [{ size: 88 }, 3, 540],
+  [{ variant: 'tile' }, 3, 540],
+  [{ variant: 'fill' }, 2, 1080],
+])('an avatar with %j at pixel ratio %d requests %d pixels', (props, pixelRatio, expectedSize) => {
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(pixelRatio);
+
+  render(<Avatar name="Mia Runs" uri="http://127.0.0.1/avatar" {...props} />);
+
+  expect(screen.UNSAFE_getByType(Image).props.source.uri).toBe(`http://127.0.0.1/avatar?size=${expectedSize}`);
+});
