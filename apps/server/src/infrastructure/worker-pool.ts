@@ -9,7 +9,11 @@ const MAX_THREAD_COUNT = 2;
  * That file is beside the caller, whose `import.meta.url` is `callerUrl`; the build emits it beside the bundle.
  * Threads start on first use and stop when idle. Input and output must support structured cloning.
  */
-export function createWorkerPool<Input, Output>(name: string, callerUrl: string): (input: Input) => Promise<Output> {
+export function createWorkerPool<Input, Output>(
+  name: string,
+  callerUrl: string,
+  { youngGenerationMb } = { youngGenerationMb: 8 },
+): (input: Input) => Promise<Output> {
   const isBundled = path.extname(callerUrl) === '.js';
   const pool = new Piscina<Input, Output>({
     filename: new URL(`${name}.worker.${isBundled ? 'js' : 'ts'}`, callerUrl).href,
@@ -19,7 +23,7 @@ export function createWorkerPool<Input, Output>(name: string, callerUrl: string)
     idleTimeout: MINUTE_MS,
     // By default an idle thread blocks its event loop, which would postpone the closing of a task's files.
     atomics: 'disabled',
-    resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 8 },
+    resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: youngGenerationMb },
   });
   // A thread that fails between tasks emits `error`, which ends the process unless it has a listener.
   pool.on('error', (error: Error) => process.emitWarning(error));

@@ -34,6 +34,12 @@ export interface Point {
   y: number;
 }
 
+/** `x` is the left edge of a text or, with `align`, its right edge. */
+export interface TextAnchor {
+  x: number;
+  align?: 'right';
+}
+
 /** Draws on A4 pages with the app's fonts and colors. A text's `y` is its baseline. */
 export class PdfCanvas {
   private readonly document: PDFKit.PDFDocument;
@@ -54,21 +60,27 @@ export class PdfCanvas {
     this.document.addPage();
   }
 
-  /** Draws one line. With `align: 'right'`, `x` is its right edge. A user's text must pass `toPrintableName` first. */
-  drawText(text: string, style: TextStyle, { x, y, align }: Point & { align?: 'left' | 'right' }): void {
-    this.selectFont(text, style);
-    this.document.fillColor(LIGHT_PALETTE[style.color]);
-    this.document.x = align === 'right' ? x - this.document.widthOfString(text) : x;
-    for (const fragment of text.split(SERIAL_NUMBER_MIDPOINT)) {
-      this.document.text(fragment, this.document.x, y, { lineBreak: false, baseline: 'alphabetic' });
+  /** Draws one line. A user's text must pass `toPrintableName` first. */
+  drawText(text: string, style: TextStyle, { x, y, align }: TextAnchor & { y: number }): void {
+    this.drawTextRow([{ text, x, align }], style, y);
+  }
+
+  /** Like `drawText` for each cell, and applies `style` only once. */
+  drawTextRow(cells: (TextAnchor & { text: string })[], style: TextStyle, y: number): void {
+    this.applyStyle(style, cells.map((cell) => cell.text).join(''));
+    for (const { text, x, align } of cells) {
+      this.document.x = align === 'right' ? x - this.document.widthOfString(text) : x;
+      for (const fragment of text.split(SERIAL_NUMBER_MIDPOINT)) {
+        this.document.text(fragment, this.document.x, y, { lineBreak: false, baseline: 'alphabetic' });
+      }
     }
   }
 
   /** Draws `text` wrapped to `width`, and returns the baseline of the line after it. */
   drawParagraph(text: string, style: TextStyle, { x, y, width }: Point & { width: number }): number {
-    this.selectFont(text, style);
+    this.applyStyle(style, text);
     const lineGap = style.size * LINE_HEIGHT_RATIO - this.document.currentLineHeight(true);
-    this.document.fillColor(LIGHT_PALETTE[style.color]).text(text, x, y, { width, lineGap, baseline: 'alphabetic' });
+    this.document.text(text, x, y, { width, lineGap, baseline: 'alphabetic' });
     return this.document.y;
   }
 
@@ -96,7 +108,7 @@ export class PdfCanvas {
     return buffer(this.document);
   }
 
-  private selectFont(text: string, style: TextStyle): void {
-    this.document.font(selectFontName(style.font, text), style.size);
+  private applyStyle(style: TextStyle, text: string): void {
+    this.document.font(selectFontName(style.font, text), style.size).fillColor(LIGHT_PALETTE[style.color]);
   }
 }

@@ -22,12 +22,16 @@ const FALLBACK_FONT_NAMES = {
 } as const;
 export type BrandFontName = keyof typeof FALLBACK_FONT_NAMES;
 
+const PRINTABLE_ASCII_TEXT = /^[ -~]*$/;
+
 function hasCharacter(fontName: FontName, character: string): boolean {
   return PDF_FONTS[fontName].hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
 }
 
 /** Returns `fontName` if that font has every character of `text`, or else the name of its Noto Sans fallback. */
 export function selectFontName(fontName: BrandFontName, text: string): FontName {
+  // Every font has these characters, and a look-up for each would take a tenth of a long report's time.
+  if (PRINTABLE_ASCII_TEXT.test(text)) return fontName;
   const hasEveryCharacter = Array.from(text).every((character) => hasCharacter(fontName, character));
   return hasEveryCharacter ? fontName : FALLBACK_FONT_NAMES[fontName];
 }

@@ -1,5 +1,5 @@
 import { APP_NAME } from '@reach/contracts/brand';
-import { PAGE, type PdfCanvas, type Point, type TextStyle } from './pdf-canvas';
+import { PAGE, type PdfCanvas, type Point, type TextAnchor, type TextStyle } from './pdf-canvas';
 
 export const TEXT_STYLES = {
   title: { font: 'heading', size: 30, color: 'text' },
@@ -15,10 +15,8 @@ export const TEXT_STYLES = {
   label: { font: 'bodyBold', size: 8.5, color: 'textSecondary' },
 } satisfies Record<string, TextStyle>;
 
-export interface TableColumn {
+export interface TableColumn extends TextAnchor {
   heading: string;
-  x: number;
-  align?: 'right';
 }
 
 interface DetailBlock {
@@ -53,7 +51,8 @@ export function drawTableRow(
   columns: TableColumn[],
   { cells, style, y }: { cells: string[]; style: TextStyle; y: number },
 ): void {
-  columns.forEach(({ x, align }, index) => canvas.drawText(cells[index] ?? '', style, { x, y, align }));
+  const anchoredCells = columns.map(({ x, align }, index) => ({ text: cells[index] ?? '', x, align }));
+  canvas.drawTextRow(anchoredCells, style, y);
 }
 
 export function drawTableHeadings(canvas: PdfCanvas, columns: TableColumn[], y: number): void {
