@@ -1,15 +1,14 @@
-import type { DestinationStream } from 'pino';
 import type { ServerContext } from './context';
 import { connectDatabase } from './infrastructure/database/database';
 import { deriveKeys } from './infrastructure/keys';
-import { createLogger } from './infrastructure/logger';
+import { createBufferedStdout, createLogger } from './infrastructure/logger';
 import { MediaStore } from './infrastructure/media/media-store';
 import type { Settings } from './settings';
 
 export type BaseContext = Pick<ServerContext, 'settings' | 'keys' | 'logger' | 'database' | 'mediaStore'>;
 
 /** Creates the dependencies that are the same in production, development and tests. */
-export function createBaseContext(settings: Settings, logDestination?: DestinationStream): BaseContext {
+export function createBaseContext(settings: Settings, logDestination = createBufferedStdout()): BaseContext {
   const logger = createLogger(settings.LOG_LEVEL, logDestination);
   return {
     settings,

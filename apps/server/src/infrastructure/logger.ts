@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import pino, { type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
 export interface SerializedError {
   type: string;
@@ -19,6 +19,11 @@ export function serializeError(error: unknown): SerializedError {
     code: 'code' in error ? error.code : undefined,
     stack: error.stack,
   };
+}
+
+/** One write for each request's line costs 5% of a cheap route. A killed process loses its last 100 ms of lines. */
+export function createBufferedStdout(): DestinationStream {
+  return pino.destination({ sync: false, minLength: 4096, periodicFlush: 100 });
 }
 
 /** Log an error as `logger.error({ err }, 'Message')`. Without the message, pino would copy the unredacted one. */

@@ -37,7 +37,13 @@ export async function runTransaction<Result>(
   const executor = executorsByConnection.get(connection) ?? drizzle(connection);
   executorsByConnection.set(connection, executor);
   try {
-    return await executor.transaction(() => runQueries(executor));
+    await connection.query('begin');
+    const result = await runQueries(executor);
+    await connection.query('commit');
+    return result;
+  } catch (error) {
+    await connection.query('rollback');
+    throw error;
   } finally {
     connection.release();
   }
