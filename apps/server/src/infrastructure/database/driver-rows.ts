@@ -1,4 +1,4 @@
-import { fillPlaceholders, sql, type Column, type Query, type SQL } from 'drizzle-orm';
+import { is, Placeholder, sql, type Column, type Query, type SQL } from 'drizzle-orm';
 import pg from 'pg';
 import type { Executor } from './database';
 
@@ -8,6 +8,12 @@ export interface DriverRowQuery<Row> {
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text));
+
+function resolveParameter(parameter: unknown, placeholderValues: Record<string, unknown>): unknown {
+  if (!is(parameter, Placeholder)) return parameter;
+  if (!(parameter.name in placeholderValues)) throw new Error(`Placeholder has no value: name=${parameter.name}`);
+  return placeholderValues[parameter.name];
+}
 
 /** Returns a selection in which each column's SQL alias is its key. */
 export function aliasColumns(columns: Record<string, Column>): Record<string, SQL.Aliased> {
@@ -23,7 +29,7 @@ export function withDriverRows<Row extends object>(executor: Executor, query: { 
   return {
     prepare: (name) => ({
       async execute(placeholderValues) {
-        const values = fillPlaceholders(params, placeholderValues);
+        const values = params.map((parameter) => resolveParameter(parameter, placeholderValues));
         return (await executor.$client.query<Row>({ name, text, types }, values)).rows;
       },
     }),
