@@ -10,14 +10,21 @@ interface Filters {
   hasCursor: boolean;
 }
 
-/**
- * Where a page's candidates come from: every Creator, the next `windowSize` Creators in order of popularity, or
- * the trigram index. The last two are filtered by `pattern`.
- */
-type CandidateSource = 'all' | 'window' | 'trigrams';
+/** An index that finds the Creators who match a text: by its trigrams, or by its substrings of 1 and 2 characters. */
+export type TextIndex = 'trigrams' | 'shortSubstrings';
+
+/** Where a page's candidates come from: every Creator, the next `windowSize` in order of popularity, or an index. */
+type CandidateSource = 'all' | 'window' | TextIndex;
 
 const { userId, popularity, searchText, category, handle } = creatorProfiles;
+const query = sql.placeholder('query');
 const pattern = sql.placeholder('pattern');
+
+const INDEX_CONDITIONS: Partial<Record<CandidateSource, SQL>> = {
+  trigrams: like(searchText, pattern),
+  // `like` would let the planner add a scan of the whole trigram index.
+  shortSubstrings: sql`list_short_substrings(${searchText}) @> list_short_substrings(${query}) and strpos(${searchText}, ${query}) > 0`,
+};
 
 function createFilterCondition({ hasCategory, hasCursor }: Filters): SQL | undefined {
   const cursor = sql`(${sql.placeholder('cursorRank')}, ${sql.placeholder('cursorId')})`;
@@ -29,13 +36,13 @@ function createFilterCondition({ hasCategory, hasCursor }: Filters): SQL | undef
 
 /** Selects the most popular active Creators, other than the one whose handle is `query`. */
 export const getPageQuery = definePreparedQuery((executor, variant: Filters & { source: CandidateSource }) => {
-  const usesTrigrams = variant.source === 'trigrams';
+  const indexCondition = INDEX_CONDITIONS[variant.source];
   // Sorting by an expression rules out the popularity index, in which a rare text costs a scan of every Creator.
-  const rank = usesTrigrams ? sql<number>`${popularity} + 0` : sql<number>`${popularity}`;
+  const rank = indexCondition ? sql<number>`${popularity} + 0` : sql<number>`${popularity}`;
   const candidateQuery = executor
     .select({ id: userId, rank: rank.as('rank'), searchText })
     .from(creatorProfiles)
-    .where(and(createFilterCondition(variant), usesTrigrams ? like(searchText, pattern) : undefined))
+    .where(and(createFilterCondition(variant), indexCondition))
     .orderBy(desc(rank), desc(userId));
   const usesWindow = variant.source === 'window';
   const candidates = (usesWindow ? candidateQuery.limit(sql.placeholder('windowSize')) : candidateQuery).as(
@@ -47,13 +54,7 @@ export const getPageQuery = definePreparedQuery((executor, variant: Filters & { 
     .from(candidates)
     .innerJoin(creatorProfiles, eq(userId, candidates.id))
     .innerJoin(users, eq(users.id, candidates.id))
-    .where(
-      and(
-        isActiveUser,
-        ne(handle, sql.placeholder('query')),
-        usesWindow ? like(candidates.searchText, pattern) : undefined,
-      ),
-    )
+    .where(and(isActiveUser, ne(handle, query), usesWindow ? like(candidates.searchText, pattern) : undefined))
     .orderBy(desc(candidates.rank), desc(candidates.id))
     .limit(sql.placeholder('limit'));
 });
@@ -63,5 +64,5 @@ export const getExactHandleQuery = definePreparedQuery((executor, filters: Filte
     .select(creatorSummaryColumns)
     .from(creatorProfiles)
     .innerJoin(users, eq(users.id, userId))
-    .where(and(isActiveUser, eq(handle, sql.placeholder('query')), createFilterCondition(filters))),
+    .where(and(isActiveUser, eq(handle, query), createFilterCondition(filters))),
 );

@@ -6,9 +6,11 @@ import type { Executor } from '../../infrastructure/database/database';
 import { createPage, decodeCursor } from '../../infrastructure/http/pagination';
 import { toCreatorSummary, type CreatorSummaryRow } from '../creators/creator-summary';
 import { normalizeSearchText } from '../creators/search-text';
-import { getExactHandleQuery, getPageQuery } from './search-queries';
+import { getExactHandleQuery, getPageQuery, type TextIndex } from './search-queries';
 
 const SHORT_WORD_PATTERN = /^[a-z\d]{1,2}$/;
+/** pg_trgm extracts nothing from 1 or 2 letters, nor from symbols that follow at most 1 letter. */
+const NO_TRIGRAM_PATTERN = /^([\p{L}\p{N}]{1,2}|[\p{L}\p{N}]?[^\p{L}\p{N}]+)$/u;
 const POPULARITY_WINDOW_SIZE = 3_000;
 /** Above any popularity. */
 const EXACT_HANDLE_RANK = 2 ** 31 - 1;
@@ -20,6 +22,11 @@ type RankedRow = CreatorSummaryRow & { rank: number };
 /** One or two Latin letters or digits match the start of the handle or of a word. Other text matches anywhere. */
 function createLikePattern(query: string): string {
   return SHORT_WORD_PATTERN.test(query) ? `% ${query}%` : `%${query.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+function selectTextIndex(query: string): TextIndex {
+  // The pattern of a short word starts with a space, which gives it a trigram.
+  return NO_TRIGRAM_PATTERN.test(query) && !SHORT_WORD_PATTERN.test(query) ? 'shortSubstrings' : 'trigrams';
 }
 
 async function findRankedRows(executor: Executor, search: CreatorSearch): Promise<RankedRow[]> {
@@ -45,7 +52,7 @@ async function findRankedRows(executor: Executor, search: CreatorSearch): Promis
   const isPageFull = windowRows.length === values.limit;
   const rows = isPageFull
     ? windowRows
-    : await getPageQuery(executor, { ...filters, source: 'trigrams' }).execute(values);
+    : await getPageQuery(executor, { ...filters, source: selectTextIndex(query) }).execute(values);
   return [...exactRows.map((row) => ({ ...row, rank: EXACT_HANDLE_RANK })), ...rows];
 }
 

@@ -1,0 +1,1 @@
+CREATE INDEX "creator_profiles_short_search_index" ON "creator_profiles" USING gin (list_short_substrings("search_text"));
