@@ -1,6 +1,6 @@
 import { addMonths, type ReportPeriod } from '@reach/contracts/report-periods';
 import { and, eq, lt, sql } from 'drizzle-orm';
-import { BATCH_SIZE } from '../../infrastructure/database/batches';
+import { BATCH_SIZE, iterateBatches } from '../../infrastructure/database/batches';
 import type { Executor } from '../../infrastructure/database/database';
 import { definePreparedQuery } from '../../infrastructure/database/prepared-query';
 import { invoices, type InvoiceRow } from '../../infrastructure/database/schema/invoices';
@@ -48,10 +48,9 @@ export async function* iterateReportDocuments(
   period: ReportPeriod,
 ): AsyncGenerator<ReportDocument> {
   const { startDate, endDate } = getDateRange(period);
-  let documents: ReportDocument[] = [];
-  do {
-    const { issueDate, sequence } = documents.at(-1) ?? { issueDate: startDate, sequence: 0 };
-    documents = await getBatchQuery(executor).execute({ creatorId, issueDate, sequence, endDate });
-    yield* documents;
-  } while (documents.length === BATCH_SIZE);
+  const batches = iterateBatches<ReportDocument>((lastDocument) => {
+    const { issueDate, sequence } = lastDocument ?? { issueDate: startDate, sequence: 0 };
+    return getBatchQuery(executor).execute({ creatorId, issueDate, sequence, endDate });
+  });
+  for await (const documents of batches) yield* documents;
 }

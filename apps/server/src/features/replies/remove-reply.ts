@@ -1,19 +1,19 @@
-import { and, inArray, isNull } from 'drizzle-orm';
+import { and, isNull } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { isInBatch } from '../../infrastructure/database/batches';
 import { runTransaction } from '../../infrastructure/database/database';
 import { replies } from '../../infrastructure/database/schema/replies';
-import { requests } from '../../infrastructure/database/schema/requests';
 import { publishRequestEvents } from '../requests/request-events';
-import { lockRequests } from '../requests/request-store';
+import { lockRequestBatch } from '../requests/request-store';
 
 /**
  * Marks each request's reply as removed, tells both parties, and deletes the video and the poster.
  * It opens its own transaction. Repeating it, or calling it for a request without a reply, changes nothing.
  */
 export async function removeReplies(context: ServerContext, requestIds: string[]): Promise<void> {
-  const isOfRequests = inArray(replies.requestId, requestIds);
+  const isOfRequests = isInBatch(replies.requestId, requestIds);
   const replyFiles = await runTransaction(context.database, async (transaction) => {
-    const lockedRequests = await lockRequests(transaction, inArray(requests.id, requestIds));
+    const lockedRequests = await lockRequestBatch(transaction, requestIds);
     const removedReplies = await transaction
       .update(replies)
       .set({ removedAt: context.clock.getNow() })

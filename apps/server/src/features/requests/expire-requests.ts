@@ -1,14 +1,13 @@
-import { inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { BATCH_SIZE } from '../../infrastructure/database/batches';
+import { BATCH_SIZE, iterateBatches } from '../../infrastructure/database/batches';
 import { runTransaction, type Database } from '../../infrastructure/database/database';
 import { isOverdueDm, requests } from '../../infrastructure/database/schema/requests';
-import { lockRequests, transitionRequests } from './request-store';
+import { lockRequestBatch, transitionRequests } from './request-store';
 
 /** Expires those of `requestIds` that are still pending once they are locked, and returns how many. */
 function expireBatch(database: Database, requestIds: string[], now: Date): Promise<number> {
   return runTransaction(database, async (transaction) => {
-    const lockedRequests = await lockRequests(transaction, inArray(requests.id, requestIds));
+    const lockedRequests = await lockRequestBatch(transaction, requestIds);
     const overdueDms = lockedRequests.filter((request) => request.status === 'pending');
     await transitionRequests(transaction, overdueDms, { status: 'expired', refundReason: 'expired' }, now);
     return overdueDms.length;
@@ -27,10 +26,9 @@ export async function expireRequests({ database, clock }: ServerContext): Promis
     .limit(BATCH_SIZE);
 
   let expiredCount = 0;
-  let requestIds: string[];
-  do {
-    requestIds = (await batchQuery.execute()).map((row) => row.id);
+  for await (const rows of iterateBatches(() => batchQuery.execute())) {
+    const requestIds = rows.map((row) => row.id);
     expiredCount += await expireBatch(database, requestIds, now);
-  } while (requestIds.length === BATCH_SIZE);
+  }
   return expiredCount;
 }

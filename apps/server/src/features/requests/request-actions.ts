@@ -31,8 +31,9 @@ export async function declineRequest(transaction: Transaction, request: RequestR
 }
 
 export async function cancelCall(transaction: Transaction, request: RequestRow, now: Date): Promise<void> {
-  if (!request.callStart)
+  if (!request.callStart) {
     throw new ApiError('conflict', "A DM can't be withdrawn. Without a reply in 7 days, you pay nothing.");
+  }
   if (request.refundReason === 'cancelled') return;
   if (request.status !== 'scheduled') throw new ApiError('request_closed', CLOSED_MESSAGE);
   if (now > getCancellationDeadline(request.callStart)) {

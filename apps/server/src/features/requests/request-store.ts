@@ -1,6 +1,7 @@
 import { ApiError } from '@reach/contracts/errors';
 import type { RefundReason, RequestStatus } from '@reach/contracts/requests';
-import { eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { isInBatch } from '../../infrastructure/database/batches';
 import type { Executor, Transaction } from '../../infrastructure/database/database';
 import { createPlaceholders, definePreparedQuery } from '../../infrastructure/database/prepared-query';
 import { requests, type RequestRow } from '../../infrastructure/database/schema/requests';
@@ -35,13 +36,35 @@ export async function lockRequest(transaction: Transaction, requestId: string, p
   return getAccessibleRequest(await getRequestQuery(transaction, { isLocking: true }).execute({ requestId }), partyId);
 }
 
-/** Locks and returns the requests that match `condition`. The fixed order prevents a deadlock between two callers. */
+/** A fixed order prevents a deadlock between two transactions that lock several requests. */
+const LOCK_ORDER = [requests.creatorId, requests.id];
+
+const transitionColumns = {
+  id: requests.id,
+  seekerId: requests.seekerId,
+  creatorId: requests.creatorId,
+  status: requests.status,
+  expiresAt: requests.expiresAt,
+};
+type TransitionRow = Pick<RequestRow, keyof typeof transitionColumns>;
+
+/** Locks and returns the requests that match `condition`. */
 export async function lockRequests(transaction: Transaction, condition: SQL | undefined): Promise<RequestRow[]> {
   return transaction
     .select()
     .from(requests)
     .where(condition)
-    .orderBy(requests.creatorId, requests.id)
+    .orderBy(...LOCK_ORDER)
+    .for('no key update');
+}
+
+/** Locks a batch of requests, and returns only the columns that a transition or an event needs. */
+export async function lockRequestBatch(transaction: Transaction, requestIds: string[]): Promise<TransitionRow[]> {
+  return transaction
+    .select(transitionColumns)
+    .from(requests)
+    .where(isInBatch(requests.id, requestIds))
+    .orderBy(...LOCK_ORDER)
     .for('no key update');
 }
 
@@ -71,7 +94,7 @@ type Transition =
   | ({ status: 'refunded' } & Pick<RequestRow, 'paymentStatus' | 'refundRef'>);
 
 function createHistoryEntry(
-  request: RequestRow,
+  request: TransitionRow,
   status: RequestStatus,
   now: Date,
 ): RequestRow['statusHistory'][number] {
@@ -88,7 +111,7 @@ function createHistoryEntry(
  */
 export async function transitionRequests(
   transaction: Transaction,
-  lockedRequests: RequestRow[],
+  lockedRequests: TransitionRow[],
   transition: Transition,
   now: Date,
 ): Promise<void> {
@@ -105,7 +128,7 @@ export async function transitionRequests(
       unsettledSince: status === 'refunded' ? null : now,
       cardDeclinedAt: null,
     })
-    .where(inArray(requests.id, requestIds));
+    .where(isInBatch(requests.id, requestIds));
 
   await publishRequestEvents(transaction, 'request.updated', lockedRequests);
   if (status === 'answered') await publishRequestEvents(transaction, 'reply.ready', lockedRequests);

@@ -2,7 +2,7 @@ import { addDuration } from '@reach/contracts/durations';
 import { CONTENT_LIFETIME_MS } from '@reach/contracts/limits';
 import { and, gt, isNull, lte } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { BATCH_SIZE, iterateRowsById } from '../../infrastructure/database/batches';
+import { BATCH_SIZE, iterateBatches, iterateRowsById } from '../../infrastructure/database/batches';
 import type { Database } from '../../infrastructure/database/database';
 import { pendingErasures } from '../../infrastructure/database/schema/account-deletion';
 import { reports } from '../../infrastructure/database/schema/moderation';
@@ -16,20 +16,20 @@ import { deleteRequestBodies } from '../requests/erase-request-data';
 import { deleteOrphanFiles } from './orphan-files';
 
 async function removeExpiredReplies(context: ServerContext, now: Date): Promise<number> {
+  // A removed reply leaves the partial index on `deleteAt`, so each query reads only the rows that it returns.
+  const batchQuery = context.database
+    .select({ requestId: replies.requestId })
+    .from(replies)
+    .where(and(isNull(replies.removedAt), lte(replies.deleteAt, now)))
+    .orderBy(replies.deleteAt)
+    .limit(BATCH_SIZE);
+
   let replyCount = 0;
-  let batch: { requestId: string }[];
-  do {
-    // A removed reply leaves the partial index on `deleteAt`, so each query reads only the rows that it returns.
-    batch = await context.database
-      .select({ requestId: replies.requestId })
-      .from(replies)
-      .where(and(isNull(replies.removedAt), lte(replies.deleteAt, now)))
-      .orderBy(replies.deleteAt)
-      .limit(BATCH_SIZE);
-    const requestIds = batch.map((reply) => reply.requestId);
+  for await (const rows of iterateBatches(() => batchQuery.execute())) {
+    const requestIds = rows.map((row) => row.requestId);
     await removeReplies(context, requestIds);
-    replyCount += batch.length;
-  } while (batch.length === BATCH_SIZE);
+    replyCount += rows.length;
+  }
   return replyCount;
 }
 

@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { addDuration, DAY_MS } from '@reach/contracts/durations';
-import { and, inArray, isNull, or } from 'drizzle-orm';
+import { and, isNull, or } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { BATCH_SIZE } from '../../infrastructure/database/batches';
+import { BATCH_SIZE, isInBatch } from '../../infrastructure/database/batches';
 import type { Database } from '../../infrastructure/database/database';
 import { creatorProfiles } from '../../infrastructure/database/schema/creators';
 import { replies } from '../../infrastructure/database/schema/replies';
@@ -14,12 +14,12 @@ async function findOrphanKeys(database: Database, keys: string[]): Promise<strin
   const replyRows = await database
     .select({ videoKey: replies.videoKey, posterKey: replies.posterKey })
     .from(replies)
-    .where(and(isNull(replies.removedAt), or(inArray(replies.videoKey, keys), inArray(replies.posterKey, keys))));
+    .where(and(isNull(replies.removedAt), or(isInBatch(replies.videoKey, keys), isInBatch(replies.posterKey, keys))));
   // An avatar's key names the directory that holds its sizes.
   const profileRows = await database
     .select({ avatarKey: creatorProfiles.avatarKey })
     .from(creatorProfiles)
-    .where(inArray(creatorProfiles.avatarKey, keys.map(path.posix.dirname)));
+    .where(isInBatch(creatorProfiles.avatarKey, keys.map(path.posix.dirname)));
 
   const replyKeys = new Set(replyRows.flatMap((row) => [row.videoKey, row.posterKey]));
   const avatarKeys = new Set(profileRows.map((row) => row.avatarKey));

@@ -3,6 +3,9 @@ import type { Executor } from '../database/database';
 import { definePreparedQuery } from '../database/prepared-query';
 import type { JobPayloads, ScheduledJobName } from './job-names';
 
+type Payloads = JobPayloads & Record<ScheduledJobName, Record<string, never>>;
+
+// `add_jobs` is documented, and may change in a minor release. The dependency's range admits only patch releases.
 const getAddJobsQuery = definePreparedQuery((executor) =>
   executor.select({ jobCount: count() }).from(
     sql`graphile_worker.add_jobs(array(
@@ -11,8 +14,15 @@ const getAddJobsQuery = definePreparedQuery((executor) =>
   ),
 );
 
-/** Adds jobs in order of their keys, so that two transactions which add the same jobs cannot deadlock. */
-async function addJobs(executor: Executor, name: string, payloads: object[]): Promise<void> {
+/**
+ * Like `enqueueJob` for each payload, in one statement. Jobs are added in order of their keys, so that two
+ * transactions which add the same jobs cannot deadlock.
+ */
+export async function enqueueJobs<Name extends keyof Payloads>(
+  executor: Executor,
+  name: Name,
+  payloads: Payloads[Name][],
+): Promise<void> {
   const payloadsByKey = new Map(payloads.map((payload) => [[name, ...Object.values(payload)].join(':'), payload]));
   const jobs = [...payloadsByKey.keys()]
     .sort()
@@ -27,21 +37,12 @@ async function addJobs(executor: Executor, name: string, payloads: object[]): Pr
 export async function enqueueJob<Name extends keyof JobPayloads>(
   executor: Executor,
   name: Name,
-  payload: JobPayloads[Name],
+  payload: Payloads[Name],
 ): Promise<void> {
-  await addJobs(executor, name, [payload]);
-}
-
-/** Like `enqueueJob` for each payload, in one statement. */
-export async function enqueueJobs<Name extends keyof JobPayloads>(
-  executor: Executor,
-  name: Name,
-  payloads: JobPayloads[Name][],
-): Promise<void> {
-  await addJobs(executor, name, payloads);
+  await enqueueJobs(executor, name, [payload]);
 }
 
 /** Enqueues one extra run of a scheduled job. */
 export async function enqueueScheduledJob(executor: Executor, name: ScheduledJobName): Promise<void> {
-  await addJobs(executor, name, [{}]);
+  await enqueueJobs(executor, name, [{}]);
 }
