@@ -73,10 +73,12 @@ export function listOpenSlots(schedule: Schedule, now: Date, maxCount = Infinity
 export function assertSlotIsOpen(schedule: Schedule, callStart: Date, now: Date): void {
   const slotMs = callStart.getTime();
   const noticeMs = slotMs - now.getTime();
-  if (noticeMs < MIN_BOOKING_NOTICE_MS)
+  if (noticeMs < MIN_BOOKING_NOTICE_MS) {
     throw new ApiError('slot_unavailable', 'Calls must be booked at least 24 hours ahead');
-  if (noticeMs > MAX_BOOKING_NOTICE_MS)
+  }
+  if (noticeMs > MAX_BOOKING_NOTICE_MS) {
     throw new ApiError('slot_unavailable', 'Calls can be booked up to 30 days ahead');
+  }
   if (slotMs % SLOT_MS !== 0 || !createAvailabilityPredicate(schedule)(slotMs)) {
     throw new ApiError('slot_unavailable', "This creator isn't available at that time");
   }

@@ -100,7 +100,7 @@ describe('sending a DM', () => {
     expect((await reloadRequest(context, request)).status).toBe('pending');
   });
 
-  test('gives 5 requests and 5 holds for 50 concurrent DMs to an inbox with room for 5', async () => {
+  test('gives 5 requests and 5 holds for 50 concurrent DMs to an inbox with a limit of 5', async () => {
     const creator = await createCreator(context, { dmActiveLimit: 5 });
     const seekers = await createSeekers(50);
 
@@ -113,12 +113,17 @@ describe('sending a DM', () => {
 });
 
 describe('authorization', () => {
-  test("shows the gateway's message and creates no request when the card is declined", async () => {
-    const parties = await createParties({ cardBehavior: 'decline' });
-
-    const response = await submitRequest(context, parties);
+  test("shows the gateway's message when the card is declined", async () => {
+    const response = await submitRequest(context, await createParties({ cardBehavior: 'decline' }));
 
     expect(response.body.error).toEqual({ code: 'payment_declined', message: 'Your card was declined.' });
+  });
+
+  test('creates no request when the card is declined', async () => {
+    const parties = await createParties({ cardBehavior: 'decline' });
+
+    await submitRequest(context, parties);
+
     expect(await listRequests(parties.seeker)).toEqual([]);
   });
 

@@ -37,6 +37,12 @@ async function readLatestPdfText(creator: TestCreator) {
   return (await readPdfPages(await downloadLatestPdf(creator))).join(' ');
 }
 
+async function captureConcurrently(creator: TestCreator, dmCount: number) {
+  const requests = await Promise.all(Array.from({ length: dmCount }, () => createPendingDm(context, { creator })));
+  await Promise.all(requests.map((request) => markDelivered(context, request)));
+  await Promise.all(requests.map((request) => settlePayment(context, { requestId: request.id })));
+}
+
 describe('issuing', () => {
   test('acceptance check 8: an answered DM of a GST-registered Creator with a fee of 110 shows net 100 and GST 10', async () => {
     const creator = await createCreator(context, REGISTERED_PROFILE);
@@ -88,13 +94,18 @@ describe('issuing', () => {
 
   test('keeps numbers gapless under 50 concurrent captures', async () => {
     const creator = await createCreator(context, { dmActiveLimit: 50 });
-    const requests = await Promise.all(Array.from({ length: 50 }, () => createPendingDm(context, { creator })));
-    await Promise.all(requests.map((request) => markDelivered(context, request)));
 
-    await Promise.all(requests.map((request) => settlePayment(context, { requestId: request.id })));
+    await captureConcurrently(creator, 50);
 
     const serialNumbers = (await listDocuments(context, creator)).map(({ number }) => Number(number.slice(4)));
     expect(serialNumbers).toEqual(Array.from({ length: 50 }, (_, index) => 50 - index));
+  });
+
+  test('adds each of 50 concurrent captures to the earnings', async () => {
+    const creator = await createCreator(context, { dmActiveLimit: 50 });
+
+    await captureConcurrently(creator, 50);
+
     expect(await fetchResult(context, creator, 'GET /v1/earnings')).toMatchObject({
       total: 250_000,
       payableAmount: 250_000,

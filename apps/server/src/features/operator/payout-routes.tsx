@@ -8,7 +8,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { CSV_CONTENT_TYPE } from '../../infrastructure/csv';
 import { getPayoutLastDigits } from '../creators/payout-details';
-import { listPayableCreators, type PayableCreator } from '../earnings/payouts';
+import { listPayableCreators, type PayableCreator } from '../earnings/payable-creators';
 import { sendConsolePage } from './components/console-page';
 import { ConfirmButton, PostButton } from './components/forms';
 import { PagedTable } from './components/tables';

@@ -6,7 +6,8 @@ import { createCsvAmount, createCsvStream } from '../../infrastructure/csv';
 import { runTransaction } from '../../infrastructure/database/database';
 import type { PayoutRow } from '../../infrastructure/database/schema/payouts';
 import { decryptPayoutDetails } from '../creators/payout-details';
-import { iteratePayableCreators, recordPayout, type PayableCreator } from '../earnings/payouts';
+import { iteratePayableCreators, type PayableCreator } from '../earnings/payable-creators';
+import { recordPayout } from '../earnings/payouts';
 import { appendAuditEntry } from './audit-log';
 
 export function getAccountStatus({ suspendedAt, deletedAt }: PayableCreator): 'active' | 'suspended' | 'deleted' {
