@@ -1,4 +1,4 @@
-// Reads the source maps that `expo export` wrote, and fails when a phone bundle contains development-only code.
+// Reads the source maps that `expo export` wrote, and fails when a phone bundle contains a forbidden module.
 import { readFileSync, statSync } from 'node:fs';
 
 const OUTPUT_DIRECTORY = 'dist';
@@ -8,6 +8,8 @@ const FORBIDDEN_SOURCE_PATTERNS = [
   /^\/(apps|packages)\/[^/]+\/(dev|test)\//,
   /\.(test|perf-test)\.tsx?$/,
   /\/node_modules\/(react-native-web|react-dom|@testing-library)\//,
+  // A second copy, which `@hookform/resolvers/zod` adds. Forms use `createFormResolver` instead.
+  /\/node_modules\/react-hook-form\/dist\/index\.cjs/,
 ];
 
 function readJson(path) {

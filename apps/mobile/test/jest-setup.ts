@@ -1,4 +1,3 @@
-import 'react-native-gesture-handler/jestSetup';
 import { disableOwnerStacks } from 'react-test-config';
 
 // React's development build would capture a stack trace for every element.
