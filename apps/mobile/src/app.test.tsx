@@ -5,6 +5,7 @@ import { Image } from 'expo-image';
 import { ScrollView } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
+import { createPendingDm } from '../test/dm-setup';
 import { network } from '../test/network';
 import { api, changeAppState, openUrl, renderApp } from '../test/render-app';
 import { pressButton, signIn } from '../test/user-actions';
@@ -21,8 +22,7 @@ function readToken({ secureStorage }) {
 
 /** Opens the Inbox of a Creator who has one pending DM, and waits until the cache is stored. */
 async function renderCachedInbox() {
-  const [seeker, creator] = await Promise.all([api.createSeeker(), api.createCreator()]);
-  const request = await api.sendDm(seeker, creator, MESSAGE);
+  const { seeker, creator, request } = await createPendingDm({}, MESSAGE);
   const app = await renderApp({ account: creator, initialUrl: '/inbox' });
   await screen.findByRole('tab', { name: 'Inbox, 1' });
   await waitFor(async () => expect(await readAllStoredValues()).toContain(MESSAGE));
@@ -58,7 +58,7 @@ describe('live updates', () => {
     expect(await screen.findByRole('tab', { name: 'Inbox, 2' })).toBeVisible();
   });
 
-  test('refetches what it missed when the socket reconnects', async () => {
+  test('refetches when the socket reconnects', async () => {
     const { seeker, creator } = await renderCachedInbox();
     network.blockSockets();
     await api.sendDm(seeker, creator);
@@ -68,7 +68,7 @@ describe('live updates', () => {
     expect(await screen.findByRole('tab', { name: 'Inbox, 2' })).toBeVisible();
   });
 
-  test('refetches on return from the background', async () => {
+  test('refetches on return from the background while the socket is down', async () => {
     network.blockSockets();
     const { seeker, creator } = await renderCachedInbox();
     changeAppState('background');
@@ -101,7 +101,7 @@ describe('offline', () => {
     expect(screen.getByText(MESSAGE)).toBeVisible();
   });
 
-  test('shows the offline bar when the phone has a network but the server does not answer', async () => {
+  test('shows the offline bar when the phone has a network but the server is unreachable', async () => {
     const { restartApp } = await renderCachedInbox();
     network.blockServer();
 
@@ -118,7 +118,16 @@ describe('offline', () => {
     network.goOnline();
 
     expect(await screen.findByRole('tab', { name: 'Inbox, 2' })).toBeVisible();
-    expect(screen.queryByText("You're offline")).toBeNull();
+  });
+
+  test('hides the offline bar when the network returns', async () => {
+    await renderCachedInbox();
+    network.goOffline();
+    await screen.findByText("You're offline");
+
+    network.goOnline();
+
+    await waitFor(() => expect(screen.queryAllByText("You're offline").length).toBe(0));
   });
 });
 
@@ -165,7 +174,7 @@ describe('session', () => {
     await waitFor(async () => expect((await fetch(`${api.apiUrl}/v1/me`, { headers })).status).toBe(401));
   });
 
-  test('a second account sees nothing of the first', async () => {
+  test("a second account does not see the first account's cached DM", async () => {
     const secondCreator = await api.createCreator();
     await renderCachedInbox();
     await signOutAsCreator();

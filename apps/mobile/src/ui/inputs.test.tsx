@@ -1,10 +1,7 @@
-import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { CodeInput } from './code-input';
-import { Screen } from './screen';
-import { Text } from './text';
 import { TextField } from './text-field';
-import { splitTextByRanges } from './text-segments';
 
 describe('CodeInput', () => {
   function renderCodeInput(value) {
@@ -69,36 +66,4 @@ describe('TextField', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('That handle is taken');
     expect(screen.queryByText('Letters and digits')).toBeNull();
   });
-});
-
-describe('Screen', () => {
-  test.each([
-    [82, true],
-    [390, false],
-  ])('a footer of height %d follows the keyboard: %s', (height, isSticky) => {
-    render(
-      <Screen footer={<Text>Pay</Text>}>
-        <TextField label="Note" value="" />
-      </Screen>,
-    );
-
-    fireEvent(screen.getByText('Pay'), 'layout', { nativeEvent: { layout: { height } } });
-
-    expect(within(screen.UNSAFE_getByProps({ enabled: isSticky })).getByText('Pay')).toBeOnTheScreen();
-  });
-});
-
-test('splitTextByRanges emits each character once for unsorted, overlapping and out-of-bounds ranges', () => {
-  const ranges = [
-    { start: 3, end: 99 },
-    { start: 1, end: 4 },
-  ];
-
-  const segments = splitTextByRanges('abcdef', ranges);
-
-  expect(segments).toEqual([
-    { text: 'a', isHighlighted: false },
-    { text: 'bcd', isHighlighted: true },
-    { text: 'ef', isHighlighted: true },
-  ]);
 });

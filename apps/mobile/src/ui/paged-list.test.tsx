@@ -119,16 +119,16 @@ test('replaces the items on pull-to-refresh', async () => {
 });
 
 test('keeps the items when a refresh fails', async () => {
-  renderList(
-    jest
-      .fn()
-      .mockResolvedValueOnce(createPage(['Mia']))
-      .mockRejectedValueOnce(new Error('status=500')),
-  );
+  const fetchPage = jest
+    .fn()
+    .mockResolvedValueOnce(createPage(['Mia']))
+    .mockRejectedValueOnce(new Error('status=500'));
+  renderList(fetchPage);
   await screen.findByText('Mia');
 
   await refreshList();
 
+  expect(fetchPage).toHaveBeenCalledTimes(2);
   expect(screen.getByText('Mia')).toBeOnTheScreen();
 });
 

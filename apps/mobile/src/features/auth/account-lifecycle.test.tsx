@@ -6,6 +6,16 @@ import { network } from '../../../test/network';
 import { api, openUrl, renderApp } from '../../../test/render-app';
 import { fillField, pressButton, requestCode, signIn } from '../../../test/user-actions';
 
+/** Submits a sign-in code 10 minutes after it was sent, and returns the email address. */
+async function submitExpiredCode() {
+  const email = api.createEmail();
+  await renderApp();
+  await requestCode(email);
+  await api.advanceClock(10 * MINUTE_MS);
+  await fillField('Sign-in code', await api.readSignInCode(email));
+  return email;
+}
+
 async function signUpAsSeeker() {
   await fillField('Display name', 'trailkid');
   fireEvent.press(screen.getByRole('checkbox'));
@@ -72,22 +82,13 @@ describe('sign-in', () => {
   });
 
   test('rejects a code after 10 minutes', async () => {
-    const email = api.createEmail();
-    await renderApp();
-    await requestCode(email);
-    await api.advanceClock(10 * MINUTE_MS);
+    await submitExpiredCode();
 
-    await fillField('Sign-in code', await api.readSignInCode(email));
-
-    expect(await screen.findByText(/expired/)).toBeVisible();
+    expect(await screen.findByText('That code has expired. Ask for a new one.')).toBeVisible();
   });
 
   test('accepts a new code after the first one expired', async () => {
-    const email = api.createEmail();
-    await renderApp();
-    await requestCode(email);
-    await api.advanceClock(10 * MINUTE_MS);
-    await fillField('Sign-in code', await api.readSignInCode(email));
+    const email = await submitExpiredCode();
 
     await pressButton('Send a new code');
     await screen.findByText('We sent you a new code');
@@ -152,7 +153,7 @@ describe('sign-up', () => {
 });
 
 describe('Creator onboarding', () => {
-  test('creates the profile from values as people type them', async () => {
+  test('creates the profile from unnormalized input', async () => {
     const account = await api.createUser('creator');
     await renderApp({ account });
 
@@ -190,7 +191,7 @@ describe('Creator onboarding', () => {
     expect(await screen.findByText('That handle is taken')).toBeVisible();
   });
 
-  test('rejects an ABN with a wrong checksum', async () => {
+  test('rejects an ABN with an invalid checksum', async () => {
     await renderApp({ account: await api.createUser('creator') });
     await completeProfileStep('wrong_abn');
 
@@ -218,7 +219,9 @@ describe('Creator onboarding', () => {
     await completePayoutStep();
     await screen.findByText('Add your photo');
 
-    expect(JSON.stringify(jest.mocked(AsyncStorage.setItem).mock.calls)).not.toMatch(/1234 ?5678/);
+    const writtenValues = JSON.stringify(jest.mocked(AsyncStorage.setItem).mock.calls);
+    expect(writtenValues).toContain('private_bank');
+    expect(writtenValues).not.toMatch(/1234 ?5678/);
   });
 
   test('uploads the chosen photo to a signed URL', async () => {
@@ -247,13 +250,24 @@ describe('Account', () => {
     expect(await screen.findByText('parkrunner')).toBeVisible();
   });
 
-  test('asks before discarding an edited display name', async () => {
+  test('asks for confirmation before discarding an edited display name', async () => {
     await renderApp({ account: await api.createSeeker(), initialUrl: '/account/display-name' });
     await fillField('Display name', 'parkrunner');
 
     await pressButton('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('removes a card after confirmation', async () => {
+    const seeker = await api.createSeeker();
+    await renderApp({ account: seeker, initialUrl: '/account/cards' });
+
+    await pressButton('Remove Visa ending in 4242');
+    await pressButton('Remove card');
+
+    expect(await screen.findByText('No cards yet')).toBeOnTheScreen();
+    expect(await api.callRoute(seeker, 'GET /v1/payment-methods')).toMatchObject({ items: [] });
   });
 
   test('deletes the account after confirmation', async () => {

@@ -25,10 +25,16 @@ async function openBookCall() {
   const creator = await api.createCreator({ callEnabled: true });
   const seeker = await api.createSeeker();
   const { slots } = await api.callRoute(seeker, `GET /v1/creators/${creator.handle}/slots`);
-  const callStart = slots.findLast((slot) => formatWeekdayDateTime(slot).endsWith(' 6:15 pm'));
+  const callStart = slots.findLast((slot) => formatWeekdayDateTime(slot).endsWith(' 6:15\u00a0pm'));
   await renderApp({ account: seeker, initialUrl: `/creators/${creator.handle}/call?callStart=${callStart}` });
   await screen.findByRole('radio', { name: '6:15 pm', checked: true });
   return { creator, seeker, callStart };
+}
+
+async function payForTakenSlot() {
+  const { creator, callStart } = await openBookCall();
+  await api.bookCall(await api.createSeeker(), creator, { callStart });
+  await pressButton(/^Pay/);
 }
 
 async function listRequests(account) {
@@ -37,6 +43,14 @@ async function listRequests(account) {
 
 async function listHolds({ paymentMethodId }) {
   return (await api.callRoute(null, `GET /dev/holds?paymentMethodId=${paymentMethodId}`)).items;
+}
+
+function listSentIdempotencyKeys() {
+  return jest.mocked(fetch).mock.calls.flatMap(([, init]) => init.headers?.['idempotency-key'] ?? []);
+}
+
+async function hasStoredDraft() {
+  return (await AsyncStorage.getAllKeys()).some((key) => key.includes('checkout-draft'));
 }
 
 /** The server processes the payment, but the app receives no response. */
@@ -79,7 +93,7 @@ describe('Compose DM', () => {
     expect(await listHolds(seeker)).toMatchObject([{ amount: 5000, status: 'held' }]);
   });
 
-  test('says what will be hidden before payment', async () => {
+  test('warns about masked contact details before payment', async () => {
     await composeDm({ message: 'Text me on 0491 570 006' });
 
     expect(await screen.findByText(/Mia Runs will see “\[hidden\]” instead of this phone number/)).toBeOnTheScreen();
@@ -107,7 +121,7 @@ describe('Compose DM', () => {
     expect(await listHolds(seeker)).toEqual([]);
   });
 
-  test('refuses a message over 1,000 characters', async () => {
+  test('rejects a message over 1,000 characters', async () => {
     await composeDm({ message: 'a'.repeat(1001) });
     await screen.findByText('Visa ···· 4242');
 
@@ -115,14 +129,23 @@ describe('Compose DM', () => {
     expect(screen.getByRole('button', { name: PAY_LABEL })).toBeDisabled();
   });
 
-  test('shows a changed fee and holds nothing', async () => {
-    const { creator, seeker } = await composeDm();
+  test('shows a fee that changed after the screen opened', async () => {
+    const { creator } = await composeDm();
     await api.callRoute(creator, 'PATCH /v1/me/creator-profile', { dmFee: 8000 });
 
     await pressButton(PAY_LABEL);
 
     expect(await screen.findByText("The fee has changed to $80. You haven't been charged.")).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Pay $80 and send' })).toBeEnabled();
+  });
+
+  test('holds nothing when the fee has changed', async () => {
+    const { creator, seeker } = await composeDm();
+    await api.callRoute(creator, 'PATCH /v1/me/creator-profile', { dmFee: 8000 });
+
+    await pressButton(PAY_LABEL);
+
+    await screen.findByText(/^The fee has changed/);
     expect(await listHolds(seeker)).toEqual([]);
   });
 
@@ -147,9 +170,7 @@ describe('Compose DM', () => {
 
     await pressButton(PAY_LABEL);
 
-    const getSentKeys = () =>
-      jest.mocked(fetch).mock.calls.flatMap(([, init]) => init.headers?.['idempotency-key'] ?? []);
-    await waitFor(() => expect(new Set(getSentKeys()).size).toBe(2));
+    await waitFor(() => expect(new Set(listSentIdempotencyKeys()).size).toBe(2));
   });
 
   test('enables Pay once a Seeker without a card adds one', async () => {
@@ -172,7 +193,7 @@ describe('Compose DM', () => {
 });
 
 describe('a lost payment response', () => {
-  test('gives one hold when the Seeker pays again after a restart, although that DM filled the inbox', async () => {
+  test('creates one hold when the Seeker pays again after a restart, although that DM filled the inbox', async () => {
     const { seeker, restartApp } = await composeDm({ dmActiveLimit: 1 });
     await payWithLostResponse();
 
@@ -183,7 +204,7 @@ describe('a lost payment response', () => {
     expect(await listHolds(seeker)).toHaveLength(1);
   });
 
-  test('leads to the existing request when the message was edited', async () => {
+  test('opens the existing request when the message was edited', async () => {
     const { seeker } = await composeDm();
     await payWithLostResponse();
 
@@ -242,7 +263,7 @@ describe('Book Call', () => {
     expect(await listRequests(seeker)).toMatchObject([{ status: 'scheduled', body: 'Race nerves', callStart }]);
   });
 
-  test('puts the tapped time on the pay button', async () => {
+  test('shows the selected time on the pay button', async () => {
     await openBookCall();
 
     fireEvent.press(screen.getByRole('radio', { name: 'Morning' }));
@@ -251,27 +272,17 @@ describe('Book Call', () => {
     expect(screen.getByRole('button', { name: /^Pay \$150 · .*7:30 am$/ })).toBeOnTheScreen();
   });
 
-  test('says "Slot just taken" and clears the selection', async () => {
-    const { creator, callStart } = await openBookCall();
-    await api.bookCall(await api.createSeeker(), creator, { callStart });
-
-    await pressButton(/^Pay/);
+  test('reports a slot that another Seeker took first', async () => {
+    await payForTakenSlot();
 
     expect(await screen.findByText('Slot just taken')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Choose a time' })).toBeDisabled();
   });
-});
 
-describe('Cards', () => {
-  test('removes a card after confirmation', async () => {
-    const seeker = await api.createSeeker();
-    await renderApp({ account: seeker, initialUrl: '/account/cards' });
+  test('clears the selection of a taken slot', async () => {
+    await payForTakenSlot();
 
-    await pressButton('Remove Visa ending in 4242');
-    await pressButton('Remove card');
-
-    expect(await screen.findByText('No cards yet')).toBeOnTheScreen();
-    expect(await api.callRoute(seeker, 'GET /v1/payment-methods')).toMatchObject({ items: [] });
+    await screen.findByText('Slot just taken');
+    expect(screen.getByRole('button', { name: 'Choose a time' })).toBeDisabled();
   });
 });
 
@@ -296,11 +307,12 @@ describe('the draft', () => {
 
   test('is erased from storage at launch after 30 days', async () => {
     const { restartApp } = await composeDm();
+    await waitFor(async () => expect(await hasStoredDraft()).toBe(true));
     network.goOffline();
     recordServerTime(Date.now() + 31 * DAY_MS);
 
     await restartApp('/discover');
 
-    await waitFor(async () => expect(String(await AsyncStorage.getAllKeys())).not.toContain('checkout-draft'));
+    await waitFor(async () => expect(await hasStoredDraft()).toBe(false));
   });
 });

@@ -1,6 +1,7 @@
 import type { Creator } from '@reach/test-support/test-api';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createPendingDm } from '../../../test/dm-setup';
 import { network } from '../../../test/network';
 import { api, renderApp } from '../../../test/render-app';
 import { pressButton } from '../../../test/user-actions';
@@ -11,6 +12,10 @@ let creator: Creator;
 async function createSale() {
   const request = await api.sendDm(await api.createSeeker(), creator);
   return api.answerDm(creator, request.id);
+}
+
+function openEarnings() {
+  return renderApp({ account: creator, initialUrl: '/earnings' });
 }
 
 beforeAll(async () => {
@@ -25,14 +30,14 @@ beforeAll(async () => {
 }, 120_000);
 
 describe('Earnings', () => {
-  test('shows the total less credits', async () => {
-    await renderApp({ account: creator, initialUrl: '/earnings' });
+  test('subtracts credit notes from the total', async () => {
+    await openEarnings();
 
     expect(await screen.findByText('$220.00')).toBeOnTheScreen();
   });
 
   test('lists a credit note as a negative amount that names its invoice', async () => {
-    await renderApp({ account: creator, initialUrl: '/earnings' });
+    await openEarnings();
 
     expect(await screen.findByRole('button', { name: /CN-000001/ })).toHaveTextContent(
       /Credit for INV-000003.*-\$110\.00/,
@@ -40,7 +45,7 @@ describe('Earnings', () => {
   });
 
   test('opens the report of the month that is selected in the chart', async () => {
-    await renderApp({ account: creator, initialUrl: '/earnings' });
+    await openEarnings();
 
     fireEvent.press(await screen.findByRole('radio', { name: 'December 2026, $110' }));
     await pressButton(/December report/);
@@ -49,8 +54,7 @@ describe('Earnings', () => {
   });
 
   test('replaces the empty state when the first payment is captured', async () => {
-    const newCreator = await api.createCreator();
-    const request = await api.sendDm(await api.createSeeker(), newCreator);
+    const { creator: newCreator, request } = await createPendingDm();
     await renderApp({ account: newCreator, initialUrl: '/earnings' });
     await screen.findByText(/\$50 is on hold for you/);
 
@@ -59,8 +63,8 @@ describe('Earnings', () => {
     expect(await screen.findByText('$50 so far in January')).toBeOnTheScreen();
   });
 
-  test('says which account payouts go to', async () => {
-    await renderApp({ account: creator, initialUrl: '/earnings' });
+  test('shows the payout account', async () => {
+    await openEarnings();
 
     await pressButton(/Payouts/);
 
@@ -75,14 +79,14 @@ describe('report', () => {
     return app;
   }
 
-  test('gives G1 and 1A for the financial year', async () => {
+  test('shows G1 and 1A for the financial year', async () => {
     await openFinancialYear();
 
     expect(await screen.findByLabelText('G1 Total sales, $220.00')).toBeOnTheScreen();
     expect(screen.getByLabelText('1A GST on sales, $20.00')).toBeOnTheScreen();
   });
 
-  test('goes back only as far as the first document', async () => {
+  test('offers no period before that of the first document', async () => {
     await renderApp({ account: creator, initialUrl: '/earnings/report' });
     fireEvent.press(await screen.findByRole('tab', { name: 'Quarter' }));
 
@@ -112,7 +116,7 @@ describe('report', () => {
     );
   });
 
-  test('says when a download fails', async () => {
+  test('reports a failed download', async () => {
     const { deviceServices } = await openFinancialYear();
     deviceServices.files.downloadFile.mockRejectedValue(new Error('Download failed: status=500'));
 
@@ -133,7 +137,7 @@ describe('report', () => {
 
 describe('invoice', () => {
   test('shares the PDF that it displays', async () => {
-    const { deviceServices } = await renderApp({ account: creator, initialUrl: '/earnings' });
+    const { deviceServices } = await openEarnings();
     await pressButton(/INV-000002/);
 
     await pressButton('Share');
@@ -146,7 +150,7 @@ describe('invoice', () => {
   });
 
   test('deletes the downloaded file when it closes', async () => {
-    const { deviceServices } = await renderApp({ account: creator, initialUrl: '/earnings' });
+    const { deviceServices } = await openEarnings();
     await pressButton(/INV-000002/);
     await screen.findByTestId('pdf-view');
 
@@ -156,7 +160,7 @@ describe('invoice', () => {
   });
 
   test('opens on Retry after a failed download', async () => {
-    const { deviceServices } = await renderApp({ account: creator, initialUrl: '/earnings' });
+    const { deviceServices } = await openEarnings();
     deviceServices.files.downloadFile.mockRejectedValueOnce(new Error('Download failed: status=500'));
     await pressButton(/INV-000002/);
 
@@ -165,8 +169,8 @@ describe('invoice', () => {
     expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
   });
 
-  test('says when the viewer cannot render the file', async () => {
-    await renderApp({ account: creator, initialUrl: '/earnings' });
+  test('reports a PDF that fails to render', async () => {
+    await openEarnings();
     await pressButton(/INV-000002/);
 
     fireEvent(await screen.findByTestId('pdf-view'), 'error', new Error('PDF failed to render'));

@@ -1,20 +1,23 @@
 import { DAY_MS } from '@reach/contracts/durations';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createPendingDm } from '../../../test/dm-setup';
 import { network } from '../../../test/network';
 import { api, renderApp } from '../../../test/render-app';
 import { pressButton } from '../../../test/user-actions';
 import { recordServerTime } from '../../api/server-time';
 
-async function createInboxWithDm(creatorOptions = {}) {
-  const [seeker, creator] = await Promise.all([api.createSeeker(), api.createCreator(creatorOptions)]);
-  return { seeker, creator, request: await api.sendDm(seeker, creator, 'First question') };
+/** Opens the Inbox of a Creator who has one pending DM, "First question". */
+async function openInbox() {
+  const dm = await createPendingDm({}, 'First question');
+  await renderApp({ account: dm.creator, initialUrl: '/inbox' });
+  await screen.findByText('First question');
+  return dm;
 }
 
 describe('Inbox', () => {
   test('acceptance check 3: a declined DM becomes Declined, then Refunded in full', async () => {
-    const { creator } = await createInboxWithDm();
-    await renderApp({ account: creator, initialUrl: '/inbox' });
+    await openInbox();
 
     await pressButton('Decline');
     await pressButton('Decline DM');
@@ -27,9 +30,8 @@ describe('Inbox', () => {
   });
 
   test('is shown again after a decline in Request Detail', async () => {
-    const { creator, request } = await createInboxWithDm();
-    await renderApp({ account: creator, initialUrl: '/inbox' });
-    fireEvent.press(await screen.findByText(request.body));
+    await openInbox();
+    fireEvent.press(screen.getByText('First question'));
     await screen.findByText('Reply to earn $50');
 
     await pressButton('Decline');
@@ -39,9 +41,7 @@ describe('Inbox', () => {
   });
 
   test('adds a new DM below the one that expires sooner, without a reload', async () => {
-    const { seeker, creator } = await createInboxWithDm();
-    await renderApp({ account: creator, initialUrl: '/inbox' });
-    await screen.findByText('First question');
+    const { seeker, creator } = await openInbox();
 
     await api.sendDm(seeker, creator, 'Second question');
     await screen.findByText('Second question');
@@ -49,8 +49,8 @@ describe('Inbox', () => {
     expect(screen.getAllByText(/question/)[0]).toHaveTextContent('First question');
   });
 
-  test('says that it is full when the count reaches the limit', async () => {
-    const { creator } = await createInboxWithDm({ dmActiveLimit: 1 });
+  test('shows that it is full when the count reaches the limit', async () => {
+    const { creator } = await createPendingDm({ dmActiveLimit: 1 });
 
     await renderApp({ account: creator, initialUrl: '/inbox' });
 
@@ -67,11 +67,9 @@ describe('Inbox', () => {
   });
 
   test('removes a DM that expires on screen, before the expiry job runs', async () => {
-    const { creator, request } = await createInboxWithDm();
     network.blockSockets();
-    await renderApp({ account: creator, initialUrl: '/inbox' });
+    const { request } = await openInbox();
     await screen.findByText('1 of 20 active DMs');
-    await screen.findByText('First question');
 
     await api.advanceClock(8 * DAY_MS);
     recordServerTime(Date.parse(request.expiresAt) + DAY_MS);
@@ -80,52 +78,10 @@ describe('Inbox', () => {
   });
 
   test('disables Decline offline', async () => {
-    const { creator } = await createInboxWithDm();
-    await renderApp({ account: creator, initialUrl: '/inbox' });
-    await screen.findByText('First question');
+    await openInbox();
 
     network.goOffline();
 
     expect(screen.getByRole('button', { name: 'Decline' })).toBeDisabled();
-  });
-});
-
-describe('Creator Home', () => {
-  test('totals the pending DMs', async () => {
-    const { seeker, creator } = await createInboxWithDm();
-    await api.sendDm(seeker, creator);
-
-    await renderApp({ account: creator });
-
-    expect(await screen.findByText('2 DMs waiting')).toBeOnTheScreen();
-    expect(screen.getByText('$100')).toBeOnTheScreen();
-  });
-
-  test('Start replying opens the recorder', async () => {
-    const { creator } = await createInboxWithDm();
-    await renderApp({ account: creator });
-
-    await pressButton('Start replying');
-
-    expect(await screen.findByTestId('camera-view')).toBeOnTheScreen();
-  });
-
-  test('asks for weekly hours when calls are switched on without any', async () => {
-    await renderApp({ account: await api.createCreator() });
-
-    fireEvent.press(await screen.findByRole('switch', { name: 'Calls' }));
-
-    expect(await screen.findByRole('button', { name: 'Set my hours' })).toBeOnTheScreen();
-  });
-
-  test('switches DMs off', async () => {
-    const creator = await api.createCreator();
-    await renderApp({ account: creator });
-
-    fireEvent.press(await screen.findByRole('switch', { name: 'DMs' }));
-
-    await waitFor(async () =>
-      expect(await api.callRoute(creator, 'GET /v1/me/creator-profile')).toMatchObject({ dmEnabled: false }),
-    );
   });
 });

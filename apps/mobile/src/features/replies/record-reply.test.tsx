@@ -2,6 +2,7 @@ import { DAY_MS } from '@reach/contracts/durations';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 
+import { createPendingDm } from '../../../test/dm-setup';
 import { createFakeDeviceServices } from '../../../test/fake-device-services';
 import { network } from '../../../test/network';
 import { api, changeAppState, renderApp } from '../../../test/render-app';
@@ -10,8 +11,7 @@ import { pressButton } from '../../../test/user-actions';
 const QUESTION = 'How do I pace a marathon?';
 
 async function openRecorder(permissionStatus = 'granted') {
-  const [seeker, creator] = await Promise.all([api.createSeeker(), api.createCreator()]);
-  const request = await api.sendDm(seeker, creator, QUESTION);
+  const { seeker, creator, request } = await createPendingDm({}, QUESTION);
   const deviceServices = createFakeDeviceServices();
   deviceServices.permissions.getCameraAndMicrophoneStatus.mockResolvedValue(permissionStatus);
   deviceServices.files.uploadFile.mockImplementation(({ url }) => api.uploadSampleVideo(url));
@@ -57,7 +57,7 @@ describe('permissions', () => {
     expect(screen.queryByTestId('camera-view')).toBeNull();
   });
 
-  test('checks again when the app returns from the background', async () => {
+  test('rechecks the permission when the app returns from the background', async () => {
     const { permissions } = await openRecorder('denied');
     await screen.findByText('Turn on camera and microphone');
     permissions.getCameraAndMicrophoneStatus.mockResolvedValue('granted');
@@ -77,7 +77,7 @@ describe('recording', () => {
     expect(screen.getByText(QUESTION)).toBeOnTheScreen();
   });
 
-  test('stops at 3:00', async () => {
+  test('limits a recording to 180 seconds', async () => {
     const { recorder } = await openRecorder();
 
     await pressButton('Start recording');
@@ -85,7 +85,7 @@ describe('recording', () => {
     expect(recorder.camera.recordVideo).toHaveBeenCalledWith({ maxDurationSec: 180 });
   });
 
-  test('keeps what was recorded when the app goes to the background', async () => {
+  test('keeps the recording when the app goes to the background', async () => {
     await openRecorder();
     await pressButton('Start recording');
 
@@ -94,7 +94,7 @@ describe('recording', () => {
     expect(await screen.findByRole('button', { name: 'Send reply' })).toBeEnabled();
   });
 
-  test('keeps what was recorded when a notification tap opens another screen', async () => {
+  test('keeps the recording when a notification tap opens another screen', async () => {
     const { notifications } = await openRecorder();
     await pressButton('Start recording');
 
@@ -114,7 +114,7 @@ describe('recording', () => {
     expect(screen.UNSAFE_getAllByType(StatusBar).map(({ props }) => props.style)).toEqual(['dark']);
   });
 
-  test('asks before a notification tap returns to the Inbox during a recording', async () => {
+  test('asks for confirmation before a notification tap returns to the Inbox during a recording', async () => {
     const { notifications } = await openRecorder();
     await pressButton('Start recording');
 
@@ -123,7 +123,7 @@ describe('recording', () => {
     expect(await screen.findByText('Discard this recording?')).toBeOnTheScreen();
   });
 
-  test('asks before closing during a recording', async () => {
+  test('asks for confirmation before closing during a recording', async () => {
     await openRecorder();
     await pressButton('Start recording');
 
@@ -141,7 +141,7 @@ describe('recording', () => {
     expect(await screen.findByTestId('camera-view')).toBeOnTheScreen();
   });
 
-  test('says so when the request closes meanwhile', async () => {
+  test('reports a request that closes during a recording', async () => {
     const { creator, request } = await openRecorder();
     await pressButton('Start recording');
 
@@ -152,7 +152,7 @@ describe('recording', () => {
 });
 
 describe('an unsent recording', () => {
-  test('is paused before the question about a re-take', async () => {
+  test('is paused when the re-take confirmation opens', async () => {
     const { player } = await openPreview();
 
     await pressButton('Re-take');
@@ -262,7 +262,7 @@ describe('sending', () => {
     expect(await screen.findByRole('heading', { name: 'Reply sent' })).toBeOnTheScreen();
   });
 
-  test('offers a new recording when the server refuses the video', async () => {
+  test('offers a new recording when the server rejects the video', async () => {
     const { files } = await openPreview();
     files.uploadFile.mockImplementation(async ({ url }) => {
       const response = await fetch(url, { method: 'PUT', body: 'not a video' });

@@ -27,7 +27,14 @@ async function sendDraft(manager) {
   await jest.runAllTimersAsync();
 }
 
-function getStatus(manager) {
+async function startStalledUpload() {
+  const { manager, uploadVideo } = await createManagerWithDraft();
+  uploadVideo.mockReturnValue(new Promise(() => undefined));
+  await sendDraft(manager);
+  return { manager, uploadVideo };
+}
+
+function getUploadStatus(manager) {
   return manager.store.getState().uploads.get(REQUEST_ID)?.status;
 }
 
@@ -43,11 +50,12 @@ test('deletes the poster and the draft after a successful upload', async () => {
 });
 
 test('sends the video when no poster can be created', async () => {
-  const { manager, files, recorder } = await createManagerWithDraft();
+  const { manager, files, recorder, uploadVideo } = await createManagerWithDraft();
   recorder.createPoster.mockRejectedValue(new Error('Video has no frame'));
 
   await sendDraft(manager);
 
+  expect(uploadVideo).toHaveBeenCalledTimes(1);
   expect(await files.listDrafts()).toEqual([]);
 });
 
@@ -70,22 +78,33 @@ describe.each([
 
     await sendDraft(manager);
 
-    expect(getStatus(manager)).toBe('failed');
+    expect(getUploadStatus(manager)).toBe('failed');
     expect(await files.listDrafts()).toHaveLength(1);
   });
 });
 
-test('does not retry a video that the server refuses', async () => {
-  const { manager, uploadVideo } = await createManagerWithDraft();
-  uploadVideo.mockResolvedValue({ status: 400, body: '{"error":{"code":"invalid_video","message":"Too short"}}' });
+describe('a video that the server rejects', () => {
+  async function sendInvalidVideo() {
+    const { manager, uploadVideo } = await createManagerWithDraft();
+    uploadVideo.mockResolvedValue({ status: 400, body: '{"error":{"code":"invalid_video","message":"Too short"}}' });
+    await sendDraft(manager);
+    return { manager, uploadVideo };
+  }
 
-  await sendDraft(manager);
+  test('is not retried', async () => {
+    const { uploadVideo } = await sendInvalidVideo();
 
-  expect(uploadVideo).toHaveBeenCalledTimes(1);
-  expect(getStatus(manager)).toBe('rejected');
+    expect(uploadVideo).toHaveBeenCalledTimes(1);
+  });
+
+  test('has the status rejected', async () => {
+    const { manager } = await sendInvalidVideo();
+
+    expect(getUploadStatus(manager)).toBe('rejected');
+  });
 });
 
-test('a second Send does not start a second upload', async () => {
+test('a second sendDraft does not start a second upload', async () => {
   const { manager, uploadVideo } = await createManagerWithDraft();
   manager.sendDraft(REQUEST_ID);
 
@@ -106,13 +125,6 @@ test('resendFailedDrafts sends a failed draft', async () => {
   expect(await files.listDrafts()).toEqual([]);
 });
 
-async function startStalledUpload() {
-  const { manager, uploadVideo } = await createManagerWithDraft();
-  uploadVideo.mockReturnValue(new Promise(() => undefined));
-  await sendDraft(manager);
-  return { manager, uploadVideo };
-}
-
 test('cancelling aborts the transfer', async () => {
   const { manager, uploadVideo } = await startStalledUpload();
 
@@ -126,7 +138,7 @@ test('cancelling keeps the recording', async () => {
 
   manager.cancelUpload(REQUEST_ID);
 
-  expect(getStatus(manager)).toBe('recorded');
+  expect(getUploadStatus(manager)).toBe('recorded');
 });
 
 test('cancelling stops a scheduled retry', async () => {

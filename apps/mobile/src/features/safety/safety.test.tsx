@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { createPendingDm } from '../../../test/dm-setup';
 import { network } from '../../../test/network';
 import { api, renderApp } from '../../../test/render-app';
 import { fillField, pressButton } from '../../../test/user-actions';
-
-async function createPendingDm() {
-  const seeker = await api.createSeeker();
-  const creator = await api.createCreator();
-  return { seeker, creator, request: await api.sendDm(seeker, creator) };
-}
 
 async function openSafetyMenu(role: 'seeker' | 'creator') {
   const dm = await createPendingDm();
@@ -23,7 +18,7 @@ async function startReport(role: 'seeker' | 'creator', reason: string) {
   await pressButton(reason);
 }
 
-/** Presses Send report, waits until the server has accepted it, and returns what was sent. */
+/** Presses Send report, waits until the server has accepted it, and returns the request body. */
 async function sendReport() {
   await pressButton('Send report');
   await screen.findByText("Report sent. We'll look into it.");

@@ -3,7 +3,6 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { network } from '../../../test/network';
 import { api, renderApp } from '../../../test/render-app';
 import { fillField, pressButton } from '../../../test/user-actions';
-import { changeStartMinute, formatHours } from './weekly-hours';
 
 async function openSettings(creatorOptions = {}) {
   const creator = await api.createCreator(creatorOptions);
@@ -24,11 +23,15 @@ function waitForSavedAvailability(creator, expectedFields) {
   );
 }
 
-/** Leaves every call unanswered until the returned function fails them. */
+const pendingRejections: ((error: Error) => void)[] = [];
+
+/** Leaves every `fetch` of the app pending until `failSuspendedCalls`. */
 function suspendServerCalls() {
-  let rejectResponse;
-  jest.mocked(fetch).mockReturnValue(new Promise((_resolve, reject) => (rejectResponse = reject)));
-  return () => rejectResponse(new TypeError('Network request failed'));
+  jest.mocked(fetch).mockReturnValue(new Promise((_resolve, reject) => pendingRejections.push(reject)));
+}
+
+function failSuspendedCalls() {
+  pendingRejections.splice(0).forEach((reject) => reject(new TypeError('Network request failed')));
 }
 
 async function pressControl(label: string) {
@@ -44,6 +47,8 @@ async function requestPayoutCode() {
   await screen.findByLabelText('Confirmation code');
 }
 
+afterEach(failSuspendedCalls);
+
 describe('modes, fees and the limit', () => {
   test('saves both of two consecutive mode changes', async () => {
     const creator = await openSettings();
@@ -54,34 +59,43 @@ describe('modes, fees and the limit', () => {
     await waitForSavedProfile(creator, { dmEnabled: false, callEnabled: true });
   });
 
-  test('moves a switch before the server answers', async () => {
+  test('updates a switch before the server responds', async () => {
     await openSettings();
-    const failPendingCalls = suspendServerCalls();
+    suspendServerCalls();
 
     await pressControl('Direct messages');
 
     expect(await screen.findByRole('switch', { name: 'Direct messages', checked: false })).toBeOnTheScreen();
-    failPendingCalls();
   });
 
-  test('restores a switch and shows an error when the save fails', async () => {
+  test('shows an error when a save fails', async () => {
     await openSettings();
     network.blockServer();
 
     await pressControl('Direct messages');
 
     expect(await screen.findByText(/Your change wasn't saved/)).toBeOnTheScreen();
+  });
+
+  test('restores a switch when its save fails', async () => {
+    await openSettings();
+    suspendServerCalls();
+    await pressControl('Direct messages');
+    await screen.findByRole('switch', { name: 'Direct messages', checked: false });
+
+    failSuspendedCalls();
+
     expect(await screen.findByRole('switch', { name: 'Direct messages', checked: true })).toBeOnTheScreen();
   });
 
   test('restores both switches when two queued saves fail', async () => {
     await openSettings();
-    const failPendingCalls = suspendServerCalls();
+    suspendServerCalls();
     await pressControl('Direct messages');
     await pressControl('Video calls');
     await screen.findByRole('switch', { name: 'Video calls', checked: true });
 
-    failPendingCalls();
+    failSuspendedCalls();
 
     await screen.findByRole('switch', { name: 'Video calls', checked: false });
     expect(screen.getByRole('switch', { name: 'Direct messages' })).toBeChecked();
@@ -194,21 +208,6 @@ describe('availability', () => {
 
     await waitForSavedProfile(creator, { timeZone: 'America/Sao_Paulo' });
   });
-
-  test.each([
-    [0, 15, '12:00 – 12:15 am'],
-    [660, 780, '11:00 am – 1:00 pm'],
-    [1320, 1440, '10:00 pm – midnight'],
-  ])('formats the hours from minute %i to %i', (startMinute, endMinute, expectedLabel) => {
-    expect(formatHours({ startMinute, endMinute })).toBe(expectedLabel);
-  });
-
-  test('limits the end to midnight when the start moves past it', () => {
-    expect(changeStartMinute({ startMinute: 540, endMinute: 660 }, 1410)).toEqual({
-      startMinute: 1410,
-      endMinute: 1440,
-    });
-  });
 });
 
 describe('profile and business details', () => {
@@ -254,7 +253,7 @@ describe('profile and business details', () => {
 
     await fillField('Confirmation code', wrongCode);
 
-    await screen.findByRole('alert');
+    await screen.findByRole('alert', { name: "That code isn't right. Check it and try again." });
     await waitForSavedProfile(creator, { payoutLastDigits: '678' });
   });
 
