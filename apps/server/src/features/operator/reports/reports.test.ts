@@ -8,6 +8,7 @@ import { createAnsweredDm } from '../../../../test/reply-factories';
 import { checkReplyFiles } from '../../../../test/stored-data';
 import { createTestContext } from '../../../../test/test-context';
 import { openConsolePage, submitConsoleForm } from '../../../../test/web-client';
+import { callPresences } from '../../../infrastructure/database/schema/calls';
 import { reports } from '../../../infrastructure/database/schema/moderation';
 import { auditEntries } from '../../../infrastructure/database/schema/operator';
 import { setCreatorProfileColumns } from '../../creators/creator-profiles';
@@ -98,6 +99,20 @@ describe('a report', () => {
     const page = await openConsolePage(context, report.path);
 
     expect(page.text).toContain('Creator 00:00:00 00:03:00 Seeker 00:00:00 Still there');
+  });
+
+  test('marks a presence that the server interrupted', async () => {
+    const { request, creator } = await createJoinedCall(context);
+    await creator.leaveCall();
+    await context.database
+      .update(callPresences)
+      .set({ isInterrupted: true })
+      .where(eq(callPresences.id, creator.getRoomState().presenceId));
+    const report = await reportRequest(request);
+
+    const page = await openConsolePage(context, report.path);
+
+    expect(page.text).toContain('Creator 00:00:00 00:00:00 Dropped by our server');
   });
 
   test("shows a reported profile's bio", async () => {
