@@ -63,6 +63,3 @@ export const deleteBlockEndpoint = defineEndpoint({
   access: 'user',
   params: idParamsSchema,
 });
-
-/** Replaces the display name of a deleted account on the other party's requests. */
-export const DELETED_DISPLAY_NAME = 'Deleted account';

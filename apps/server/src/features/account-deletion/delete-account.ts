@@ -1,4 +1,3 @@
-import { DELETED_DISPLAY_NAME } from '@reach/contracts/moderation';
 import { and, eq, or } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { runTransaction, type Transaction } from '../../infrastructure/database/database';
@@ -11,6 +10,9 @@ import { closeEndedCalls } from '../calls/call-lifecycle';
 import { applyDisplayNameChange } from '../creators/creator-profiles';
 import { cancelOpenRequests, isCancellableCall } from '../requests/end-open-requests';
 import { lockUser, updateUser } from '../users/users';
+
+/** Replaces the display name of a deleted account on the other party's requests. */
+const DELETED_DISPLAY_NAME = 'Deleted account';
 
 async function closeUserAccount(transaction: Transaction, userId: string, now: Date): Promise<void> {
   const { role, deletedAt } = await lockUser(transaction, userId);
