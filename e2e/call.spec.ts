@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { MINUTE_MS } from '@reach/contracts/durations';
 import type { PaidRequest } from '@reach/contracts/requests';
-import { expectRemoteAudioToPlay, instrumentPages } from './relay/page-instrumentation';
-import { expectRemoteVideoToPlay, joinFirstCall, restrictMediaToLoopback, setCallMinute } from './support/call-actions';
+import { expectRemoteAudioToPlay, instrumentPages } from './support/page-instrumentation';
+import { expectRemoteVideoToPlay, joinFirstCall, restrictMediaToLoopback } from './support/call-actions';
 import { test } from './support/fixtures';
 
 test.beforeEach(async ({ context }) => {
@@ -18,7 +18,7 @@ test('a booked call carries video and audio both ways and ends as Completed', as
   await test.step('the Seeker books a slot', async () => {
     await seekerPage.getByRole('button', { name: /^Book call/ }).click();
     await seekerPage
-      .getByRole('radio', { name: /^\d+:\d\d [ap]m/ })
+      .getByRole('radio', { name: /^\d+:\d\d\s[ap]m/ })
       .last()
       .click();
     await seekerPage.getByLabel('Note').fill('Can we go over my race plan?');
@@ -27,7 +27,7 @@ test('a booked call carries video and audio both ways and ends as Completed', as
   });
 
   const { items } = await api.callRoute<{ items: PaidRequest[] }>(seeker, 'GET /v1/requests');
-  await setCallMinute(api, items[0]!, -2);
+  await api.setCallMinute(items[0]!, -2);
   const creatorPage = await openApp({ account: creator, path: '/calls' });
 
   await test.step('both join and see each other', async () => {

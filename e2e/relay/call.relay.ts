@@ -2,14 +2,14 @@ import { expect, type Page } from '@playwright/test';
 import { MINUTE_MS } from '@reach/contracts/durations';
 import { startDevServer } from '@reach/test-support/dev-server';
 import { TestApi } from '@reach/test-support/test-api';
-import { expectRemoteVideoToPlay, joinFirstCall, setCallMinute } from '../support/call-actions';
+import { expectRemoteVideoToPlay, joinFirstCall } from '../support/call-actions';
 import { test as appTest } from '../support/fixtures';
 import {
   expectRemoteAudioToPlay,
   getSelectedCandidatePair,
   instrumentPages,
   listReceivedAddresses,
-} from './page-instrumentation';
+} from '../support/page-instrumentation';
 import { startTurnServer } from './turn-server';
 
 const RELAY_PAIR = { local: { candidateType: 'relay' }, remote: { candidateType: 'relay' } };
@@ -36,7 +36,7 @@ const test = appTest.extend<{ call: { seekerPage: Page; creatorPage: Page } }, {
     await instrumentPages(context);
     const seeker = await api.createSeeker();
     const creator = await api.createCreator({ callEnabled: true });
-    await setCallMinute(api, await api.bookCall(seeker, creator), 0);
+    await api.setCallMinute(await api.bookCall(seeker, creator), 0);
     const seekerPage = await openApp({ account: seeker, path: '/calls' });
     const creatorPage = await openApp({ account: creator, path: '/calls' });
     await joinFirstCall(seekerPage);

@@ -42,7 +42,7 @@ test('Calls tab', async ({ api, context, openApp }) => {
   await api.bookCall(seeker, longestCreator, { callStart: getLaterSlot(request, 3000), body: `${NOTE} `.repeat(17) });
   const declinedCall = await api.bookCall(seeker, creator, { callStart: getLaterSlot(request, 60), body: NOTE });
   await api.callRoute(creator, `POST /v1/requests/${declinedCall.id}/decline`);
-  await setCallMinute(api, request, -4);
+  await api.setCallMinute(request, -4);
   const page = await openApp({ account: seeker, path: '/calls' });
   await captureWhenVisible(page, /^Starts in/, 'calls-upcoming');
 
@@ -77,15 +77,15 @@ test('a completed call', async ({ api, context, openApp }) => {
   await api.bookCall(await api.createSeeker({ displayName: 'bluegum' }), creator, {
     callStart: getLaterSlot(request, 15),
   });
-  await setCallMinute(api, request, -4);
+  await api.setCallMinute(request, -4);
   const page = await openApp({ account: seeker, path: '/calls' });
-  await pressButton(page, 'Join');
+  await pressButton(page, /^Join,/);
   await captureWhenVisible(page, 'Camera and microphone on', 'call-device-check');
 
   await pressButton(page, 'Join call');
   await captureWhenVisible(page, 'Waiting for Mia Runs', 'call-waiting');
 
-  await setCallMinute(api, request, 5);
+  await api.setCallMinute(request, 5);
   await setCameraPortrait(context, 'Mia Runs');
   const creatorPage = await openApp({ account: creator, path: '/calls' });
   await joinFirstCall(creatorPage);
@@ -102,7 +102,7 @@ test('a completed call', async ({ api, context, openApp }) => {
 
   await pressButton(creatorPage, 'Turn camera on');
   await pressButton(creatorPage, 'Unmute');
-  await setCallMinute(api, request, 15);
+  await api.setCallMinute(request, 15);
   await captureWhenVisible(creatorPage, 'Your next call is waiting', 'call-next-waiting');
 
   await pressButton(page, 'Turn camera off');
@@ -118,22 +118,22 @@ test('a completed call', async ({ api, context, openApp }) => {
 test('a call that the Creator misses, with the longest values', async ({ api, openApp }) => {
   const longestValues = { displayName: LONGEST_NAME, callFee: 1_000_000, body: `${NOTE} `.repeat(17) };
   const { seeker, request } = await bookCall(api, longestValues);
-  await setCallMinute(api, request, -30);
+  await api.setCallMinute(request, -30);
   const page = await openApp({ account: seeker, path: `/requests/${request.id}/call` });
   await captureWhenVisible(page, 'Camera and microphone on', 'call-before-join-window');
 
-  await setCallMinute(api, request, 0);
+  await api.setCallMinute(request, 0);
   await page.reload();
   await pressButton(page, 'Join call');
   await captureWhenVisible(page, 'Waiting for', 'call-waiting-longest');
 
-  await setCallMinute(api, request, 10);
+  await api.setCallMinute(request, 10);
   await captureWhenVisible(page, 'we released', 'call-outcome-creator-no-show');
 });
 
 test('a call that the Seeker misses, on a failing network', async ({ api, context, openApp }) => {
   const { creator, request } = await bookCall(api);
-  await setCallMinute(api, request, 0);
+  await api.setCallMinute(request, 0);
   let isSignalingReachable = false;
   await context.routeWebSocket(/signaling/, (socket) =>
     isSignalingReachable ? socket.connectToServer() : socket.close(),
@@ -158,7 +158,7 @@ test('a call that the Seeker misses, on a failing network', async ({ api, contex
 
 test('a call that the Creator leaves early', async ({ api, openApp }) => {
   const { seeker, creator, request } = await bookCall(api);
-  await setCallMinute(api, request, 0);
+  await api.setCallMinute(request, 0);
   const page = await openApp({ account: seeker, path: '/calls' });
   const creatorPage = await openApp({ account: creator, path: '/calls' });
   await joinFirstCall(page);

@@ -82,5 +82,5 @@ test('the longest values', async ({ api, openApp }) => {
   await captureWhenVisible(page, 'Maximiliana', 'discover-longest');
 
   await pressButton(page, /^Maximiliana/);
-  await captureWhenVisible(page, /\d [ap]m/, 'profile-longest');
+  await captureWhenVisible(page, /\d\s[ap]m/, 'profile-longest');
 });

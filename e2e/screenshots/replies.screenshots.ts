@@ -122,6 +122,16 @@ for (const [state, heading] of [
   });
 }
 
+test('the reply player on a phone that blocks capture', async ({ api, context, openApp }) => {
+  const { id, seeker } = await createAnsweredDm(api, await api.createCreator());
+  await context.addInitScript(() => sessionStorage.setItem('preview.capture', 'blocked'));
+  await captureWhenVisible(
+    await openApp({ account: seeker, path: `/requests/${id}` }),
+    'Protected',
+    'player-protected',
+  );
+});
+
 test('the reply player', async ({ api, openApp }) => {
   const creator = await api.createCreator();
   const { id, seeker } = await createAnsweredDm(api, creator);

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@reach/contracts/durations';
 import type { TestApi } from '@reach/test-support/test-api';
-import { joinFirstCall, setCallMinute } from '../support/call-actions';
+import { joinFirstCall } from '../support/call-actions';
 import { test } from '../support/fixtures';
 import {
   captureLoadingAndError,
@@ -106,11 +106,11 @@ test('a call that the Creator misses', async ({ api, openApp }) => {
   await captureWhenVisible(page, 'Cancel this call?', 'request-cancel-confirmation');
   await pressButton(page, 'Keep it');
 
-  await setCallMinute(api, request, -4);
+  await api.setCallMinute(request, -4);
   const creatorPage = await openApp({ account: creator, path: `/requests/${request.id}` });
   await captureWhenVisible(creatorPage, 'Scheduled', 'request-joinable-creator');
 
-  await setCallMinute(api, request, 11);
+  await api.setCallMinute(request, 11);
   await api.runJobs();
   await captureWhenVisible(page, 'Missed call', 'request-no-show');
 });
@@ -119,11 +119,11 @@ test('a call that the Seeker misses', async ({ api, openApp }) => {
   const seeker = await api.createSeeker();
   const creator = await createCreator(api);
   const request = await api.bookCall(seeker, creator);
-  await setCallMinute(api, request, 0);
+  await api.setCallMinute(request, 0);
   const creatorPage = await openApp({ account: creator, path: '/calls' });
   await joinFirstCall(creatorPage);
   await creatorPage.getByText('Stay until').waitFor();
-  await setCallMinute(api, request, 17);
+  await api.setCallMinute(request, 17);
   await api.runJobs();
   const page = await openApp({ account: seeker, path: `/requests/${request.id}` });
   await captureWhenVisible(page, '$150.00 charged', 'request-completed');
@@ -152,7 +152,7 @@ test('a call that needs another card', async ({ api, openApp }) => {
   const creator = await createCreator(api);
   const { slots } = await api.callRoute<{ slots: string[] }>(seeker, `GET /v1/creators/${creator.handle}/slots`);
   const request = await api.bookCall(seeker, creator, { callStart: slots[1000] });
-  await setCallMinute(api, request, -47 * 60);
+  await api.setCallMinute(request, -47 * 60);
   await api.runJobs();
   const page = await openApp({ account: seeker, path: `/requests/${request.id}` });
   await captureWhenVisible(page, 'Another card is needed', 'request-card-needed');

@@ -6,6 +6,7 @@ import {
   captureLoadingAndError,
   captureOffline,
   captureWhenVisible,
+  getVisibleText,
   LONGEST_PROFILE,
   pressButton,
 } from '../support/page-states';
@@ -93,6 +94,8 @@ test('verification', async ({ api, openApp }) => {
 
   await page.getByLabel(/Paste the link/).fill('example.com/mia');
   await pressButton(page, 'Ask for verification');
+  await getVisibleText(page, 'In review').waitFor();
+  await page.reload();
   await pressButton(page, /^Verification/);
   await captureWhenVisible(page, 'Your request is in review', 'verification-pending');
 

@@ -113,6 +113,15 @@ describe('a render error', () => {
     expect(await screen.findByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
   });
 
+  test('leaves the previous screen reachable', async () => {
+    await openRecorderWithFailingCamera();
+    await screen.findByRole('heading', { name: 'Something went wrong' });
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
   test('is cleared by Retry', async () => {
     const cameraViewSpy = await openRecorderWithFailingCamera();
     await screen.findByRole('heading', { name: 'Something went wrong' });

@@ -1,4 +1,3 @@
-import { addDuration, MINUTE_MS } from '@reach/contracts/durations';
 import type { Role } from '@reach/contracts/users';
 import { waitFor } from '@testing-library/react-native';
 
@@ -10,16 +9,11 @@ const peerSockets: { terminate: () => void }[] = [];
 
 afterEach(() => peerSockets.splice(0).forEach((socket) => socket.terminate()));
 
-/** Sets the server's clock to `minuteOffset` minutes after the call's booked time. */
-export function setCallMinute(call: { callStart: string | null }, minuteOffset: number) {
-  return api.setClock(addDuration(new Date(call.callStart!), minuteOffset * MINUTE_MS).toISOString());
-}
-
 export async function bookCall({ minuteOffset }: { minuteOffset?: number } = {}) {
   const seeker = await api.createSeeker();
   const creator = await api.createCreator({ callEnabled: true });
   const request = await api.bookCall(seeker, creator);
-  if (minuteOffset !== undefined) await setCallMinute(request, minuteOffset);
+  if (minuteOffset !== undefined) await api.setCallMinute(request, minuteOffset);
   return { ...request, seeker, creator };
 }
 

@@ -39,6 +39,12 @@
         height: 100%;
       }
 
+      /* A phone keeps the layout of a covered screen. Without one, a list measures empty rows and loses its position. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* A phone has overlay scroll indicators, and draws no focus ring around a text field. */
       * {
         scrollbar-width: none;

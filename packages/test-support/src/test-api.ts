@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { CreatorProfileChanges, OwnCreatorProfile } from '@reach/contracts/creators';
+import { addDuration, MINUTE_MS } from '@reach/contracts/durations';
 import type { PaidRequest } from '@reach/contracts/requests';
 import type { Role, User } from '@reach/contracts/users';
 import { getServerDirectory } from './server-directory';
@@ -156,6 +157,11 @@ export class TestApi {
   /** `now` is an ISO 8601 timestamp. The clock keeps running from it. */
   setClock(now: string): Promise<void> {
     return this.changeClock({ now });
+  }
+
+  /** Sets the clock to `minuteOffset` minutes after the booked time of `call`. */
+  setCallMinute(call: PaidRequest, minuteOffset: number): Promise<void> {
+    return this.setClock(addDuration(new Date(call.callStart!), minuteOffset * MINUTE_MS).toISOString());
   }
 
   async runJobs(): Promise<void> {

@@ -10,7 +10,7 @@ import { VerifiedBadge } from './verified-badge';
 
 interface PersonRowProps {
   person: { displayName: string; avatarUrl?: string | null; isVerified?: boolean };
-  /** Defaults to the display name. */
+  /** Replaces the display name, and can take two lines. */
   title?: string;
   subtitle: string;
   /** Truncates `subtitle`, for an excerpt of a message. */
@@ -21,24 +21,17 @@ interface PersonRowProps {
   onPress?: () => void;
 }
 
-export function PersonRow({
-  person,
-  title = person.displayName,
-  subtitle,
-  isExcerpt,
-  trailing,
-  onPress,
-}: PersonRowProps): ReactNode {
+export function PersonRow({ person, title, subtitle, isExcerpt, trailing, onPress }: PersonRowProps): ReactNode {
   const isNarrowScreen = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
   const maxLineCount = isLargeText ? 2 : 1;
   const description = (
     <Row gap={12}>
-      <Avatar name={person.displayName} uri={person.avatarUrl} size={isNarrowScreen && !isLargeText ? 36 : 44} />
+      <Avatar name={person.displayName} uri={person.avatarUrl} size={isNarrowScreen && !isLargeText ? 32 : 44} />
       <Stack flex={1}>
         <Row gap={4}>
-          <Text variant="label" numberOfLines={maxLineCount}>
-            {title}
+          <Text variant="label" numberOfLines={title ? 2 : maxLineCount}>
+            {title ?? person.displayName}
           </Text>
           {person.isVerified && <VerifiedBadge />}
         </Row>

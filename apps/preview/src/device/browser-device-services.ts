@@ -23,7 +23,13 @@ export const browserDeviceServices: DeviceServices = {
   recorder,
 
   // A browser cannot block capture, so the app shows its warning.
-  captureProtection: { acquireLock: async () => ({ isCaptureBlocked: false, release: () => {} }) },
+  captureProtection: {
+    // A browser cannot block capture. The screenshot suite sets this key to show a phone's layout.
+    acquireLock: async () => ({
+      isCaptureBlocked: sessionStorage.getItem('preview.capture') === 'blocked',
+      release: () => {},
+    }),
+  },
 
   mediaLibrary: {
     async saveFile(file) {

@@ -87,6 +87,16 @@ describe('sign-in', () => {
     expect(await screen.findByText('That code has expired. Ask for a new one.')).toBeVisible();
   });
 
+  test('disables Continue for a refused code', async () => {
+    await renderApp();
+    await requestCode(api.createEmail());
+
+    await fillField('Sign-in code', '482910');
+
+    await screen.findByRole('alert');
+    expect(screen.getByRole('button', { name: 'Continue', busy: false })).toBeDisabled();
+  });
+
   test('accepts a new code after the first one expired', async () => {
     const email = await submitExpiredCode();
 

@@ -14,13 +14,13 @@ interface CallSummaryProps {
 }
 
 /** The other party, which opens Request Detail, beside Join. */
-export function CallSummary({ request, titlePrefix = '', subtitle }: CallSummaryProps): ReactNode {
+export function CallSummary({ request, titlePrefix, subtitle }: CallSummaryProps): ReactNode {
   const navigation = useStackNavigation();
   const person = getOtherParty(request, useCurrentUser().role);
   return (
     <PersonRow
       person={person}
-      title={titlePrefix + person.displayName}
+      title={titlePrefix && titlePrefix + person.displayName}
       subtitle={subtitle}
       trailing={<JoinButton request={request} isCompact />}
       onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}

@@ -131,5 +131,5 @@ export function DeviceCheck(props: DeviceCheckProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  preview: { flexGrow: 1, minHeight: 220, padding: 12 },
+  preview: { flexGrow: 1, minHeight: 200, padding: 12 },
 });

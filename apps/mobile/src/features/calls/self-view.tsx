@@ -6,7 +6,7 @@ import { useDeviceServices } from '../../device/device-services';
 import { Icon } from '../../ui/icon';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
-import { DARK_COLORS, RADII, REDUCED_MAX_FONT_SCALE } from '../../ui/tokens';
+import { DARK_COLORS, RADII } from '../../ui/tokens';
 import type { LocalMedia } from './use-local-media';
 
 export function SelfView({ localMedia, style }: { localMedia: LocalMedia; style: StyleProp<ViewStyle> }): ReactNode {
@@ -32,7 +32,7 @@ export function SelfView({ localMedia, style }: { localMedia: LocalMedia; style:
       {!isCameraEnabled && (
         <>
           <Icon icon={VideoOff} size={24} color="textSecondary" />
-          <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
+          <Text variant="caption" color="textSecondary" align="center" allowFontScaling={false}>
             Camera off
           </Text>
         </>

@@ -1,7 +1,7 @@
 import type { PaymentMethod } from '@reach/contracts/payment-methods';
 
 export function formatCardLabel({ brand, lastFour }: PaymentMethod): string {
-  return `${brand} ···· ${lastFour}`;
+  return `${brand} ····\u00a0${lastFour}`;
 }
 
 /** The label for sentences and screen readers. */

@@ -51,10 +51,6 @@ export function CheckoutFooter({
   const isClosed = closedReason !== undefined && !draft.isUnconfirmed;
   const needsCard = cardsQuery.data?.items.length === 0 && !isClosed;
 
-  function submitPayment(): void {
-    if (purchase && card) checkout.submitPayment(purchase, card);
-  }
-
   return (
     <>
       {!isPaying && <CheckoutNotice checkout={checkout} closedReason={closedReason} terms={terms} />}
@@ -68,7 +64,7 @@ export function CheckoutFooter({
           isCompact={isNarrowScreen}
           isLoading={isPaying}
           isDisabled={isOffline || isClosed || !purchase || !card}
-          onPress={submitPayment}
+          onPress={() => purchase && checkout.submitPayment(purchase)}
           style={{ paddingHorizontal: 12 }}
         />
       )}

@@ -34,7 +34,7 @@ export interface Checkout {
   error: Error | null;
   editDraft: (changes: Partial<Pick<CheckoutDraft, 'body' | 'callStart'>>) => void;
   selectCard: (card: PaymentMethod) => void;
-  submitPayment: (purchase: Purchase, card: PaymentMethod) => void;
+  submitPayment: (purchase: Purchase) => void;
 }
 
 /** A refusal can mean that the fee, a mode, the slots or the saved cards have changed. */
@@ -58,6 +58,7 @@ export function useCheckout({ creator, draftStore }: CheckoutInput): Checkout {
   const cardsQuery = useCardsQuery();
   const [selectedCardId, setSelectedCardId] = useState<string>();
   const cards = cardsQuery.data?.items ?? [];
+  const card = cards.find(({ id }) => id === selectedCardId) ?? cards[0];
 
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: (body: NewRequest) => submitRequest(apiClient, draftStore, body),
@@ -85,16 +86,16 @@ export function useCheckout({ creator, draftStore }: CheckoutInput): Checkout {
     setSelectedCardId(id);
   }
 
-  function submitPayment(purchase: Purchase, { id: paymentMethodId }: PaymentMethod): void {
+  function submitPayment(purchase: Purchase): void {
+    if (!card) return;
     Keyboard.dismiss();
     const expectedFee = purchase.type === 'dm' ? creator.dmFee : creator.callFee;
     mutate(
-      { ...purchase, creatorHandle: creator.handle, body: draft.body, expectedFee, paymentMethodId },
+      { ...purchase, creatorHandle: creator.handle, body: draft.body, expectedFee, paymentMethodId: card.id },
       // Unlike the mutation's own callback, this one is skipped when the user has left the screen.
       { onSuccess: ({ request }) => navigation.replace('RequestDetail', { requestId: request.id }) },
     );
   }
 
-  const card = cards.find(({ id }) => id === selectedCardId) ?? cards[0];
   return { draft, cardsQuery, card, isPaying: isPending, error, editDraft, selectCard, submitPayment };
 }

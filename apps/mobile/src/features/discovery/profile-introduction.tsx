@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '../../ui/badge';
 import { MessageText } from '../../ui/message-text';
 import { Row } from '../../ui/row';
+import { useIsNarrowScreen } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { VerifiedBadge } from '../../ui/verified-badge';
@@ -17,12 +18,13 @@ const MAX_TITLE_LENGTH = 24;
 
 export function ProfileIntroduction({ creator }: { creator: CreatorSummary }): ReactNode {
   const { typicalReplyMinutes, responseRatePercent } = creator;
+  const longNameVariant = useIsNarrowScreen() ? 'heading' : 'headline';
   const isNew = typicalReplyMinutes === null && responseRatePercent === null;
   return (
     <>
       <Stack gap={2}>
         <Row>
-          <Text role="heading" variant={creator.displayName.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}>
+          <Text role="heading" variant={creator.displayName.length > MAX_TITLE_LENGTH ? longNameVariant : 'title'}>
             {creator.displayName}
           </Text>
           {creator.isVerified && <VerifiedBadge size={24} />}

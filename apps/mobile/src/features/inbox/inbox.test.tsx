@@ -1,9 +1,9 @@
 import { DAY_MS } from '@reach/contracts/durations';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPendingDm } from '../../../test/dm-setup';
 import { network } from '../../../test/network';
-import { api, renderApp } from '../../../test/render-app';
+import { api, openUrl, renderApp } from '../../../test/render-app';
 import { pressButton } from '../../../test/user-actions';
 import { recordServerTime } from '../../api/server-time';
 
@@ -38,6 +38,16 @@ describe('Inbox', () => {
     await pressButton('Decline DM');
 
     expect(await screen.findByText("You're all caught up")).toBeVisible();
+  });
+
+  test('closes the decline confirmation when a link opens another screen', async () => {
+    await openInbox();
+    await pressButton('Decline');
+    await screen.findByText('Decline this DM?');
+
+    openUrl('/replies');
+
+    await waitFor(() => expect(screen.queryByText('Decline this DM?')).toBeNull());
   });
 
   test('adds a new DM below the one that expires sooner, without a reload', async () => {

@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatWrappingUrl } from '../../format/urls';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { copyText } from '../../ui/copy-text';
@@ -18,8 +19,6 @@ import { PromotionImage } from './promotion-image';
 import { useImageButtons } from './use-image-buttons';
 
 const QR_CODE_SIZE = 160;
-/** Lets a long link wrap before the handle instead of inside it. */
-const ZERO_WIDTH_SPACE = '\u200B';
 
 export function ProfileLinkCard({ promotion: { handle, profileUrl, qrCodeUrl } }: { promotion: Promotion }): ReactNode {
   const styles = useStyles();
@@ -44,9 +43,7 @@ export function ProfileLinkCard({ promotion: { handle, profileUrl, qrCodeUrl } }
         style={styles.link}
       >
         <Stack flex={1}>
-          <Text variant={isLargeText ? 'captionStrong' : 'bodyStrong'}>
-            {displayUrl.replace('@', `${ZERO_WIDTH_SPACE}@`)}
-          </Text>
+          <Text variant={isLargeText ? 'captionStrong' : 'bodyStrong'}>{formatWrappingUrl(profileUrl)}</Text>
         </Stack>
         <Icon icon={Copy} size={20} color="accentText" />
       </Touchable>

@@ -8,6 +8,7 @@ import { DarkThemeScope } from '../../ui/dark-theme-scope';
 import { EmptyState } from '../../ui/empty-state';
 import { QueryFallback } from '../../ui/query-fallback';
 import { Skeleton } from '../../ui/skeleton';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { MediaPermissionGate } from '../permissions/media-permission-gate';
 import { useEffectiveRequest } from '../requests/use-effective-request';
 import { CameraStep } from './recorder/camera-step';
@@ -59,12 +60,14 @@ function CurrentStep({ cachedRequest, upload }: { cachedRequest: PaidRequest; up
 
 function ClosedStep({ request }: { request: PaidRequest }): ReactNode {
   const openTab = useOpenTab();
+  const title = request.refundReason === 'expired' ? 'This DM has expired' : 'This request is closed';
+  useAnnouncement(title);
   return (
     <RecorderFrame>
       <EmptyState
         icon={MessageCircleOff}
         tone="warning"
-        title={request.refundReason === 'expired' ? 'This DM has expired' : 'This request is closed'}
+        title={title}
         message={`It can no longer be answered, and ${request.seeker.displayName} pays nothing.`}
         action={{ label: 'Back to Inbox', onPress: () => openTab('Inbox') }}
       />

@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { createPendingDm } from '../../../test/dm-setup';
 import { createFakeDeviceServices } from '../../../test/fake-device-services';
 import { network } from '../../../test/network';
-import { api, changeAppState, renderApp } from '../../../test/render-app';
+import { api, changeAppState, openUrl, renderApp } from '../../../test/render-app';
 import { pressButton } from '../../../test/user-actions';
 
 const QUESTION = 'How do I pace a marathon?';
@@ -196,6 +196,18 @@ describe('an unsent recording', () => {
     await restartApp('/home');
 
     await waitFor(async () => expect(await files.listDrafts()).toEqual([]));
+  });
+
+  test('is kept when the Creator closes the screen offline', async () => {
+    const { request } = await openPreview();
+    network.goOffline();
+    await screen.findByText("Your recording is saved. Send it when you're online.");
+
+    await pressButton('Close');
+
+    await waitFor(() => expect(screen.queryByRole('heading', { name: 'Preview' })).toBeNull());
+    openUrl(`/requests/${request.id}/record`);
+    expect(await screen.findByRole('heading', { name: 'Preview' })).toBeOnTheScreen();
   });
 
   test('cannot be sent offline', async () => {

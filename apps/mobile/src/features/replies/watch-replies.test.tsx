@@ -191,7 +191,7 @@ describe('My Replies', () => {
 
   async function shareReply() {
     const { files, sharing, downloadedFile } = await openMyReplies();
-    await pressButton('Share');
+    await pressButton(/^Share, reply to/);
     await waitFor(() => expect(sharing.shareFile).toHaveBeenCalledWith(downloadedFile));
     return { files, downloadedFile };
   }
@@ -207,9 +207,9 @@ describe('My Replies', () => {
   test('acceptance check 6: Download saves the video to the device', async () => {
     const { files, mediaLibrary, downloadedFile } = await openMyReplies();
 
-    await pressButton('Download');
+    await pressButton(/^Download, reply to/);
 
-    await screen.findByRole('button', { name: 'Saved' });
+    await screen.findByRole('button', { name: /^Saved, reply to/ });
     expect((await fetch(files.downloadFile.mock.calls[0][0].url)).headers.get('content-type')).toBe('video/mp4');
     expect(mediaLibrary.saveFile).toHaveBeenCalledWith(downloadedFile);
   });
@@ -217,7 +217,7 @@ describe('My Replies', () => {
   test('deletes the temporary file after saving', async () => {
     const { files, downloadedFile } = await openMyReplies();
 
-    await pressButton('Download');
+    await pressButton(/^Download, reply to/);
 
     await waitFor(() => expect(files.deleteFile).toHaveBeenCalledWith(downloadedFile.uri));
   });
@@ -226,7 +226,7 @@ describe('My Replies', () => {
     const { files } = await openMyReplies();
     files.downloadFile.mockImplementation(({ onProgress }) => new Promise(() => onProgress(0.4)));
 
-    await pressButton('Download');
+    await pressButton(/^Download, reply to/);
 
     expect(await screen.findByText('40%')).toBeOnTheScreen();
   });
@@ -235,7 +235,7 @@ describe('My Replies', () => {
     const { files } = await openMyReplies();
     files.downloadFile.mockRejectedValue(new Error('Connection lost'));
 
-    await pressButton('Download');
+    await pressButton(/^Download, reply to/);
 
     expect(await screen.findByText("Your reply wasn't saved. Try again.")).toBeOnTheScreen();
   });
@@ -243,7 +243,7 @@ describe('My Replies', () => {
   test('offers the system settings when photo access is denied', async () => {
     const { mediaLibrary, permissions } = await openMyReplies();
     mediaLibrary.saveFile.mockResolvedValue('permission_denied');
-    await pressButton('Download');
+    await pressButton(/^Download, reply to/);
 
     await pressButton('Open Settings');
 
@@ -253,7 +253,7 @@ describe('My Replies', () => {
   test('keeps a shared file while the screen is open', async () => {
     const { files } = await shareReply();
 
-    await screen.findByRole('button', { name: 'Share', disabled: false });
+    await screen.findByRole('button', { name: /^Share, reply to/, disabled: false });
 
     expect(files.deleteFile).not.toHaveBeenCalled();
   });
@@ -272,6 +272,6 @@ describe('My Replies', () => {
 
     network.goOffline();
 
-    expect(await screen.findByRole('button', { name: 'Download', disabled: true })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Download, reply to/, disabled: true })).toBeOnTheScreen();
   });
 });

@@ -11,6 +11,7 @@ import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
 import { ChoiceTile } from '../../ui/choice-tile';
 import { Row } from '../../ui/row';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -34,6 +35,7 @@ interface HoursSheetProps extends HoursSelection {
 /** Adds, changes or removes one range. Mount it to open it. */
 export function HoursSheet({ range, isNew, availability, onClose }: HoursSheetProps): ReactNode {
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const requestConfirmation = useConfirmation();
   const mutation = useReplaceAvailabilityMutation();
   const [hours, setHours] = useState<Hours>(range);
@@ -72,7 +74,7 @@ export function HoursSheet({ range, isNew, availability, onClose }: HoursSheetPr
             />
           )}
           <Button
-            label={isNew ? `Add ${formatHours(hours)}` : 'Save'}
+            label={isNew && !isLargeText ? `Add ${formatHours(hours)}` : 'Save'}
             flex={1}
             isDisabled={isOffline || weekdays.length === 0}
             isLoading={mutation.isPending}

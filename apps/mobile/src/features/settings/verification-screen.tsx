@@ -1,5 +1,4 @@
 import { requestVerificationEndpoint, type OwnCreatorProfile } from '@reach/contracts/creators';
-import { formatDisplayUrl } from '@reach/contracts/promotion';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
@@ -9,6 +8,7 @@ import { useForm } from 'react-hook-form';
 
 import { setFormErrors } from '../../api/form-errors';
 import { useApiClient } from '../../api/hooks';
+import { formatWrappingUrl } from '../../format/urls';
 import { CompactHeader } from '../../ui/compact-header';
 import { copyText } from '../../ui/copy-text';
 import { EmptyState } from '../../ui/empty-state';
@@ -90,7 +90,7 @@ function VerificationForm({ profile }: { profile: OwnCreatorProfile }): ReactNod
         <Text variant="control">1. Put your profile link on a public account</Text>
         <ListCard>
           <ListRow
-            title={formatDisplayUrl(profile.profileUrl)}
+            title={formatWrappingUrl(profile.profileUrl)}
             trailing={
               <IconButton
                 icon={Copy}

@@ -12,6 +12,7 @@ import type { VideoHandle } from '../../../device/player';
 import { Button } from '../../../ui/button';
 import { ButtonRow } from '../../../ui/button-row';
 import { Notice } from '../../../ui/notice';
+import { useIsLargeText } from '../../../ui/screen-size';
 import { Text } from '../../../ui/text';
 import { useConfirmation } from '../../../ui/use-confirmation';
 import { PlaybackOverlay } from '../player/playback-overlay';
@@ -33,6 +34,7 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
   const requestConfirmation = useConfirmation();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const videoRef = useRef<VideoHandle>(null);
   const playback = usePlayback(videoRef);
   const [hasFailed, setHasFailed] = useState(false);
@@ -57,7 +59,8 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
         onError={() => setHasFailed(true)}
         style={StyleSheet.absoluteFill}
       />
-      <PlaybackOverlay status={playback.status} onPress={playback.togglePlayback} />
+      {/* With large text the controls reach the center of the screen. */}
+      {!isLargeText && <PlaybackOverlay status={playback.status} onPress={playback.togglePlayback} />}
     </>
   );
 

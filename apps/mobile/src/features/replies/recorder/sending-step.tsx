@@ -9,12 +9,15 @@ import { useStackNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
 import { ButtonRow } from '../../../ui/button-row';
 import { Card } from '../../../ui/card';
+import { useAnnouncement } from '../../../ui/use-announcement';
 import { StatusMessage } from '../status-message';
 import { isInFlight, type UploadState } from '../upload-state';
 import { UploadStatus } from '../upload-status';
 import { useNextDm } from '../use-next-dm';
 import { NextDmCard } from './next-dm-card';
 import { RecorderFrame } from './recorder-frame';
+
+const SENT_TITLE = 'Reply sent';
 
 interface SendingStepProps {
   request: PaidRequest;
@@ -28,7 +31,7 @@ function SendingMessage({ request, uploadStatus }: SendingStepProps): ReactNode 
       <StatusMessage
         icon={Check}
         tone="success"
-        title="Reply sent"
+        title={SENT_TITLE}
         message={`${request.seeker.displayName} can watch it for 60 days. Download or share it from My Replies.`}
       />
     );
@@ -57,6 +60,8 @@ export function SendingStep({ request, uploadStatus }: SendingStepProps): ReactN
   const navigation = useStackNavigation();
   const nextDm = useNextDm(request.id);
   const hasFailed = uploadStatus !== undefined && !isInFlight(uploadStatus);
+
+  useAnnouncement(uploadStatus === undefined ? SENT_TITLE : undefined);
 
   const footer = (
     <ButtonRow>

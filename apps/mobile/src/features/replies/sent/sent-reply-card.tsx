@@ -63,7 +63,7 @@ export function SentReplyCard({ reply, replyExport, onPosterError }: SentReplyCa
           </Text>
           <DeletionBadge deleteAt={reply.deleteAt} />
         </Stack>
-        <ExportButtons requestId={requestId} {...replyExport} />
+        <ExportButtons reply={reply} {...replyExport} />
       </Stack>
     </Card>
   );
@@ -84,11 +84,11 @@ function DeletionBadge({ deleteAt }: { deleteAt: string }): ReactNode {
 }
 
 function ExportButtons({
-  requestId,
+  reply: { requestId, seekerName },
   transfer,
   savedRequestIds,
   exportReply,
-}: ReplyExport & { requestId: string }): ReactNode {
+}: ReplyExport & { reply: SentReply }): ReactNode {
   const isOffline = useIsOffline();
   const isSaved = savedRequestIds.includes(requestId);
   const buttons = [
@@ -104,7 +104,7 @@ function ExportButtons({
           <Button
             key={action}
             label={isActive ? `${transfer.percentage}%` : label}
-            aria-label={isActive ? `Downloading, ${transfer.percentage}%` : label}
+            aria-label={isActive ? `Downloading, ${transfer.percentage}%` : `${label}, reply to ${seekerName}`}
             icon={icon}
             variant="secondary"
             isCompact
