@@ -12,10 +12,15 @@ import { resolveAttempt } from './resolve-attempt';
 // The row lock provides correctness. Waiting here first keeps a burst of checkouts for one Creator from
 // occupying every pooled connection while they wait for that lock.
 const creatorMutex = new KeyedMutex();
+// The pool serves queries in arrival order, so every other request would wait behind the look-ups of such a burst.
+const handleMutex = new KeyedMutex();
 
 /** Holds the fee and creates the request, and returns its id. A repeated `clientKey` resumes or replays the first call. */
 export async function createRequest(context: ServerContext, checkout: Omit<Checkout, 'creatorId'>): Promise<string> {
-  const creatorId = await findHandleOwnerId(context.database, checkout.input.creatorHandle);
+  const { creatorHandle } = checkout.input;
+  const creatorId = await handleMutex.runExclusive(creatorHandle, () =>
+    findHandleOwnerId(context.database, creatorHandle),
+  );
   if (!creatorId) throw new ApiError('not_found', CREATOR_NOT_FOUND_MESSAGE);
 
   let attempt = await creatorMutex.runExclusive(creatorId, () => reserveAttempt(context, { ...checkout, creatorId }));
