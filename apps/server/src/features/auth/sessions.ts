@@ -4,6 +4,7 @@ import type { User } from '@reach/contracts/users';
 import { and, eq, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { getOnlyRow, runTransaction, type Executor } from '../../infrastructure/database/database';
+import { aliasFields, withDriverRows } from '../../infrastructure/database/driver-rows';
 import { definePreparedQuery } from '../../infrastructure/database/prepared-query';
 import { Topic } from '../../infrastructure/database/pubsub';
 import { identities, sessions } from '../../infrastructure/database/schema/auth';
@@ -17,14 +18,15 @@ export const sessionRevokedTopic = new Topic<{ sessionId: string }>('session-rev
 
 const userColumns = { id: users.id, role: users.role, displayName: users.displayName };
 
-const getSessionQuery = definePreparedQuery((executor) =>
-  executor
-    .select({ email: identities.email, user: userColumns })
+const getSessionQuery = definePreparedQuery((executor) => {
+  const query = executor
+    .select(aliasFields({ email: identities.email, ...userColumns }))
     .from(sessions)
     .innerJoin(identities, eq(identities.subject, sessions.subject))
     .leftJoin(users, eq(users.authSubject, sessions.subject))
-    .where(and(eq(sessions.id, sql.placeholder('sessionId')), isNull(users.suspendedAt))),
-);
+    .where(and(eq(sessions.id, sql.placeholder('sessionId')), isNull(users.suspendedAt)));
+  return withDriverRows(executor, query);
+});
 
 /** Signs in `email`, which the caller has verified. */
 export async function createSession(
@@ -66,8 +68,9 @@ export function createSessionFinder(context: ServerContext): (token: string) => 
     if (!claims) return undefined;
     const [row] = await getSessionQuery(context.database).execute({ sessionId: claims.sessionId });
     if (!row) return undefined;
-    const user = row.user && { ...row.user, email: row.email };
-    return { id: claims.sessionId, subject: claims.subject, tokenIssuedAt: claims.issuedAt, email: row.email, user };
+    const { email, id, role, displayName } = row;
+    const user = id === null || role === null || displayName === null ? null : { id, role, displayName, email };
+    return { id: claims.sessionId, subject: claims.subject, tokenIssuedAt: claims.issuedAt, email, user };
   };
 }
 

@@ -3,6 +3,7 @@ import { NO_PROFILE_MESSAGE } from '@reach/contracts/creators';
 import { ApiError } from '@reach/contracts/errors';
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../infrastructure/database/database';
+import { aliasFields, withDriverRows } from '../../infrastructure/database/driver-rows';
 import { definePreparedQuery } from '../../infrastructure/database/prepared-query';
 import { availabilities } from '../../infrastructure/database/schema/availability';
 import { creatorProfiles } from '../../infrastructure/database/schema/creators';
@@ -19,18 +20,21 @@ const takenSlotsMs = sql<number[]>`array(
     and ${isReservedAttempt(sql.placeholder('now'))}
 )`;
 
-const getScheduleQuery = definePreparedQuery((executor) =>
-  executor
-    .select({
-      timeZone: creatorProfiles.timeZone,
-      ranges: availabilities.ranges,
-      excludedDates: availabilities.excludedDates,
-      takenSlotsMs,
-    })
+const scheduleFields = {
+  timeZone: creatorProfiles.timeZone,
+  ranges: availabilities.ranges,
+  excludedDates: availabilities.excludedDates,
+  takenSlotsMs,
+};
+
+const getScheduleQuery = definePreparedQuery((executor) => {
+  const query = executor
+    .select(aliasFields(scheduleFields))
     .from(creatorProfiles)
     .leftJoin(availabilities, eq(availabilities.creatorId, creatorProfiles.userId))
-    .where(eq(creatorProfiles.userId, sql.placeholder('creatorId'))),
-);
+    .where(eq(creatorProfiles.userId, sql.placeholder('creatorId')));
+  return withDriverRows(executor, query);
+});
 
 export async function getSchedule(executor: Executor, creatorId: string, now: Date): Promise<Schedule> {
   const [row] = await getScheduleQuery(executor).execute({ creatorId, now });

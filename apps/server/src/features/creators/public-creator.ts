@@ -2,6 +2,7 @@ import { ApiError } from '@reach/contracts/errors';
 import { and, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../infrastructure/database/database';
+import { aliasFields, withDriverRows } from '../../infrastructure/database/driver-rows';
 import { definePreparedQuery } from '../../infrastructure/database/prepared-query';
 import { creatorProfiles, handles } from '../../infrastructure/database/schema/creators';
 import { isActiveDm, requests } from '../../infrastructure/database/schema/requests';
@@ -18,15 +19,14 @@ const getPublicCreatorQuery = definePreparedQuery((executor) => {
     requests,
     and(eq(requests.creatorId, creatorProfiles.userId), isActiveDm(sql.placeholder('now'))),
   );
-  return executor
-    .select({
-      ...creatorSummaryColumns,
-      isInboxFull: sql<boolean>`${activeDmCount} >= ${creatorProfiles.dmActiveLimit}`,
-    })
+  const isInboxFull = sql<boolean>`${activeDmCount} >= ${creatorProfiles.dmActiveLimit}`;
+  const query = executor
+    .select(aliasFields({ ...creatorSummaryColumns, isInboxFull }))
     .from(handles)
     .innerJoin(creatorProfiles, eq(creatorProfiles.userId, handles.creatorId))
     .innerJoin(users, eq(users.id, handles.creatorId))
     .where(and(eq(handles.handle, sql.placeholder('handle')), isActiveUser));
+  return withDriverRows(executor, query);
 });
 
 /** Finds a Creator by a current or former handle. A suspended or deleted Creator is not found. */

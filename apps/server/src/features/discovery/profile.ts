@@ -20,7 +20,7 @@ export async function getCreatorProfile(
 ): Promise<CreatorProfile> {
   const creator = await getPublicCreator(context, handle);
   const nextSlots = await listSlots(context, creator, NEXT_SLOT_COUNT);
-  return { ...toCreatorSummary(creator, baseUrl), isInboxFull: creator.isInboxFull, nextSlots };
+  return Object.assign(toCreatorSummary(creator, baseUrl), { isInboxFull: creator.isInboxFull, nextSlots });
 }
 
 export async function listCreatorSlots(context: ServerContext, handle: string): Promise<{ slots: string[] }> {

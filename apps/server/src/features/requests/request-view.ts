@@ -7,7 +7,7 @@ import { and, eq, sql, type InferColumnsDataTypes, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../infrastructure/database/database';
-import { aliasColumns, withDriverRows, type DriverRowQuery } from '../../infrastructure/database/driver-rows';
+import { aliasFields, withDriverRows, type DriverRowQuery } from '../../infrastructure/database/driver-rows';
 import { definePreparedQuery } from '../../infrastructure/database/prepared-query';
 import { callSessions } from '../../infrastructure/database/schema/calls';
 import { creatorProfiles } from '../../infrastructure/database/schema/creators';
@@ -70,7 +70,7 @@ export function buildRequestViewQuery(
   order: SQL[] = [],
 ): DriverRowQuery<RequestViewRow> {
   const query = executor
-    .select(aliasColumns({ ...requestColumns, ...replyAndCallColumns }))
+    .select(aliasFields({ ...requestColumns, ...replyAndCallColumns }))
     .from(requests)
     .innerJoin(seekers, eq(seekers.id, requests.seekerId))
     .innerJoin(creators, eq(creators.id, requests.creatorId))

@@ -15,16 +15,21 @@ function resolveParameter(parameter: unknown, placeholderValues: Record<string, 
   return placeholderValues[parameter.name];
 }
 
-/** Returns a selection in which each column's SQL alias is its key. */
-export function aliasColumns(columns: Record<string, Column>): Record<string, SQL.Aliased> {
-  return Object.fromEntries(Object.entries(columns).map(([key, column]) => [key, sql`${column}`.as(key)]));
+/** Gives each field its key as its SQL alias. The result keeps the type of `fields`, so that Drizzle infers the row. */
+export function aliasFields<Fields extends Record<string, Column | SQL>>(fields: Fields): Fields {
+  const aliasedEntries = Object.entries(fields).map(([key, field]) => [key, sql`${field}`.as(key)]);
+  return Object.fromEntries(aliasedEntries) as Fields;
 }
 
 /**
- * Makes `query`, whose selection comes from `aliasColumns`, return the rows that `pg` builds. For a page of wide rows,
- * Drizzle's own mapping costs a sixth of the request. `pg` parses `bigint` and `date` columns differently from Drizzle.
+ * Makes `query`, whose selection comes from `aliasFields`, return the rows that `pg` builds. It is for the most
+ * frequent queries, where Drizzle's own mapping costs up to a sixth of the request. `pg` parses `bigint` and `date`
+ * columns differently from Drizzle, and ignores `mapWith`.
  */
-export function withDriverRows<Row extends object>(executor: Executor, query: { toSQL(): Query }): DriverRowQuery<Row> {
+export function withDriverRows<Row extends object>(
+  executor: Executor,
+  query: PromiseLike<Row[]> & { toSQL(): Query },
+): DriverRowQuery<Row> {
   const { sql: text, params } = query.toSQL();
   return {
     prepare: (name) => ({
