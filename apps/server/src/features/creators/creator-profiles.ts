@@ -13,6 +13,7 @@ import type { ServerContext } from '../../context';
 import { runTransaction, type Executor } from '../../infrastructure/database/database';
 import { creatorProfiles, type CreatorProfileRow } from '../../infrastructure/database/schema/creators';
 import { users } from '../../infrastructure/database/schema/users';
+import { lockUser } from '../users/users';
 import { creatorSummaryColumns, toCreatorSummary } from './creator-summary';
 import { claimHandle } from './handles';
 import { encryptPayoutDetails, getPayoutLastDigits } from './payout-details';
@@ -86,6 +87,8 @@ export async function updateCreatorProfile(
   changes: CreatorProfileChanges,
 ): Promise<void> {
   await runTransaction(context.database, async (transaction) => {
+    const { deletedAt } = await lockUser(transaction, creatorId);
+    if (deletedAt) throw new ApiError('unauthenticated', 'Sign in to continue');
     const [profile] = await transaction
       .select()
       .from(creatorProfiles)

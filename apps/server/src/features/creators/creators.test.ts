@@ -4,7 +4,8 @@ import { callApi, fetchResult } from '../../../test/api-client';
 import { buildCreatorProfile, createAccount, createCreator, createPendingDm } from '../../../test/factories';
 import { createTestContext } from '../../../test/test-context';
 import { creatorProfiles } from '../../infrastructure/database/schema/creators';
-import { setCreatorProfileColumns } from './creator-profiles';
+import { updateUser } from '../users/users';
+import { setCreatorProfileColumns, updateCreatorProfile } from './creator-profiles';
 
 const context = await createTestContext();
 const NEW_PAYOUT = { accountName: 'Example Trust', bsb: '082-001', accountNumber: '9876 5432' };
@@ -96,6 +97,15 @@ describe('settings', () => {
     await fetchResult(context, creator, route, changes);
 
     expect((await getOwnProfile(creator)).isVerified).toBe(isVerified);
+  });
+
+  test('refuses a change that was authenticated before the account was deleted', async () => {
+    const creator = await createCreator(context);
+    await updateUser(context.database, creator.id, { deletedAt: context.clock.getNow() });
+
+    const update = updateCreatorProfile(context, creator.id, { bio: 'Written after the erasure' });
+
+    await expect(update).rejects.toMatchObject({ code: 'unauthenticated' });
   });
 
   test('replaces payout details given a new email code', async () => {
