@@ -2,12 +2,7 @@ import type { Page } from '@playwright/test';
 import { addDuration, MINUTE_MS } from '@reach/contracts/durations';
 import type { PaidRequest } from '@reach/contracts/requests';
 import type { TestApi } from '@reach/test-support/test-api';
-import {
-  expectRemoteVideoToPlay,
-  joinFirstCall,
-  restrictMediaToLoopback,
-  setCallMinute,
-} from '../support/call-actions';
+import { expectRemoteVideoToPlay, joinFirstCall, restrictMediaToLoopback } from '../support/call-actions';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 import { captureWhenVisible } from '../support/page-states';

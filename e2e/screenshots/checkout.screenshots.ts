@@ -7,6 +7,7 @@ import {
   LONGEST_PROFILE,
   pressButton,
 } from '../support/page-states';
+import { createCreatorWithPortrait } from './portraits';
 
 const MESSAGE = 'My first marathon is in six weeks and I fade at 30 km every time. What would you change?';
 const PAY_LABEL = /^Pay \$/;

@@ -161,7 +161,8 @@ export class TestApi {
 
   /** Sets the clock to `minuteOffset` minutes after the booked time of `call`. */
   setCallMinute(call: PaidRequest, minuteOffset: number): Promise<void> {
-    return this.setClock(addDuration(new Date(call.callStart!), minuteOffset * MINUTE_MS).toISOString());
+    if (call.callStart === null) throw new Error(`callStart is null: requestId=${call.id}`);
+    return this.setClock(addDuration(new Date(call.callStart), minuteOffset * MINUTE_MS).toISOString());
   }
 
   async runJobs(): Promise<void> {
