@@ -25,8 +25,7 @@ export function DisplayNameScreen(): ReactNode {
     resolver: createFormResolver(updateCurrentUserEndpoint.body),
     defaultValues: { displayName },
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const allowLeaving = useDiscardConfirmation(isDirty);
+  const allowLeaving = useDiscardConfirmation(form.formState.isDirty);
 
   const saveDisplayName = form.handleSubmit(async (body) => {
     try {
@@ -44,15 +43,7 @@ export function DisplayNameScreen(): ReactNode {
   return (
     <Screen
       header={<CompactHeader title="Change your name" />}
-      footer={
-        <SubmitFooter
-          label="Save"
-          errorMessage={errors.root?.message}
-          isDirty={isDirty}
-          isSubmitting={isSubmitting}
-          onSubmit={saveDisplayName}
-        />
-      }
+      footer={<SubmitFooter label="Save" formState={form.formState} onSubmit={saveDisplayName} />}
     >
       <DisplayNameField
         control={form.control}

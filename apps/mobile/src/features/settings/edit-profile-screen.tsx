@@ -77,9 +77,7 @@ function EditProfileForm({ profile }: { profile: OwnCreatorProfile }): ReactNode
           )}
           <SubmitFooter
             label="Save"
-            errorMessage={profileErrors.root?.message}
-            isDirty={isDirty}
-            isSubmitting={isSubmitting}
+            formState={{ errors: profileErrors, isDirty, isSubmitting }}
             onSubmit={submitForms}
           />
         </>

@@ -22,8 +22,7 @@ export function GstDetailsScreen(): ReactNode {
 function GstDetailsForm({ profile }: { profile: OwnCreatorProfile }): ReactNode {
   const apiClient = useApiClient();
   const form = useGstForm(profile);
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const finishEditing = useFinishEditing(isDirty);
+  const finishEditing = useFinishEditing(form.formState.isDirty);
 
   const saveDetails = form.handleSubmit(async (body) => {
     try {
@@ -34,18 +33,7 @@ function GstDetailsForm({ profile }: { profile: OwnCreatorProfile }): ReactNode 
   });
 
   return (
-    <Screen
-      header={HEADER}
-      footer={
-        <SubmitFooter
-          label="Save"
-          errorMessage={errors.root?.message}
-          isDirty={isDirty}
-          isSubmitting={isSubmitting}
-          onSubmit={saveDetails}
-        />
-      }
-    >
+    <Screen header={HEADER} footer={<SubmitFooter label="Save" formState={form.formState} onSubmit={saveDetails} />}>
       <GstFields form={form} />
       <InfoLine icon={ReceiptText}>
         A change applies to new requests. The requests and invoices you already have stay as they are.

@@ -25,8 +25,7 @@ export function PayoutDetailsScreen(): ReactNode {
   const { email } = useCurrentUser();
   const payoutLastDigits = useOwnProfileQuery().data?.payoutLastDigits;
   const form = usePayoutForm();
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const finishEditing = useFinishEditing(isDirty);
+  const finishEditing = useFinishEditing(form.formState.isDirty);
   const [unconfirmedPayout, setUnconfirmedPayout] = useState<PayoutDetails>();
 
   const requestCode = form.handleSubmit(async ({ payout }) => {
@@ -41,15 +40,7 @@ export function PayoutDetailsScreen(): ReactNode {
   return (
     <Screen
       header={<CompactHeader title="Payout details" />}
-      footer={
-        <SubmitFooter
-          label="Email me a code"
-          errorMessage={errors.root?.message}
-          isDirty={isDirty}
-          isSubmitting={isSubmitting}
-          onSubmit={requestCode}
-        />
-      }
+      footer={<SubmitFooter label="Email me a code" formState={form.formState} onSubmit={requestCode} />}
     >
       {payoutLastDigits ? (
         <ListCard>

@@ -257,6 +257,17 @@ describe('profile and business details', () => {
     await waitForSavedProfile(creator, { payoutLastDigits: '678' });
   });
 
+  test('shows the error of a verification request that fails', async () => {
+    await openSettings();
+    await pressButton(/^Verification/);
+    await fillField('2. Paste the link to that account', 'example.com/mia');
+    network.blockServer();
+
+    await pressButton('Ask for verification');
+
+    expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  });
+
   test('shows a verification request as in review', async () => {
     await openSettings();
     await pressButton(/^Verification/);

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { FieldValues, FormState } from 'react-hook-form';
 
 import { useIsOffline } from '../../api/connection';
 import { Button } from '../../ui/button';
@@ -6,17 +7,16 @@ import { SubmitError } from '../../ui/submit-error';
 
 interface SubmitFooterProps {
   label: string;
-  errorMessage: string | undefined;
-  isDirty: boolean;
-  isSubmitting: boolean;
+  formState: Pick<FormState<FieldValues>, 'errors' | 'isDirty' | 'isSubmitting'>;
   onSubmit: () => Promise<unknown>;
 }
 
-export function SubmitFooter({ label, errorMessage, isDirty, isSubmitting, onSubmit }: SubmitFooterProps): ReactNode {
+export function SubmitFooter({ label, formState, onSubmit }: SubmitFooterProps): ReactNode {
+  const { errors, isDirty, isSubmitting } = formState;
   const isOffline = useIsOffline();
   return (
     <>
-      <SubmitError message={errorMessage} />
+      <SubmitError message={errors.root?.message} />
       <Button
         label={label}
         isDisabled={!isDirty || isOffline}

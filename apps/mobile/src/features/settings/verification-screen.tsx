@@ -51,8 +51,7 @@ function VerifiedState(): ReactNode {
 function VerificationForm({ profile }: { profile: OwnCreatorProfile }): ReactNode {
   const apiClient = useApiClient();
   const form = useForm({ resolver: createFormResolver(requestVerificationEndpoint.body), defaultValues: { url: '' } });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const finishEditing = useFinishEditing(isDirty);
+  const finishEditing = useFinishEditing(form.formState.isDirty);
 
   const requestVerification = form.handleSubmit(async (body) => {
     try {
@@ -68,9 +67,7 @@ function VerificationForm({ profile }: { profile: OwnCreatorProfile }): ReactNod
       footer={
         <SubmitFooter
           label={profile.isVerificationPending ? 'Send a different link' : 'Ask for verification'}
-          errorMessage={errors.root?.message}
-          isDirty={isDirty}
-          isSubmitting={isSubmitting}
+          formState={form.formState}
           onSubmit={requestVerification}
         />
       }
