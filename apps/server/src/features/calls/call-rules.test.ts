@@ -98,7 +98,7 @@ describe('a server outage', () => {
   // prettier-ignore
   test.each([
     ['refunds a Seeker who could not join', [[0, 1, INTERRUPTED]], [], CALL_FAILED],
-    ['refunds a call that it cut short', [[0, 4, INTERRUPTED]], [[0, 4, INTERRUPTED]], CALL_FAILED],
+    ['refunds a call that it cut short before media connected', [[0, 4, INTERRUPTED]], [[0, 4, INTERRUPTED]], CALL_FAILED],
     ["refunds a Seeker whose wait it cut short", [[0, 1]], [[0, 2, INTERRUPTED]], CALL_FAILED],
     ['is not counted as a no-show of a Creator who came early', [[-4, -2, INTERRUPTED]], [], CALL_FAILED],
     ['counts at exactly 2 minutes', [[0, 1, INTERRUPTED], [3, 15]], [], CALL_FAILED],
@@ -112,6 +112,14 @@ describe('a server outage', () => {
     ['excludes the time from 10 minutes after the start', [[0, 9, INTERRUPTED]], [], SEEKER_NO_SHOW],
   ])('%s', (_title, creator, seeker, expectedOutcome) => {
     expect(decideOutcome(buildCall({ creator, seeker }))).toEqual(expectedOutcome);
+  });
+
+  // prettier-ignore
+  test.each([
+    ['is ignored when both parties have connected media', [[0, 4, INTERRUPTED]], [[0, 4.05, INTERRUPTED]], COMPLETED],
+    ['counts when one party had left the connected call', [[0, 1]], [[0, 2, INTERRUPTED]], CALL_FAILED],
+  ])('%s', (_title, creator, seeker, expectedOutcome) => {
+    expect(decideOutcome(buildCall({ creator, seeker, hasMediaConnected: true }))).toEqual(expectedOutcome);
   });
 
   test("does not override the Creator's block", () => {

@@ -1,5 +1,5 @@
 import { getRoomCloseTime } from '@reach/contracts/calls';
-import { addDuration, MINUTE_MS } from '@reach/contracts/durations';
+import { addDuration, MINUTE_MS, SECOND_MS } from '@reach/contracts/durations';
 import { CALL_DURATION_MS } from '@reach/contracts/limits';
 import type { Role } from '@reach/contracts/users';
 import { findAccumulationTime, intersectIntervals, invertIntervals, type Interval } from './intervals';
@@ -8,6 +8,8 @@ const MIN_SHARED_DURATION_MS = 5 * MINUTE_MS;
 const SEEKER_WAIT_DURATION_MS = 2 * MINUTE_MS;
 const SEEKER_WAIT_WINDOW_MS = 10 * MINUTE_MS;
 const MIN_OUTAGE_DURATION_MS = 2 * MINUTE_MS;
+/** One outage ends each presence at its own last heartbeat, so the two end times differ by up to this duration. */
+const MAX_INTERRUPTION_SKEW_MS = 10 * SECOND_MS;
 
 /** An interval during which one party is in the room. `leftAt` is null while they are present. */
 export interface Presence {
@@ -83,13 +85,23 @@ function findSeekerWaitEnd(call: CallRecord, startedAt: Date): Date | null {
   return waitEndMs === Infinity ? null : new Date(waitEndMs);
 }
 
-/** Returns the intervals in which the room was empty because the server had dropped its last party. */
+/** Connected media does not pass through the server, so it continues when an outage drops both parties. */
+function isMediaActiveAt(call: CallRecord, timeMs: number): boolean {
+  const wereTogether = getSharedIntervals(call).some(
+    ({ endMs }) => endMs <= timeMs && timeMs - endMs <= MAX_INTERRUPTION_SKEW_MS,
+  );
+  return call.hasMediaConnected && wereTogether;
+}
+
+/** Returns the intervals in which the parties could not talk because the server had dropped the room's last party. */
 function getOutageIntervals(call: CallRecord): Interval[] {
   const interruptionTimesMs = call.presences
     .filter((presence) => presence.isInterrupted)
     .map((presence) => presence.leftAt?.getTime());
   const emptyIntervals = intersectIntervals(getAbsenceIntervals(call, 'creator'), getAbsenceIntervals(call, 'seeker'));
-  return emptyIntervals.filter(({ startMs }) => interruptionTimesMs.includes(startMs));
+  return emptyIntervals.filter(
+    ({ startMs }) => interruptionTimesMs.includes(startMs) && !isMediaActiveAt(call, startMs),
+  );
 }
 
 function wasPreventedByOutage(call: CallRecord): boolean {
