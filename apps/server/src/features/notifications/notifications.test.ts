@@ -16,6 +16,7 @@ import { enqueueJob } from '../../infrastructure/jobs/queue';
 import { updateUser } from '../users/users';
 import { getAppLink } from './app-link-page';
 import { notifyRequestChange } from './notify-request-change';
+import { unlockAbandonedJobs } from './unlock-abandoned-jobs';
 
 const context = await createTestContext();
 
@@ -163,11 +164,12 @@ describe('request changes', () => {
 });
 
 describe('the job of a killed worker', () => {
-  /** Locks every queued job, as a worker does that took them `ageMinutes` ago. */
+  /** Locks every unlocked job, as a worker does that took them `ageMinutes` ago. */
   async function lockQueuedJobs(ageMinutes) {
     await context.database.execute(sql`
       update graphile_worker._private_jobs
       set locked_by = 'killed-worker', locked_at = now() - ${ageMinutes} * interval '1 minute'
+      where locked_at is null
     `);
   }
 
@@ -183,6 +185,18 @@ describe('the job of a killed worker', () => {
     await runDueJobs(context, ['send-reminders']);
 
     expect(context.mailer.listSubjects(creator.email)).toEqual(expectedSubjects);
+  });
+
+  test('stays locked while its worker holds a recent lock', async () => {
+    await createPendingDm(context);
+    await lockQueuedJobs(10);
+    await createPendingDm(context);
+    await lockQueuedJobs(0);
+
+    await unlockAbandonedJobs(context.database);
+
+    const { rows } = await context.database.execute('select distinct locked_by from graphile_worker.jobs');
+    expect(rows).toEqual([{ locked_by: 'killed-worker' }]);
   });
 
   test('is also resumed if it had reached the delivery', async () => {
