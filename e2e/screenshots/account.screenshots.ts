@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 import { MINUTE_MS } from '@reach/contracts/durations';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
@@ -102,12 +102,16 @@ test('Creator onboarding', async ({ api, openApp }) => {
   await expect(page.getByText('Direct messages')).toBeVisible();
   await captureScreen(page, 'onboarding-photo');
 
+  const uploadRoute = new Promise<Route>((resolve) => page.route('**/avatar/upload-url', resolve, { times: 1 }));
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose a photo')]);
   await fileChooser.setFiles({
     name: 'portrait.jpg',
     mimeType: 'image/jpeg',
     buffer: await renderUserPortrait('Mia Runs'),
   });
+  const route = await uploadRoute;
+  await captureScreen(page, 'onboarding-photo-uploading');
+  await route.continue();
   await expect(page.getByRole('button', { name: 'Change photo' })).toBeEnabled();
   await captureScreen(page, 'onboarding-photo-uploaded');
 });

@@ -5,7 +5,7 @@ import type { TestApi } from '@reach/test-support/test-api';
 import { expectRemoteVideoToPlay, joinFirstCall, restrictMediaToLoopback } from '../support/call-actions';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
-import { captureWhenVisible } from '../support/page-states';
+import { captureOffline, captureWhenVisible } from '../support/page-states';
 import { createCreatorWithPortrait, setCameraPortrait } from './portraits';
 
 const NOTE = 'Can we go over my race plan? I fade at 30 km every time.';
@@ -76,6 +76,7 @@ test('a completed call', async ({ api, context, openApp }) => {
   const page = await openApp({ account: seeker, path: '/calls' });
   await pressButton(page, /^Join,/);
   await captureWhenVisible(page, 'Camera and microphone on', 'call-device-check');
+  await captureOffline(page, 'call-device-check');
 
   await pressButton(page, 'Join call');
   await captureWhenVisible(page, 'Waiting for Mia Runs', 'call-waiting');
@@ -108,6 +109,11 @@ test('a completed call', async ({ api, context, openApp }) => {
   await api.advanceClock(MINUTE_MS);
   await captureWhenVisible(page, 'Call completed', 'call-outcome-completed');
   await captureWhenVisible(creatorPage, 'Call completed', 'call-outcome-completed-creator');
+
+  await pressButton(page, 'View details');
+  await captureWhenVisible(page, '$150.00 charged', 'request-completed');
+  await pressButton(creatorPage, 'View details');
+  await captureWhenVisible(creatorPage, '$150.00 earned', 'request-completed-creator');
 });
 
 test('a call that the Creator misses, with the longest values', async ({ api, openApp }) => {

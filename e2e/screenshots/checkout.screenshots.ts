@@ -4,6 +4,7 @@ import {
   captureLoadingAndError,
   captureOffline,
   captureWhenVisible,
+  clearQueryCache,
   LONGEST_PROFILE,
   pressButton,
 } from '../support/page-states';
@@ -88,6 +89,37 @@ test('Book Call', async ({ api, openApp }) => {
 test('Book Call with calls off', async ({ api, openApp }) => {
   const page = await openApp({ account: await api.createSeeker(), path: '/creators/juno/call' });
   await captureWhenVisible(page, 'No times to book', 'book-call-closed');
+});
+
+test('Book Call while paying', async ({ api, openApp }) => {
+  const creator = await createCreatorWithPortrait(api, { callEnabled: true });
+  const account = await api.createSeeker({ card: null });
+  const page = await openApp({ account, path: `/creators/${creator.handle}/call` });
+  await page.getByRole('radio', { name: TIME_LABEL }).last().click();
+  await captureWhenVisible(page, 'Add a card to pay', 'book-call-no-card');
+
+  await api.addCard(account, 'timeout_always');
+  await api.addCard(account, 'decline');
+  await page.addInitScript(clearQueryCache);
+  await page.reload();
+  await page.getByLabel('Note').fill('Text me on 0491 570 006');
+  await page.getByText('To keep you both safe').scrollIntoViewIfNeeded();
+  await captureWhenVisible(page, 'To keep you both safe', 'book-call-contact-details');
+  await pressButton(page, PAY_LABEL);
+  await captureWhenVisible(page, 'Try another card', 'book-call-declined');
+
+  await pressButton(page, /^Change card/);
+  await page.getByRole('radio', { name: /Mastercard/ }).click();
+  await pressButton(page, PAY_LABEL);
+  await captureWhenVisible(page, "We couldn't reach your bank", 'book-call-timeout');
+
+  await api.callRoute(creator, 'PATCH /v1/me/creator-profile', { callFee: 20_000 });
+  await pressButton(page, PAY_LABEL);
+  await captureWhenVisible(page, 'The fee has changed', 'book-call-fee-changed');
+
+  await page.route('**/v1/requests', () => undefined);
+  await pressButton(page, PAY_LABEL);
+  await captureWhenVisible(page, 'Paying…', 'book-call-paying');
 });
 
 test('the longest values', async ({ api, openApp }) => {

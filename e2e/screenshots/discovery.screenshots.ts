@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 import { captureLoadingAndError, captureWhenVisible, LONGEST_PROFILE, pressButton } from '../support/page-states';
+import { createCreatorWithPortrait } from './portraits';
 
 test.use({ hasDemoData: true });
 
@@ -70,7 +71,8 @@ test('Profile not found', async ({ api, openApp }) => {
 });
 
 test('Profile as a preview', async ({ api, openApp }) => {
-  const page = await openApp({ account: await api.createCreator(), path: '/creators/mia_runs' });
+  const account = await createCreatorWithPortrait(api);
+  const page = await openApp({ account, path: `/creators/${account.handle}` });
   await captureWhenVisible(page, 'This is what Seekers see', 'profile-preview');
 });
 

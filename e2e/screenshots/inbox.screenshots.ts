@@ -76,6 +76,8 @@ test('Home and Inbox with DMs', async ({ api, openApp }) => {
   await captureWhenVisible(page, 'parkrunner', 'inbox-past');
   await page.getByRole('tab', { name: 'Pending' }).click();
   await captureOffline(page, 'inbox');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await captureOffline(page, 'home');
 });
 
 test('a full Inbox with the longest values', async ({ api, openApp }) => {

@@ -59,9 +59,12 @@ test('Connect Tools with the longest values', async ({ api, openApp }) => {
 });
 
 test('Connect Tools with both modes off and failed images', async ({ api, context, openApp }) => {
-  await context.route('**/media/promotion/**', (route) => route.abort());
   const page = await openApp({ account: await api.createCreator({ dmEnabled: false }), path: '/connect-tools' });
-  await captureWithImages(page, 'Reload image', 'connect-tools-modes-off');
+  await captureWithImages(page, 'DMs and calls are off', 'connect-tools-modes-off');
+
+  await context.route('**/media/promotion/**', (route) => route.abort());
+  await page.reload();
+  await captureWithImages(page, 'Reload image', 'connect-tools-failed-images');
 });
 
 test('public profile page', async ({ api, page }) => {

@@ -83,6 +83,23 @@ test('a declined DM', async ({ api, openApp }) => {
   await api.runJobs();
   const page = await openApp({ account: seeker, path: `/requests/${id}` });
   await captureWhenVisible(page, "You weren't charged", 'request-declined');
+  await captureWhenVisible(
+    await openApp({ account: creator, path: `/requests/${id}` }),
+    'You declined',
+    'request-declined-creator',
+  );
+});
+
+test('an expired DM, as its Creator sees it', async ({ api, openApp }) => {
+  const creator = await createCreator(api);
+  const { id } = await api.sendDm(await api.createSeeker(), creator, QUESTION);
+  await api.advanceClock(7 * DAY_MS);
+  await api.runJobs();
+  await captureWhenVisible(
+    await openApp({ account: creator, path: `/requests/${id}` }),
+    'ran out',
+    'request-expired-creator',
+  );
 });
 
 test('a call that the Seeker cancels', async ({ api, openApp }) => {
@@ -93,6 +110,11 @@ test('a call that the Seeker cancels', async ({ api, openApp }) => {
   await api.runJobs();
   const page = await openApp({ account: seeker, path: `/requests/${id}` });
   await captureWhenVisible(page, 'This call was cancelled', 'request-cancelled');
+  await captureWhenVisible(
+    await openApp({ account: creator, path: `/requests/${id}` }),
+    'Nothing was charged',
+    'request-cancelled-creator',
+  );
 });
 
 test('a call that the Creator misses', async ({ api, openApp }) => {
@@ -126,7 +148,7 @@ test('a call that the Seeker misses', async ({ api, openApp }) => {
   await api.setCallMinute(request, 17);
   await api.runJobs();
   const page = await openApp({ account: seeker, path: `/requests/${request.id}` });
-  await captureWhenVisible(page, '$150.00 charged', 'request-completed');
+  await captureWhenVisible(page, '$150.00 charged', 'request-seeker-no-show');
 });
 
 test('a reply that needs another card', async ({ api, context, openApp }) => {
@@ -159,6 +181,11 @@ test('a call that needs another card', async ({ api, openApp }) => {
 
   await pressButton(page, /^Use another card/);
   await captureWhenVisible(page, '0341', 'request-card-picker');
+
+  await page.reload();
+  await pressButton(page, /^Use another card/);
+  await page.getByRole('radio').click();
+  await captureWhenVisible(page, 'charge it after the call', 'request-card-confirmation');
 });
 
 test('the longest values', async ({ api, context, openApp }) => {
@@ -197,4 +224,5 @@ test('notification preferences', async ({ api, openApp }) => {
   await pressButton(page, 'Allow notifications');
   await page.getByRole('switch', { name: 'Calls: Email' }).click();
   await captureWhenVisible(page, 'Payments', 'notifications-seeker');
+  await captureOffline(page, 'notifications');
 });

@@ -27,12 +27,15 @@ export async function captureWhenVisible(page: Page, text: string | RegExp, scre
   await captureScreen(page, screenName);
 }
 
+/** An init script that makes a reload start without cached data. */
+export function clearQueryCache() {
+  const cacheKeys = Object.keys(sessionStorage).filter((key) => key.includes('query-cache'));
+  cacheKeys.forEach((key) => sessionStorage.removeItem(key));
+}
+
 /** Reloads the page twice: with `urlPattern` unanswered, then with a server error. */
 export async function captureLoadingAndError(page: Page, urlPattern: string, screenName: string) {
-  await page.addInitScript(() => {
-    const cacheKeys = Object.keys(sessionStorage).filter((key) => key.includes('query-cache'));
-    cacheKeys.forEach((key) => sessionStorage.removeItem(key));
-  });
+  await page.addInitScript(clearQueryCache);
   await page.route(urlPattern, () => undefined);
   await page.reload();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();

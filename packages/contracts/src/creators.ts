@@ -111,6 +111,8 @@ const ownCreatorProfileSchema = creatorSummarySchema.extend({
   sellerLegalName: z.string().nullable(),
   payoutLastDigits: z.string().nullable(),
   isVerificationPending: z.boolean(),
+  /** The link that the Creator submitted for verification. */
+  verificationUrl: z.string().nullable(),
 });
 export type OwnCreatorProfile = z.output<typeof ownCreatorProfileSchema>;
 

@@ -13,6 +13,7 @@ interface ChoiceTileProps {
   onPress: () => void;
   role?: 'radio' | 'checkbox';
   isDisabled?: boolean;
+  hitSlop?: number;
   /** The default suits a grid whose cells cannot grow. */
   maxFontScale?: number;
   'aria-label'?: string;

@@ -68,7 +68,7 @@ export function ListRow({
           ) : null}
         </Stack>
         {value ? (
-          <Text variant="bodyStrong" color={valueColor} style={!isLargeText && styles.valueColumn}>
+          <Text variant="bodyStrong" color={valueColor} style={isLargeText ? styles.valueLine : styles.valueColumn}>
             {value}
           </Text>
         ) : null}
@@ -89,7 +89,8 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 12 },
   columns: { rowGap: 4 },
-  // A value that needs more than the remaining width moves to the next line.
+  // A value, or a control that needs more than the remaining width, moves to the next line.
   wideDescription: { minWidth: '70%' },
+  valueLine: { minWidth: '40%' },
   valueColumn: { maxWidth: '55%', textAlign: 'right' },
 });

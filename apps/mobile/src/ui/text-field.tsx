@@ -4,6 +4,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { FieldError } from './field-error';
 import { useFieldStyles } from './field-styles';
+import { useFontScale } from './font-scale';
 import { HighlightLayer } from './highlight-layer';
 import { Icon } from './icon';
 import { Row } from './row';
@@ -53,6 +54,7 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const lineHeight = TEXT_STYLES.bodyLarge.lineHeight * useFontScale();
   const characterCount = countCodePoints(value);
   const frameStyle = [fieldStyles.frame, isFocused && fieldStyles.focused, Boolean(error) && fieldStyles.invalid];
 
@@ -89,7 +91,7 @@ export function TextField({
       )}
       {inputProps.multiline ? (
         <View style={[frameStyle, styles.multilineFrame]}>
-          <View style={{ minHeight: minLineCount * TEXT_STYLES.bodyLarge.lineHeight }}>
+          <View style={{ minHeight: minLineCount * lineHeight }}>
             <HighlightLayer text={value} ranges={highlightRanges} />
             {input}
           </View>

@@ -23,7 +23,7 @@ import { Notice } from '../../ui/notice';
 import { PersonRow } from '../../ui/person-row';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { useIsLargeText } from '../../ui/screen-size';
+import { useIsLargeText, useIsSmallScreen } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { JOIN_WINDOW_MESSAGE } from '../requests/request-labels';
@@ -44,9 +44,10 @@ function CameraPreview({ localMedia }: { localMedia: LocalMedia }): ReactNode {
   const { stream, isCameraEnabled, isMicrophoneEnabled } = localMedia;
   const enabledLabel = isCameraEnabled ? 'Camera and microphone on' : 'Microphone on';
   const isLargeText = useIsLargeText();
+  const minHeight = useIsSmallScreen() ? 200 : 380;
   return (
     <>
-      <Stack style={styles.preview}>
+      <Stack style={[styles.preview, { minHeight }]}>
         <SelfView localMedia={localMedia} style={StyleSheet.absoluteFill} />
         <Row>
           {stream && isMicrophoneEnabled && !isLargeText && <Badge tone="media" icon={Check} label={enabledLabel} />}
@@ -61,10 +62,12 @@ function CameraPreview({ localMedia }: { localMedia: LocalMedia }): ReactNode {
 function BookingCard({ request }: { request: PaidRequest }): ReactNode {
   const person = getOtherParty(request, useCurrentUser().role);
   const timing = useTimeSelector((now) => formatCallTiming(request, now));
+  // With large text Join follows the note.
+  const noteLineCount = useIsLargeText() ? 3 : undefined;
   return (
     <Card>
       <PersonRow person={person} title={`Call with ${person.displayName}`} subtitle={timing} />
-      {request.body ? <MessageText text={request.body} /> : null}
+      {request.body ? <MessageText text={request.body} numberOfLines={noteLineCount} /> : null}
     </Card>
   );
 }
@@ -131,5 +134,5 @@ export function DeviceCheck(props: DeviceCheckProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  preview: { flexGrow: 1, minHeight: 200, padding: 12 },
+  preview: { flexGrow: 1, padding: 12 },
 });

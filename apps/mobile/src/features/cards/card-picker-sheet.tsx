@@ -20,14 +20,14 @@ interface CardOptionsProps {
 
 interface CardPickerSheetProps extends CardOptionsProps {
   isOpen: boolean;
-  title?: string;
+
   onClose: () => void;
 }
 
 /** Lists the saved cards and offers to add one. It closes before it calls `onSelect`. */
 export function CardPickerSheet({
   isOpen,
-  title = 'Pay with',
+
   selectedCardId,
   onSelect,
   onClose,
@@ -40,7 +40,7 @@ export function CardPickerSheet({
   return (
     <Sheet
       isOpen={isOpen}
-      title={title}
+      title="Pay with"
       onClose={onClose}
       footer={<AddCardButton variant="secondary" onAdded={selectCard} />}
     >

@@ -13,6 +13,7 @@ import { useIsOffline } from '../../api/connection';
 import { Badge } from '../../ui/badge';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Text } from '../../ui/text';
 import { NextSlots, NextSlotsSkeleton } from './next-slots';
 
@@ -74,5 +75,10 @@ function DisabledOffer({
 }
 
 function Price({ fee }: { fee: number }): ReactNode {
-  return <Text variant="heading">{formatPrice(fee)}</Text>;
+  const isLargeText = useIsLargeText();
+  return (
+    <Text variant="heading" style={isLargeText && { width: '100%' }}>
+      {formatPrice(fee)}
+    </Text>
+  );
 }

@@ -75,7 +75,7 @@ export function EarningsReportScreen(): ReactNode {
           <EmptyState
             icon={FileChartColumn}
             title={`No sales this ${unit}`}
-            message="Pick another period, or share this one as a nil report for your records."
+            message="You can still share it as a nil report for your records."
           />
         }
       />

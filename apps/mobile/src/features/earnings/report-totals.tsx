@@ -5,18 +5,21 @@ import type { ReactNode } from 'react';
 import { Card } from '../../ui/card';
 import { Divider } from '../../ui/divider';
 import { Row } from '../../ui/row';
+import { useIsLargeText } from '../../ui/screen-size';
 import { SectionHeading } from '../../ui/section-heading';
+import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { LargeAmount } from './amount-figures';
 
 function AmountLine({ label, amount }: { label: string; amount: number }): ReactNode {
+  const Layout = useIsLargeText() ? Stack : Row;
   return (
-    <Row accessible aria-label={`${label}, ${formatAmount(amount)}`} justify="space-between" isWrapping>
+    <Layout accessible aria-label={`${label}, ${formatAmount(amount)}`} justify="space-between">
       <Text color="textSecondary">{label}</Text>
       <Text variant="bodyStrong" color={amount < 0 ? 'danger' : 'text'}>
         {formatAmount(amount)}
       </Text>
-    </Row>
+    </Layout>
   );
 }
 

@@ -15,6 +15,7 @@ import { getQueryKey, useApiClient } from '../../api/hooks';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Row } from '../../ui/row';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
 import { useOptimisticMutation } from '../settings/use-optimistic-mutation';
@@ -34,6 +35,7 @@ interface TopicCardProps extends TopicDescription {
 
 export function TopicCard({ topic, preferences, ...rowProps }: TopicCardProps): ReactNode {
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const apiClient = useApiClient();
   const mutation = useOptimisticMutation(
     getQueryKey(getNotificationPreferencesEndpoint),
@@ -50,7 +52,7 @@ export function TopicCard({ topic, preferences, ...rowProps }: TopicCardProps): 
       <ListRow {...rowProps} />
       <Row isWrapping style={{ paddingVertical: 4 }}>
         {NOTIFICATION_CHANNELS.map((channel) => (
-          <Row key={channel} gap={10} style={{ flexGrow: 1 }}>
+          <Row key={channel} gap={10} style={isLargeText ? { width: '100%' } : { flexGrow: 1 }}>
             <Switch
               label={`${rowProps.title}: ${CHANNEL_LABELS[channel]}`}
               value={isNotificationEnabled(preferences, topic, channel)}

@@ -1,4 +1,5 @@
 import { formatAmount, formatPrice } from '@reach/contracts/money';
+import type { PaymentMethod } from '@reach/contracts/payment-methods';
 import { replaceRequestCardEndpoint, type PaidRequest } from '@reach/contracts/requests';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState, type ReactNode } from 'react';
@@ -6,6 +7,8 @@ import { useState, type ReactNode } from 'react';
 import { useIsOffline } from '../../api/connection';
 import { useApiMutation } from '../../api/hooks';
 import { Button } from '../../ui/button';
+import { useConfirmation } from '../../ui/use-confirmation';
+import { formatCardDescription } from '../cards/card-label';
 import { CardPickerSheet } from '../cards/card-picker-sheet';
 import { useRequestMutationOptions } from './use-request-mutation-options';
 
@@ -13,6 +16,22 @@ export function AnotherCardButton({ request }: { request: PaidRequest }): ReactN
   const isOffline = useIsOffline();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const mutation = useApiMutation(replaceRequestCardEndpoint, useRequestMutationOptions('Your card was accepted'));
+  const requestConfirmation = useConfirmation();
+
+  async function confirmPayment(card: PaymentMethod): Promise<void> {
+    const amount = `${formatAmount(request.fee)} ${request.currency}`;
+    const isConfirmed = await requestConfirmation({
+      title: `Pay with ${formatCardDescription(card)}?`,
+      message:
+        request.status === 'scheduled'
+          ? `We hold ${amount} now, and charge it after the call.`
+          : `We charge ${amount} now.`,
+      confirmLabel: `Pay ${formatPrice(request.fee)}`,
+      isDestructive: false,
+    });
+    if (isConfirmed) mutation.mutate({ params: { id: request.id }, body: { paymentMethodId: card.id } });
+  }
+
   return (
     <>
       <Button
@@ -24,8 +43,8 @@ export function AnotherCardButton({ request }: { request: PaidRequest }): ReactN
       />
       <CardPickerSheet
         isOpen={isPickerOpen}
-        title={`Pay ${formatAmount(request.fee)} with`}
-        onSelect={(card) => mutation.mutate({ params: { id: request.id }, body: { paymentMethodId: card.id } })}
+
+        onSelect={(card) => void confirmPayment(card)}
         onClose={() => setIsPickerOpen(false)}
       />
     </>

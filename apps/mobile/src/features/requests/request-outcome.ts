@@ -120,8 +120,8 @@ function describeDelivery({ fee, call, creator, seeker }: PaidRequest): Outcomes
         message: `${creator.displayName} joined and waited, so we charged ${amount}.`,
       },
       creator: {
-        title: 'Call completed',
-        message: `${seeker.displayName} didn't join, so you still earned ${amount}.`,
+        title: "They didn't join",
+        message: `${seeker.displayName} missed the call, and you still earned ${amount}.`,
       },
     };
   }

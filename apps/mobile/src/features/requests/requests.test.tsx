@@ -133,6 +133,7 @@ describe('Request Detail', () => {
 
     await pressButton('Use another card · $150');
     fireEvent.press(await screen.findByText(/4242/));
+    await pressButton('Pay $150');
 
     expect(
       await screen.findByText("We're holding $150.00, and charge it only if Mia Runs joins the call."),

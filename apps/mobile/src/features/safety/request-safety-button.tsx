@@ -10,7 +10,7 @@ import { useCurrentUser } from '../../api/session';
 import { ActionSheet, type SheetAction } from '../../ui/action-sheet';
 import { IconButton } from '../../ui/icon-button';
 import { getOtherParty } from '../requests/request-party';
-import { REQUEST_REPORT_REASONS } from './report-reasons';
+import { listReportReasons } from './report-reasons';
 import { ReportSheet } from './report-sheet';
 import { useBlockUser } from './use-block-user';
 
@@ -57,7 +57,7 @@ export function RequestSafetyButton({ request, isOverMedia }: RequestSafetyButto
         isOpen={openSheet === 'report'}
         title="What went wrong?"
         description={`We'll see ${REVIEWED_CONTENT[request.type]}. ${displayName} won't see your report.`}
-        presetReasons={REQUEST_REPORT_REASONS[role][request.type]}
+        presetReasons={listReportReasons(request, role)}
         sendReport={(reason) =>
           apiClient.callEndpoint(reportRequestEndpoint, { params: { id: request.id }, body: { reason } })
         }

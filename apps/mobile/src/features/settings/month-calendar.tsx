@@ -21,6 +21,7 @@ import { formatIsoDate } from './days-off';
 import { WEEKDAYS } from './weekly-hours';
 
 const MAX_MONTH_OFFSET = 11;
+const CELL_PADDING = 2;
 
 interface MonthCalendarProps {
   now: Date;
@@ -35,7 +36,6 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
   const dates = eachDayOfInterval({ start: monthStart, end: endOfMonth(monthStart) });
   const emptyCellCount = WEEKDAYS.findIndex(({ weekday }) => weekday === monthStart.getDay());
   const isNarrowScreen = useIsNarrowScreen();
-  const cellStyle = [styles.cell, isNarrowScreen && styles.narrowCell];
 
   return (
     <>
@@ -60,21 +60,22 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
       />
       <Row gap={0} isWrapping style={isNarrowScreen ? styles.fullWidthGrid : styles.grid}>
         {WEEKDAYS.map(({ shortName }) => (
-          <View key={shortName} aria-hidden style={cellStyle}>
+          <View key={shortName} aria-hidden style={styles.cell}>
             <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
               {shortName}
             </Text>
           </View>
         ))}
         {Array.from({ length: emptyCellCount }, (_, index) => (
-          <View key={index} style={cellStyle} />
+          <View key={index} style={styles.cell} />
         ))}
         {dates.map((date) => {
           const isSelected = selectedDates.includes(formatIsoDate(date));
           return (
-            <View key={date.getTime()} style={cellStyle}>
+            <View key={date.getTime()} style={styles.cell}>
               <ChoiceTile
                 role="checkbox"
+                hitSlop={CELL_PADDING}
                 label={String(date.getDate())}
                 aria-label={formatLongWeekdayDate(date)}
                 isSelected={isSelected}
@@ -91,11 +92,11 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
 }
 
 const styles = StyleSheet.create({
-  grid: { margin: -2 },
+  grid: { margin: -CELL_PADDING },
   // Seven 44-point targets fit in 320 points only with the screen margins.
   fullWidthGrid: { marginHorizontal: 5 - SCREEN_MARGIN },
-  cell: { width: '14.28%', padding: 2 },
-  narrowCell: { padding: 0 },
+  cell: { width: '14.28%', padding: CELL_PADDING },
+
   date: { minWidth: 0 },
   transparentDate: { borderColor: 'transparent', backgroundColor: 'transparent' },
 });

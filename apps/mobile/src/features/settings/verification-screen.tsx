@@ -80,7 +80,7 @@ function VerificationForm({ profile }: { profile: OwnCreatorProfile }): ReactNod
           tone="accent"
           icon={Clock}
           title="Your request is in review"
-          message="Keep your profile link on that account until the badge appears."
+          message={`Keep your profile link on ${profile.verificationUrl} until the badge appears.`}
         />
       )}
       <Stack gap={8}>

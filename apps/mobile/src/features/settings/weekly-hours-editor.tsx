@@ -70,7 +70,7 @@ function WeekdayRow({ weekday, name, shortName, ranges, onSelect }: WeekdayRowPr
           onPress={() => onSelect({ range: { weekday, ...suggestHours(ranges) }, isNew: true })}
         />
       </Row>
-      {isLargeText && rangeChips}
+      {isLargeText && <View style={styles.rangeLine}>{rangeChips}</View>}
     </View>
   );
 }
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
   row: { marginRight: -12, paddingVertical: 4 },
   dayName: { minWidth: 50, paddingRight: 8 },
   rangeColumn: { flex: 1 },
+  rangeLine: { marginRight: 12 },
   ranges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

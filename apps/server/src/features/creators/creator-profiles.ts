@@ -45,6 +45,7 @@ export async function getOwnCreatorProfile(
     sellerLegalName: row.sellerLegalName,
     payoutLastDigits: row.payoutRef && getPayoutLastDigits(context.keys, row.payoutRef),
     isVerificationPending: row.verificationRequestedAt !== null,
+    verificationUrl: row.verificationUrl,
   };
 }
 

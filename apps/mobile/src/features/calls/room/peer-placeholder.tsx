@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../../api/session';
 import { useTimeSelector } from '../../../api/use-time-selector';
 import { Avatar } from '../../../ui/avatar';
-import { useIsSmallScreen } from '../../../ui/screen-size';
+import { useIsLargeText, useIsSmallScreen } from '../../../ui/screen-size';
 import { Spinner } from '../../../ui/spinner';
 import { Text } from '../../../ui/text';
 import { useAnnouncement } from '../../../ui/use-announcement';
@@ -36,6 +36,7 @@ export function PeerPlaceholder({ request, callState }: { request: PaidRequest; 
   const { role } = useCurrentUser();
   const { displayName, avatarUrl } = getOtherParty(request, role);
   const isSmallScreen = useIsSmallScreen();
+  const isLargeText = useIsLargeText();
   const title = getTitle(callState, displayName);
   const description = useTimeSelector((now) => {
     if (status === 'retrying') return "We'll keep trying for 2 minutes. Another network may help.";
@@ -44,7 +45,7 @@ export function PeerPlaceholder({ request, callState }: { request: PaidRequest; 
   useAnnouncement(title);
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <Avatar name={displayName} uri={avatarUrl} size={isSmallScreen ? 88 : 144} />
+      {!isLargeText && <Avatar name={displayName} uri={avatarUrl} size={isSmallScreen ? 88 : 144} />}
       <Text role="heading" variant={isSmallScreen ? 'heading' : 'headline'} align="center">
         {title}
       </Text>

@@ -22,7 +22,7 @@ export function PlaybackOverlay({ status, onPress }: PlaybackOverlayProps): Reac
     return (
       <View style={[StyleSheet.absoluteFill, styles.centered]}>
         <View style={[styles.circle, styles.centered]}>
-          <Spinner label="Loading the video" color="onMedia" />
+          <Spinner label="Loading the video" color="onMedia" size="large" />
         </View>
       </View>
     );

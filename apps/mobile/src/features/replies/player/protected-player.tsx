@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../../api/connection';
 import { hasErrorCode } from '../../../api/errors';
 import { useApiQuery } from '../../../api/hooks';
+import { useCurrentUser } from '../../../api/session';
 import { useDeviceServices } from '../../../device/device-services';
 import type { VideoHandle } from '../../../device/player';
 import { useCaptureProtection } from '../../../device/use-capture-protection';
@@ -59,6 +60,7 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
   const styles = useStyles();
   const { VideoView } = useDeviceServices().player;
   const isLargeText = useIsLargeText();
+  const isSeeker = useCurrentUser().role === 'seeker';
   const protectionStatus = useCaptureProtection(useIsFocused());
   const videoRef = useRef<VideoHandle>(null);
   const { videoProps, error, retryPlayback, ...playback } = useReplyPlayback(videoRef, request.id, durationSec);
@@ -83,7 +85,7 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
 
   return (
     <Stack gap={12}>
-      {protectionStatus === 'unsupported' && <Notice icon={ShieldAlert} message={CAPTURE_WARNING} />}
+      {protectionStatus === 'unsupported' && isSeeker && <Notice icon={ShieldAlert} message={CAPTURE_WARNING} />}
       <View style={styles.frame}>
         <PlayerBackdrop request={request} />
         {videoProps && <VideoView ref={videoRef} {...videoProps} contentFit="cover" style={StyleSheet.absoluteFill} />}

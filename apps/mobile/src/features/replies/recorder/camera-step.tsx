@@ -14,7 +14,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/row';
 import { Text } from '../../../ui/text';
 import { createThemedStyles } from '../../../ui/theme';
-import { RADII } from '../../../ui/tokens';
+import { RADII, REDUCED_MAX_FONT_SCALE } from '../../../ui/tokens';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { useRecordingGuard } from '../use-recording-guard';
 import { RecordButton } from './record-button';
@@ -88,7 +88,13 @@ function RecordingTimer({ isRecording, elapsedSec }: { isRecording: boolean; ela
   return (
     <>
       {isRecording && <View style={styles.recordingIndicator} />}
-      <Text role="timer" variant="bodyStrong" color={isNearLimit ? 'warning' : 'onMedia'} isTabular>
+      <Text
+        role="timer"
+        variant="bodyStrong"
+        color={isNearLimit ? 'warning' : 'onMedia'}
+        isTabular
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+      >
         {`${formatTimer(elapsedSec)} / ${formatTimer(MAX_REPLY_DURATION_SEC)}`}
       </Text>
     </>

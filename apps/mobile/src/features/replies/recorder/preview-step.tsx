@@ -14,6 +14,7 @@ import { ButtonRow } from '../../../ui/button-row';
 import { Notice } from '../../../ui/notice';
 import { useIsLargeText } from '../../../ui/screen-size';
 import { Text } from '../../../ui/text';
+import { REDUCED_MAX_FONT_SCALE } from '../../../ui/tokens';
 import { useConfirmation } from '../../../ui/use-confirmation';
 import { PlaybackOverlay } from '../player/playback-overlay';
 import { PlayerControls } from '../player/player-controls';
@@ -69,7 +70,7 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
       request={request}
       media={video}
       status={
-        <Text role="heading" variant="bodyStrong">
+        <Text role="heading" variant="bodyStrong" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
           Preview
         </Text>
       }

@@ -3,10 +3,9 @@ import Captions from 'lucide-react-native/icons/captions';
 import CaptionsOff from 'lucide-react-native/icons/captions-off';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useStackNavigation } from '../../../navigation/routes';
-import { useFontScale } from '../../../ui/font-scale';
 import { IconButton } from '../../../ui/icon-button';
 import { MediaGradient } from '../../../ui/media-gradient';
 import { Row } from '../../../ui/row';
@@ -16,6 +15,8 @@ import { useTheme } from '../../../ui/theme';
 import { RADII, SCREEN_MARGIN } from '../../../ui/tokens';
 import { useBottomInset } from '../../../ui/use-bottom-inset';
 import { QuestionCard } from './question-card';
+
+const FADE_HEIGHT = 90;
 
 interface RecorderLayoutProps {
   request: PaidRequest;
@@ -38,7 +39,7 @@ export function RecorderLayout({
   const navigation = useStackNavigation();
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
-  const fontScale = useFontScale();
+
   const [isQuestionVisible, setIsQuestionVisible] = useState(isQuestionInitiallyVisible);
 
   const header = (
@@ -61,10 +62,17 @@ export function RecorderLayout({
     <Screen layout="fixed" isEdgeToEdge header={header}>
       {media}
       <MediaGradient edge="top" height={150} />
-      <MediaGradient edge="bottom" height={280 * fontScale} />
-      <Stack gap={10} style={[styles.controls, { bottom: bottomInset + 14 }]}>
-        {children}
-      </Stack>
+      <View style={styles.footer}>
+        <View style={styles.fade}>
+          <MediaGradient edge="bottom" height={FADE_HEIGHT} />
+        </View>
+        <Stack
+          gap={10}
+          style={[styles.controls, { paddingBottom: bottomInset + 14, backgroundColor: colors.mediaScrim }]}
+        >
+          {children}
+        </Stack>
+      </View>
     </Screen>
   );
 }
@@ -72,5 +80,7 @@ export function RecorderLayout({
 const styles = StyleSheet.create({
   header: { paddingTop: 4, paddingHorizontal: SCREEN_MARGIN },
   status: { flexShrink: 1, paddingHorizontal: 16, paddingVertical: 7, borderRadius: RADII.full },
-  controls: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN },
+  footer: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  fade: { height: FADE_HEIGHT, pointerEvents: 'none' },
+  controls: { paddingHorizontal: SCREEN_MARGIN },
 });

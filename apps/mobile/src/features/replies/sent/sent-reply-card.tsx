@@ -120,6 +120,7 @@ function ExportButtons({
 }
 
 export function SentReplySkeleton(): ReactNode {
+  if (useIsLargeText()) return <Skeleton aspectRatio={3 / 4} />;
   return (
     <Card style={styles.card}>
       <Skeleton {...POSTER} />
