@@ -26,24 +26,27 @@ const INDEX_CONDITIONS: Partial<Record<CandidateSource, SQL>> = {
   shortSubstrings: sql`list_short_substrings(${searchText}) @> list_short_substrings(${query}) and strpos(${searchText}, ${query}) > 0`,
 };
 
-function createFilterCondition({ hasCategory, hasCursor }: Filters): SQL | undefined {
+const INDEXED_FIELDS = { rank: sql<number>`${popularity}`, category: sql`${category}` };
+/** As expressions, they rule out the popularity and category indexes, in which a rare text costs a full scan. */
+const UNINDEXED_FIELDS = { rank: sql<number>`${popularity} + 0`, category: sql`${category} || ''` };
+
+function createFilterCondition({ hasCategory, hasCursor }: Filters, fields = INDEXED_FIELDS): SQL | undefined {
   const cursor = sql`(${sql.placeholder('cursorRank')}, ${sql.placeholder('cursorId')})`;
   return and(
-    hasCategory ? eq(category, sql.placeholder('category')) : undefined,
-    hasCursor ? sql`(${popularity}, ${userId}) < ${cursor}` : undefined,
+    hasCategory ? eq(fields.category, sql.placeholder('category')) : undefined,
+    hasCursor ? sql`(${fields.rank}, ${userId}) < ${cursor}` : undefined,
   );
 }
 
 /** Selects the most popular active Creators, other than the one whose handle is `query`. */
 export const getPageQuery = definePreparedQuery((executor, variant: Filters & { source: CandidateSource }) => {
   const indexCondition = INDEX_CONDITIONS[variant.source];
-  // Sorting by an expression rules out the popularity index, in which a rare text costs a scan of every Creator.
-  const rank = indexCondition ? sql<number>`${popularity} + 0` : sql<number>`${popularity}`;
+  const fields = indexCondition ? UNINDEXED_FIELDS : INDEXED_FIELDS;
   const candidateQuery = executor
-    .select({ id: userId, rank: rank.as('rank'), searchText })
+    .select({ id: userId, rank: fields.rank.as('rank'), searchText })
     .from(creatorProfiles)
-    .where(and(createFilterCondition(variant), indexCondition))
-    .orderBy(desc(rank), desc(userId));
+    .where(and(createFilterCondition(variant, fields), indexCondition))
+    .orderBy(desc(fields.rank), desc(userId));
   const usesWindow = variant.source === 'window';
   const candidates = (usesWindow ? candidateQuery.limit(sql.placeholder('windowSize')) : candidateQuery).as(
     'candidates',
