@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@reach/contracts/durations';
 import type { TestApi } from '@reach/test-support/test-api';
 import { joinFirstCall } from '../support/call-actions';
+import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 import {
   captureLoadingAndError,
@@ -179,13 +180,20 @@ test('a call that needs another card', async ({ api, openApp }) => {
   const page = await openApp({ account: seeker, path: `/requests/${request.id}` });
   await captureWhenVisible(page, 'Another card is needed', 'request-card-needed');
 
-  await pressButton(page, /^Use another card/);
-  await captureWhenVisible(page, '0341', 'request-card-picker');
+  async function openCardPicker() {
+    await pressButton(page, /^Use another card/);
+    await page.getByRole('radio').waitFor();
+  }
+  await openCardPicker();
+  await captureScreen(page, 'request-card-picker', openCardPicker);
 
-  await page.reload();
-  await pressButton(page, /^Use another card/);
-  await page.getByRole('radio').click();
-  await captureWhenVisible(page, 'charge it after the call', 'request-card-confirmation');
+  async function openConfirmation() {
+    await openCardPicker();
+    await page.getByRole('radio').click();
+    await page.getByText('charge it after the call').waitFor();
+  }
+  await openConfirmation();
+  await captureScreen(page, 'request-card-confirmation', openConfirmation);
 });
 
 test('the longest values', async ({ api, context, openApp }) => {

@@ -40,21 +40,25 @@ async function applyVariant(page: Page, { colorScheme, viewport, fontScale }: (t
   await page.emulateMedia({ colorScheme });
   await simulateFontScale(page, fontScale);
   await page.setViewportSize(viewport);
-  await page.evaluate(revealInvalidField);
-}
-
-/** Saves `screenshots/NAME.SUFFIX.png` for each variant. A server-rendered page has no large-text variant. */
-export async function captureScreen(page: Page, name: string) {
-  await page.bringToFront();
-  const isApp = page.url().startsWith(process.env.PREVIEW_URL!);
-  for (const variant of VARIANTS.filter(({ fontScale }) => isApp || fontScale === 1)) {
-    await applyVariant(page, variant);
-    await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, `${name}.${variant.suffix}.png`));
-  }
-  await applyVariant(page, DEFAULT_VARIANT);
   // The app applies a viewport change in the next frames.
   await page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
     await new Promise(requestAnimationFrame);
   });
+  await page.evaluate(revealInvalidField);
+}
+
+/**
+ * Saves `screenshots/NAME.SUFFIX.png` for each variant. A server-rendered page has no large-text variant.
+ * A change to large text closes a sheet that the footer opened, and `reopenSheet` opens it again.
+ */
+export async function captureScreen(page: Page, name: string, reopenSheet?: () => Promise<void>) {
+  await page.bringToFront();
+  const isApp = page.url().startsWith(process.env.PREVIEW_URL!);
+  for (const variant of VARIANTS.filter(({ fontScale }) => isApp || fontScale === 1)) {
+    await applyVariant(page, variant);
+    if (variant.fontScale > 1) await reopenSheet?.();
+    await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, `${name}.${variant.suffix}.png`));
+  }
+  await applyVariant(page, DEFAULT_VARIANT);
 }

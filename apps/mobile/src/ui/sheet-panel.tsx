@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } fro
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Row } from './row';
+import { useIsLargeText } from './screen-size';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { OVERLAY_TRANSITION_MS, RADII, SCREEN_MARGIN } from './tokens';
@@ -17,7 +18,7 @@ const CLOSE_DISTANCE = 72;
 export interface SheetPanelProps {
   title: string;
   onClose: () => void;
-  /** Stays visible below the scrolling content and above the keyboard. */
+  /** Stays visible below the scrolling content and above the keyboard. With large text it follows the content. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -25,6 +26,7 @@ export interface SheetPanelProps {
 export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   useAnnouncement(title);
@@ -58,8 +60,9 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
         contentContainerStyle={styles.content}
       >
         {children}
+        {isLargeText && footer}
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer && !isLargeText ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>
   );
 }

@@ -14,7 +14,7 @@ import type { Checkout, Purchase } from './use-checkout';
 const SAVED_DRAFT_MESSAGE = "You haven't been charged, and your draft is saved for later.";
 
 const NEXT_STEPS: Partial<Record<ErrorCode, string>> = {
-  payment_declined: 'Nothing was sent. Try another card.',
+  payment_declined: "You haven't been charged. Try another card.",
   slot_conflict: "Choose another time. You haven't been charged.",
   slot_unavailable: "Choose another time. You haven't been charged.",
   inbox_full: SAVED_DRAFT_MESSAGE,
@@ -25,7 +25,7 @@ interface CheckoutNoticeProps {
   checkout: Checkout;
   /** Why the Creator accepts no new request of this type. */
   closedReason?: string;
-  /** Shown above the pay button while there is no other notice. */
+  /** Shown above the pay button while there is no other notice, and again with a changed fee. */
   terms?: ReactNode;
 }
 
@@ -81,11 +81,18 @@ function CheckoutNotice({ checkout: { draft, error }, closedReason, terms }: Che
     );
   }
   if (closedReason) return <Notice title={closedReason} message={SAVED_DRAFT_MESSAGE} />;
+  if (hasErrorCode(error, 'fee_changed')) {
+    return (
+      <>
+        <Notice message={getErrorMessage(error)} />
+        {terms}
+      </>
+    );
+  }
   if (error) {
-    const tone = hasErrorCode(error, 'fee_changed') ? 'warning' : 'danger';
     const nextStep = error instanceof ApiError ? NEXT_STEPS[error.code] : undefined;
-    if (nextStep) return <Notice tone={tone} title={error.message} message={nextStep} />;
-    return <Notice tone={tone} message={getErrorMessage(error)} />;
+    if (nextStep) return <Notice tone="danger" title={error.message} message={nextStep} />;
+    return <Notice tone="danger" message={getErrorMessage(error)} />;
   }
   if (!isOffline) return terms;
   return (

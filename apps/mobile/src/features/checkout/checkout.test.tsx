@@ -153,7 +153,7 @@ describe('Compose DM', () => {
     const { deviceServices } = await composeDm({ card: 'decline' });
     enterCardOnCardPage(deviceServices);
     await pressButton(PAY_LABEL);
-    await screen.findByText('Nothing was sent. Try another card.');
+    await screen.findByText("You haven't been charged. Try another card.");
 
     await pressButton(/^Change card/);
     await pressButton('Add a card');

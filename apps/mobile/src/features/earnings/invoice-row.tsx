@@ -24,7 +24,7 @@ export const InvoiceRow = memo(function InvoiceRow({ invoice }: { invoice: Invoi
   return (
     <ListRow
       title={invoice.number}
-      subtitle={`${description} · ${formatIssueDate(invoice.issueDate)}`}
+      subtitle={`${description}\u00a0· ${formatIssueDate(invoice.issueDate)}`}
       icon={isCredit ? Undo2 : FileText}
       iconTone={isCredit ? 'danger' : 'neutral'}
       value={formatAmount(getSignedAmounts(invoice).total)}

@@ -43,12 +43,13 @@ export function AvatarPicker({ profile, size = 112 }: AvatarPickerProps): ReactN
     mutationFn: replaceAvatar,
     onError: showErrorToast,
   });
+  const idleLabel = profile.avatarUrl ? 'Change photo' : 'Choose a photo';
 
   return (
     <Stack gap={16} align="center">
       <Avatar name={profile.displayName} uri={profile.avatarUrl} size={size} />
       <Button
-        label={profile.avatarUrl ? 'Change photo' : 'Choose a photo'}
+        label={mutation.isPending ? 'Uploading…' : idleLabel}
         icon={Camera}
         variant="secondary"
         isCompact

@@ -29,7 +29,8 @@ function renderStatusDetail(request: PaidRequest, role: Role): ReactNode {
   }
   if (reply) {
     const isNew = role === 'seeker' && reply.availability === 'available' && !reply.isPlayed;
-    return `${isNew ? 'New reply' : formatDate(request.createdAt)} · ${formatTimer(reply.durationSec)}`;
+    const duration = formatTimer(reply.durationSec);
+    return isNew ? `New reply · ${duration}` : `${formatDate(request.createdAt)} · ${duration} video`;
   }
   if (status === 'pending' && expiresAt) {
     return (

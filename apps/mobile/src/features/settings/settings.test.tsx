@@ -154,10 +154,10 @@ describe('availability', () => {
     const creator = await openSettings();
 
     await pressControl('Add hours on Tuesday');
-    await pressControl('From 6:00 pm');
-    await pressControl('Until 8:00 pm');
+    await pressControl('From 6:00\u00a0pm');
+    await pressControl('Until 8:00\u00a0pm');
     fireEvent.press(screen.getByRole('checkbox', { name: 'Sunday' }));
-    await pressControl('Add 6:00 – 8:00 pm');
+    await pressControl('Add 6:00 – 8:00\u00a0pm');
 
     await waitForSavedAvailability(creator, {
       ranges: [
@@ -170,13 +170,13 @@ describe('availability', () => {
   test('adds a second range to a day', async () => {
     await openSettings();
     await pressControl('Add hours on Monday');
-    await pressControl('Add 9:00 – 10:00 am');
+    await pressControl('Add 9:00 – 10:00\u00a0am');
 
     await pressControl('Add hours on Monday');
-    await pressControl('Add 11:00 am – 12:00 pm');
+    await pressControl('Add 11:00\u00a0am – 12:00\u00a0pm');
 
-    expect(await screen.findByLabelText('Edit Monday, 11:00 am – 12:00 pm')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Edit Monday, 9:00 – 10:00 am')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Edit Monday, 11:00\u00a0am – 12:00\u00a0pm')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Edit Monday, 9:00 – 10:00\u00a0am')).toBeOnTheScreen();
   });
 
   test('removes only the selected range', async () => {

@@ -1,9 +1,9 @@
 import { changeStartMinute, formatHours } from './weekly-hours';
 
 test.each([
-  [0, 15, '12:00 – 12:15 am'],
-  [660, 780, '11:00 am – 1:00 pm'],
-  [1320, 1440, '10:00 pm – midnight'],
+  [0, 15, '12:00 – 12:15\u00a0am'],
+  [660, 780, '11:00\u00a0am – 1:00\u00a0pm'],
+  [1320, 1440, '10:00\u00a0pm – midnight'],
 ])('formats the hours from minute %i to %i', (startMinute, endMinute, expectedLabel) => {
   expect(formatHours({ startMinute, endMinute })).toBe(expectedLabel);
 });

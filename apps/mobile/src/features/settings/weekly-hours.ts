@@ -27,7 +27,9 @@ function formatClockDigits(minuteOfDay: number): string {
 
 /** 1095 gives "6:15 pm". */
 export function formatMinuteOfDay(minuteOfDay: number): string {
-  return minuteOfDay === MINUTES_PER_DAY ? 'Midnight' : `${formatClockDigits(minuteOfDay)} ${getMeridiem(minuteOfDay)}`;
+  return minuteOfDay === MINUTES_PER_DAY
+    ? 'Midnight'
+    : `${formatClockDigits(minuteOfDay)}\u00a0${getMeridiem(minuteOfDay)}`;
 }
 
 /** "6:00 – 8:00 pm", "11:00 am – 1:00 pm" or "All day". */
