@@ -9,16 +9,23 @@ interface Connection {
   sessionId: string;
 }
 
-/** Drops `socket` when it misses a ping. Each socket has its own timer, because pinging all at once delays events. */
+/**
+ * Drops `socket` when it misses a ping. The first ping has a random delay, because sockets that connect together,
+ * as after a restart, would otherwise be pinged together, which delays events.
+ */
 function startHeartbeat(socket: WebSocket): void {
   let hasAnsweredPing = true;
-  const timer = setInterval(() => {
-    if (hasAnsweredPing) socket.ping();
-    else socket.terminate();
+  let timer = setTimeout(sendPing, Math.random() * HEARTBEAT_INTERVAL_MS);
+
+  function sendPing(): void {
+    if (!hasAnsweredPing) return socket.terminate();
     hasAnsweredPing = false;
-  }, HEARTBEAT_INTERVAL_MS);
+    socket.ping();
+    timer = setTimeout(sendPing, HEARTBEAT_INTERVAL_MS);
+  }
+
   socket.on('pong', () => (hasAnsweredPing = true));
-  socket.once('close', () => clearInterval(timer));
+  socket.once('close', () => clearTimeout(timer));
 }
 
 /** The authenticated event sockets of this process. */
