@@ -26,14 +26,23 @@ const INDEX_CONDITIONS: Partial<Record<CandidateSource, SQL>> = {
   shortSubstrings: sql`list_short_substrings(${searchText}) @> list_short_substrings(${query}) and strpos(${searchText}, ${query}) > 0`,
 };
 
-const INDEXED_FIELDS = { rank: sql<number>`${popularity}`, category: sql`${category}` };
-/** As expressions, they rule out the popularity and category indexes, in which a rare text costs a full scan. */
-const UNINDEXED_FIELDS = { rank: sql<number>`${popularity} + 0`, category: sql`${category} || ''` };
+const POPULARITY_INDEX_FIELDS = {
+  rank: sql<number>`${popularity}`,
+  categoryCondition: eq(category, sql.placeholder('category')),
+};
+/**
+ * As expressions, they rule out the popularity and category indexes, in which a rare text costs a full scan.
+ * The trigram index holds the category as an array.
+ */
+const TEXT_INDEX_FIELDS = {
+  rank: sql<number>`${popularity} + 0`,
+  categoryCondition: sql`array[${category}] @> array[${sql.placeholder('category')}::text]`,
+};
 
-function createFilterCondition({ hasCategory, hasCursor }: Filters, fields = INDEXED_FIELDS): SQL | undefined {
+function createFilterCondition({ hasCategory, hasCursor }: Filters, fields = POPULARITY_INDEX_FIELDS): SQL | undefined {
   const cursor = sql`(${sql.placeholder('cursorRank')}, ${sql.placeholder('cursorId')})`;
   return and(
-    hasCategory ? eq(fields.category, sql.placeholder('category')) : undefined,
+    hasCategory ? fields.categoryCondition : undefined,
     hasCursor ? sql`(${fields.rank}, ${userId}) < ${cursor}` : undefined,
   );
 }
@@ -41,7 +50,7 @@ function createFilterCondition({ hasCategory, hasCursor }: Filters, fields = IND
 /** Selects the most popular active Creators, other than the one whose handle is `query`. */
 export const getPageQuery = definePreparedQuery((executor, variant: Filters & { source: CandidateSource }) => {
   const indexCondition = INDEX_CONDITIONS[variant.source];
-  const fields = indexCondition ? UNINDEXED_FIELDS : INDEXED_FIELDS;
+  const fields = indexCondition ? TEXT_INDEX_FIELDS : POPULARITY_INDEX_FIELDS;
   const candidateQuery = executor
     .select({ id: userId, rank: fields.rank.as('rank'), searchText })
     .from(creatorProfiles)

@@ -12,6 +12,8 @@ const SHORT_WORD_PATTERN = /^[a-z\d]{1,2}$/;
 /** pg_trgm extracts nothing from 1 or 2 letters, nor from symbols that follow at most 1 letter. */
 const NO_TRIGRAM_PATTERN = /^([\p{L}\p{N}]{1,2}|[\p{L}\p{N}]?[^\p{L}\p{N}]+)$/u;
 const POPULARITY_WINDOW_SIZE = 3_000;
+/** Smaller, because a category leaves the text index fewer matches to sort. */
+const CATEGORY_WINDOW_SIZE = 1_000;
 /** Above any popularity. */
 const EXACT_HANDLE_RANK = 2 ** 31 - 1;
 
@@ -39,7 +41,7 @@ async function findRankedRows(executor: Executor, search: CreatorSearch): Promis
     category: search.category,
     cursorRank,
     cursorId,
-    windowSize: POPULARITY_WINDOW_SIZE,
+    windowSize: filters.hasCategory ? CATEGORY_WINDOW_SIZE : POPULARITY_WINDOW_SIZE,
     limit: search.limit + 1,
   };
   if (!query) return getPageQuery(executor, { ...filters, source: 'all' }).execute(values);

@@ -44,7 +44,11 @@ export const creatorProfiles = pgTable(
     // These two include `searchText`, so that a search filters them without reading the table.
     index('creator_profiles_popularity_index').on(table.popularity, table.userId, table.searchText),
     index('creator_profiles_category_index').on(table.category, table.popularity, table.userId, table.searchText),
-    index('creator_profiles_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
+    index('creator_profiles_search_index').using(
+      'gin',
+      table.searchText.op('gin_trgm_ops'),
+      sql`(array[${table.category}])`,
+    ),
     // Serves the search texts from which no trigram can be extracted, such as "%" or "田中".
     index('creator_profiles_short_search_index').using('gin', sql`list_short_substrings(${table.searchText})`),
     index().on(table.avatarKey),
