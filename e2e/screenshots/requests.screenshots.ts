@@ -190,7 +190,7 @@ test('a call that needs another card', async ({ api, openApp }) => {
   async function openConfirmation() {
     await openCardPicker();
     await page.getByRole('radio').click();
-    await page.getByText('charge it after the call').waitFor();
+    await page.getByRole('dialog', { name: /^Pay with Amex/ }).waitFor();
   }
   await openConfirmation();
   await captureScreen(page, 'request-card-confirmation', openConfirmation);
