@@ -96,6 +96,7 @@ test('Record Reply with the longest values, offline and closed', async ({ api, c
   const creator = await api.createCreator({ dmFee: 1_000_000 });
   const { id } = await sendDm(api, creator, LONGEST_NAME, `${QUESTION} `.repeat(12).slice(0, 1000));
   const page = await openApp({ account: creator, path: `/requests/${id}/record` });
+  await expect(page.getByRole('button', { name: 'Start recording' })).toBeEnabled();
   await captureWhenVisible(page, `${LONGEST_NAME} asked`, 'record-longest');
 
   await recordReply(page);

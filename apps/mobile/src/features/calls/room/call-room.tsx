@@ -49,6 +49,7 @@ function RoomBackground({ remoteStreamId }: { remoteStreamId: string | null }): 
     <>
       <StreamView testID="remote-video" streamId={remoteStreamId} style={StyleSheet.absoluteFill} />
       <MediaGradient edge="top" height={220} />
+      <MediaGradient edge="bottom" height={220} />
     </>
   );
 }

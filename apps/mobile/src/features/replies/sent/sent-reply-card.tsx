@@ -120,11 +120,11 @@ function ExportButtons({
 }
 
 export function SentReplySkeleton(): ReactNode {
-  if (useIsLargeText()) return <Skeleton aspectRatio={3 / 4} />;
+  const isLargeText = useIsLargeText();
   return (
-    <Card style={styles.card}>
-      <Skeleton {...POSTER} />
-      <Stack flex={1} justify="space-between">
+    <Card style={[styles.card, isLargeText && styles.stackedCard]}>
+      {isLargeText ? <Skeleton aspectRatio={4 / 3} radius={POSTER.radius} /> : <Skeleton {...POSTER} />}
+      <Stack flex={isLargeText ? undefined : 1} gap={12} justify="space-between">
         <Stack gap={10}>
           <Skeleton width="50%" height={16} />
           <Skeleton width="90%" />
