@@ -9,12 +9,12 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
-function stubImageManipulator() {
+function stubImageManipulator(decodedSize = { width: 4032, height: 3024 }) {
   const saveAsync = jest.fn().mockResolvedValue({ uri: 'file:///cache/image.jpg' });
   const context = {
     crop: jest.fn().mockReturnThis(),
     resize: jest.fn().mockReturnThis(),
-    renderAsync: async () => ({ saveAsync }),
+    renderAsync: async () => ({ ...decodedSize, saveAsync }),
   };
   ImageManipulator.manipulate.mockReturnValue(context);
   return { ...context, saveAsync };
@@ -42,6 +42,30 @@ describe('pickSquareImage', () => {
 
     expect(crop).toHaveBeenCalledWith({ originX: 504, originY: 0, width: 3024, height: 3024 });
     expect(resize).toHaveBeenCalledWith({ width: 1080, height: 1080 });
+  });
+
+  test('crops by the size of the decoded file when the picker reports another size', async () => {
+    const { crop } = stubImageManipulator({ width: 300, height: 200 });
+    launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.gif', width: 750, height: 750 }] });
+
+    await imagePicker.pickSquareImage();
+
+    expect(crop).toHaveBeenCalledWith({ originX: 50, originY: 0, width: 200, height: 200 });
+  });
+
+  test('opens the library for images with a square crop', async () => {
+    launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    await imagePicker.pickSquareImage();
+
+    expect(launchImageLibraryAsync).toHaveBeenCalledWith({ mediaTypes: 'images', allowsEditing: true, aspect: [1, 1] });
+  });
+
+  test('rejects when the file cannot be decoded', async () => {
+    ImageManipulator.manipulate.mockReturnValue({ renderAsync: () => Promise.reject(new Error('Decoding failed')) });
+    launchImageLibraryAsync.mockResolvedValue({ assets: [heicPhoto] });
+
+    await expect(imagePicker.pickSquareImage()).rejects.toThrow('Decoding failed');
   });
 
   test('returns null when the user cancels', async () => {

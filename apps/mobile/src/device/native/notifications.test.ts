@@ -12,6 +12,7 @@ jest.mock('expo-notifications', () => ({
   getExpoPushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
@@ -46,6 +47,19 @@ test('has no push token without an EAS project', async () => {
   Constants.expoConfig = { extra: { eas: {} } };
 
   await expect(createNotifications().getPushToken()).resolves.toBeNull();
+});
+
+test('rejects when the push token request fails', async () => {
+  Constants.expoConfig = { extra: { eas: { projectId: 'project-1' } } };
+  Notifications.getExpoPushTokenAsync.mockRejectedValue(new Error('ERR_NOTIFICATIONS_NETWORK_ERROR'));
+
+  await expect(createNotifications().getPushToken()).rejects.toThrow('ERR_NOTIFICATIONS_NETWORK_ERROR');
+});
+
+test('clears the badge on iOS only, because Android would dismiss the delivered notifications', async () => {
+  await createNotifications().setBadgeCount(0);
+
+  expect(Notifications.setBadgeCountAsync.mock.calls).toEqual(Platform.select({ android: [], ios: [[0]] }));
 });
 
 test('delivers a tap while the app is running', () => {

@@ -46,6 +46,13 @@ function addTapListener(listener: NotificationTapListener): () => void {
   return () => subscription.remove();
 }
 
+/** Android derives the badge from the delivered notifications, and a count of 0 would dismiss them all. */
+async function setBadgeCount(count: number): Promise<void> {
+  if (Platform.OS === 'ios') {
+    await Notifications.setBadgeCountAsync(count);
+  }
+}
+
 export function createNotifications(): NotificationService {
   // Applies to notifications that arrive in the foreground, where the microphone of a recording or a call would pick
   // up a sound. Without a sound, Android lists the notification but shows no banner.
@@ -63,9 +70,7 @@ export function createNotifications(): NotificationService {
     requestPermission,
     getPushToken,
     addTapListener,
-    async setBadgeCount(count) {
-      await Notifications.setBadgeCountAsync(count);
-    },
+    setBadgeCount,
     dismissNotifications: () => Notifications.dismissAllNotificationsAsync(),
   };
 }
