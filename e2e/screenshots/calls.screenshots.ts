@@ -5,7 +5,7 @@ import type { TestApi } from '@reach/test-support/test-api';
 import { expectRemoteVideoToPlay, joinFirstCall, restrictMediaToLoopback } from '../support/call-actions';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
-import { captureOffline, captureWhenVisible } from '../support/page-states';
+import { captureOffline, captureWhenVisible, fulfillWithServerError } from '../support/page-states';
 import { createCreatorWithPortrait, setCameraPortrait } from './portraits';
 
 const NOTE = 'Can we go over my race plan? I fade at 30 km every time.';
@@ -58,10 +58,7 @@ test('Calls tab without data', async ({ api, openApp }) => {
   await page.getByRole('tab', { name: 'Past' }).click();
   await captureScreen(page, 'calls-loading');
 
-  const error = { code: 'internal_error', message: 'Something went wrong. Try again.' };
-  await page.route(pastCallsPattern, async (route) =>
-    route.fulfill({ response: await route.fetch(), status: 500, json: { error } }),
-  );
+  await page.route(pastCallsPattern, fulfillWithServerError);
   await page.getByRole('tab', { name: 'Upcoming' }).click();
   await page.getByRole('tab', { name: 'Past' }).click();
   await captureWhenVisible(page, 'Retry', 'calls-error');

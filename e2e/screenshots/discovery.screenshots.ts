@@ -25,7 +25,7 @@ test('Discover', async ({ api, openApp }) => {
 test('Discover and Profile offline', async ({ api, openApp, context }) => {
   const page = await openApp({ account: await api.createSeeker() });
   await expect(page.getByText('Chef Theo')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await page.waitForFunction(() => [...document.images].filter((image) => image.naturalWidth > 0).length >= 6);
   await context.setOffline(true);
   await captureWhenVisible(page, "You're offline", 'discover-offline');
 

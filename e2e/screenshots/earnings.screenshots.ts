@@ -3,7 +3,7 @@ import type { User } from '@reach/contracts/users';
 import type { TestApi } from '@reach/test-support/test-api';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
-import { captureWhenVisible } from '../support/page-states';
+import { captureWhenVisible, fulfillWithServerError } from '../support/page-states';
 
 /** The PNG of an empty PDF viewer is smaller than this. */
 const MIN_RENDERED_PDF_BYTES = 20_000;
@@ -25,8 +25,7 @@ async function captureLoadingAndError(page: Page, urlPattern: string, name: stri
   const release = new Promise<void>((resolve) => (releaseRequests = resolve));
   await page.route(urlPattern, async (route) => {
     await release;
-    const error = { code: 'internal_error', message: 'Something went wrong. Try again later.' };
-    await route.fulfill({ response: await route.fetch(), status: 500, json: { error } });
+    await fulfillWithServerError(route);
   });
   await page.reload();
   await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();

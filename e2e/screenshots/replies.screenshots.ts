@@ -194,6 +194,7 @@ test('My Replies', async ({ api, openApp }) => {
   await downloadButton.click();
   await captureWhenVisible(page, 'Saved to your photos', 'my-replies-saved');
 
+  await expect(page.getByRole('alert')).toBeHidden();
   await page.evaluate(() => sessionStorage.setItem('preview.photoPermission', 'denied'));
   await downloadButton.click();
   await captureWhenVisible(page, 'Allow access to your photos', 'my-replies-permission-denied');

@@ -56,7 +56,7 @@ test('days off', async ({ api, openApp }) => {
   await pressButton(page, 'Next month');
   await page.getByRole('checkbox').nth(14).click();
   await page.getByRole('checkbox').nth(15).click();
-  await captureWhenVisible(page, /\w+ 16 \w+/, 'days-off');
+  await captureWhenVisible(page, /\w+\s16\s\w+/, 'days-off');
 });
 
 test('time zone', async ({ api, openApp }) => {

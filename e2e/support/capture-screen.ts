@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { simulateFontScale } from './simulate-font-scale';
@@ -36,6 +37,29 @@ function revealInvalidField() {
     field.scrollIntoView({ block: 'center' });
 }
 
+/** Runs in the page. Returns the outermost wide element in front that has content below its visible area. */
+function findScrollableElement() {
+  const MIN_HIDDEN_HEIGHT = 24;
+  const container = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
+  return [...container.querySelectorAll('div')].find((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const isWide = width > window.innerWidth / 2;
+    const isInFront = element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+    const hiddenHeight = element.scrollHeight - element.clientHeight - element.scrollTop;
+    return isWide && isInFront && getComputedStyle(element).overflowY === 'auto' && hiddenHeight >= MIN_HIDDEN_HEIGHT;
+  });
+}
+
+/** Saves the end of the content if it is out of view, and restores the scroll position. */
+async function saveEndScreenshot(page: Page, filePath: string) {
+  const element = (await page.evaluateHandle(findScrollableElement)).asElement();
+  if (!element) return rm(filePath, { force: true });
+  const initialScrollTop = await element.evaluate(({ scrollTop }) => scrollTop);
+  await element.evaluate((container) => (container.scrollTop = container.scrollHeight));
+  await saveStableScreenshot(page, filePath);
+  await element.evaluate((container, scrollTop) => (container.scrollTop = scrollTop), initialScrollTop);
+}
+
 async function applyVariant(page: Page, { colorScheme, viewport, fontScale }: (typeof VARIANTS)[number]) {
   await page.emulateMedia({ colorScheme });
   await simulateFontScale(page, fontScale);
@@ -49,7 +73,8 @@ async function applyVariant(page: Page, { colorScheme, viewport, fontScale }: (t
 }
 
 /**
- * Saves `screenshots/NAME.SUFFIX.png` for each variant. A server-rendered page has no large-text variant.
+ * Saves `screenshots/NAME.SUFFIX.png` for each variant, and `NAME.SUFFIX-end.png` for a dark one that scrolls.
+ * A server-rendered page has no large-text variant.
  * A change to large text closes a sheet that the footer opened, and `reopenSheet` opens it again.
  */
 export async function captureScreen(page: Page, name: string, reopenSheet?: () => Promise<void>) {
@@ -59,6 +84,9 @@ export async function captureScreen(page: Page, name: string, reopenSheet?: () =
     await applyVariant(page, variant);
     if (variant.fontScale > 1) await reopenSheet?.();
     await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, `${name}.${variant.suffix}.png`));
+    if (isApp && variant.colorScheme === 'dark') {
+      await saveEndScreenshot(page, path.join(OUTPUT_DIRECTORY, `${name}.${variant.suffix}-end.png`));
+    }
   }
   await applyVariant(page, DEFAULT_VARIANT);
 }

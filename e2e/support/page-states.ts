@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 import { captureScreen } from './capture-screen';
 
 const SERVER_ERROR = { code: 'internal_error', message: 'Something went wrong on our side. Try again.' };
@@ -27,6 +27,10 @@ export async function captureWhenVisible(page: Page, text: string | RegExp, scre
   await captureScreen(page, screenName);
 }
 
+export async function fulfillWithServerError(route: Route) {
+  await route.fulfill({ response: await route.fetch(), status: 500, json: { error: SERVER_ERROR } });
+}
+
 /** An init script that makes a reload start without cached data. */
 export function clearQueryCache() {
   const cacheKeys = Object.keys(sessionStorage).filter((key) => key.includes('query-cache'));
@@ -41,9 +45,7 @@ export async function captureLoadingAndError(page: Page, urlPattern: string, scr
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen(page, `${screenName}-loading`);
 
-  await page.route(urlPattern, async (route) =>
-    route.fulfill({ response: await route.fetch(), status: 500, json: { error: SERVER_ERROR } }),
-  );
+  await page.route(urlPattern, fulfillWithServerError);
   await page.reload();
   await captureWhenVisible(page, "We couldn't load this", `${screenName}-error`);
 }
