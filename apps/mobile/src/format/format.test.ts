@@ -1,10 +1,12 @@
 import { formatCount } from './counts';
 import { formatDateTime, formatFullDate, formatLongWeekdayDate, formatWeekdayDateTime } from './dates';
 import { formatCountdown, formatTimer, getRemainingDayCount, getRemainingMs } from './durations';
+import { shortenName } from './names';
+import { formatWrappingAddress, preventWrapping } from './wrapping';
 
 test.each([
-  ['14 Jan, 6:15\u00a0pm', formatDateTime],
-  ['Thu 14 Jan, 6:15\u00a0pm', formatWeekdayDateTime],
+  ['14\u00a0Jan, 6:15\u00a0pm', formatDateTime],
+  ['Thu\u00a014\u00a0Jan, 6:15\u00a0pm', formatWeekdayDateTime],
   ['Thursday 14 January', formatLongWeekdayDate],
   ['14 January 2027', formatFullDate],
 ])('formats a timestamp in the local zone as "%s"', (expectedText, formatInstant) => {
@@ -48,4 +50,21 @@ test.each([
   [1200, '1,200 replies'],
 ])('formats a count of %d as "%s"', (count, expectedText) => {
   expect(formatCount(count, 'reply', 'replies')).toBe(expectedText);
+});
+
+test.each([
+  ['Mia Runs', 'Mia Runs'],
+  ['The Extraordinary 20', 'The Extraordinary 20'],
+  ['The Extraordinarily Long Campaign', 'The Extraordinarily…'],
+  ['Wolfeschlegelsteinhausen II', 'Wolfeschlegelsteinhausen II'],
+])('shortens the name "%s" to "%s"', (displayName, expectedName) => {
+  expect(shortenName(displayName)).toBe(expectedName);
+});
+
+test('prevents wrapping at spaces and hyphens', () => {
+  expect(preventWrapping('for INV-1')).toBe('for\u00a0INV-\u20601');
+});
+
+test('lets an email address wrap before the @', () => {
+  expect(formatWrappingAddress('mia@example.com')).toBe('mia\u200B@example.com');
 });

@@ -1,7 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { PixelRatio } from 'react-native';
 import { Avatar } from './avatar';
+import { OfflineContext } from './offline-context';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -17,4 +18,27 @@ test.each([
   render(<Avatar name="Mia Runs" uri="http://127.0.0.1/avatar" {...props} />);
 
   expect(screen.UNSAFE_getByType(Image).props.source.uri).toBe(`http://127.0.0.1/avatar?size=${expectedSize}`);
+});
+
+describe('a photo that failed offline', () => {
+  const renderAvatar = (isOffline) => (
+    <OfflineContext value={{ isOffline }}>
+      <Avatar name="Mia Runs" uri="http://127.0.0.1/avatar" />
+    </OfflineContext>
+  );
+
+  beforeEach(() => {
+    render(renderAvatar(true));
+    act(() => screen.UNSAFE_getByType(Image).props.onError());
+  });
+
+  test('is replaced by the initial', () => {
+    expect(screen.getByText('M', { includeHiddenElements: true })).toBeTruthy();
+  });
+
+  test('is requested again on reconnection', () => {
+    screen.rerender(renderAvatar(false));
+
+    expect(screen.UNSAFE_getByType(Image).props.source.uri).toContain('http://127.0.0.1/avatar');
+  });
 });

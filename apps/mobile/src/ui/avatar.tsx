@@ -2,8 +2,9 @@ import { getInitial, getSizedAvatarUrl } from '@reach/contracts/avatars';
 import { selectPortraitGradient } from '@reach/contracts/palette';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
+import { OfflineContext } from './offline-context';
 import { Text } from './text';
 import { RADII } from './tokens';
 
@@ -22,7 +23,10 @@ interface AvatarProps {
 }
 
 export function Avatar({ name, uri, variant = 'circle', size = 48 }: AvatarProps): ReactNode {
-  const [failedUris, setFailedUris] = useState<string[]>([]);
+  const { isOffline } = useContext(OfflineContext);
+  const [failures, setFailures] = useState<{ uri: string; wasOffline: boolean }[]>([]);
+  // An image that failed offline is requested again on reconnection.
+  const failedUris = failures.filter(({ wasOffline }) => isOffline || !wasOffline).map((failure) => failure.uri);
   const isCircle = variant === 'circle';
   const fontSize = isCircle ? Math.round(size * 0.38) : LARGE_INITIAL_SIZE;
   const sizedUri = uri && getUriForWidth(uri, isCircle ? size : NOMINAL_WIDTHS[variant]);
@@ -39,13 +43,14 @@ export function Avatar({ name, uri, variant = 'circle', size = 48 }: AvatarProps
       />
       {sourceUri ? (
         <Image
+          key={sourceUri}
           source={{ uri: sourceUri }}
-          placeholder={fallbackUri}
+          placeholder={sourceUri === fallbackUri ? undefined : fallbackUri}
           placeholderContentFit="cover"
           recyclingKey={uri}
           contentFit="cover"
           accessibilityLabel=""
-          onError={() => setFailedUris([...failedUris, sourceUri])}
+          onError={() => setFailures([...failures, { uri: sourceUri, wasOffline: isOffline }])}
           style={styles.fill}
         />
       ) : (

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { InlineIcon } from './icon';
+import { CaptionIcon } from './icon';
 import { Row } from './row';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
@@ -10,7 +10,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
   if (!message) return null;
   return (
     <Row gap={6} align="flex-start">
-      <InlineIcon icon={CircleAlert} size={17} color="danger" />
+      <CaptionIcon icon={CircleAlert} size={17} color="danger" />
       <Text role="alert" variant="caption" color="danger">
         {message}
       </Text>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFontScale } from './font-scale';
 import { useTheme } from './theme';
-import type { ColorName } from './tokens';
+import { TEXT_STYLES, type ColorName } from './tokens';
 
 const MAX_INLINE_ICON_SCALE = 1.6;
 
@@ -27,4 +27,13 @@ export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled }: IconP
 /** An icon beside text. It grows with the text size. */
 export function InlineIcon({ size = 18, ...iconProps }: IconProps): ReactNode {
   return <Icon size={size * Math.min(useFontScale(), MAX_INLINE_ICON_SCALE)} {...iconProps} />;
+}
+
+/** An inline icon that is centered on the first line of the caption beside it. */
+export function CaptionIcon(props: IconProps): ReactNode {
+  return (
+    <View style={{ justifyContent: 'center', height: TEXT_STYLES.caption.lineHeight * useFontScale() }}>
+      <InlineIcon {...props} />
+    </View>
+  );
 }

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { InlineIcon } from './icon';
+import { CaptionIcon } from './icon';
 import { Row } from './row';
 import { Text } from './text';
 
@@ -9,7 +9,7 @@ import { Text } from './text';
 export function InfoLine({ icon = ShieldCheck, children }: PropsWithChildren<{ icon?: LucideIcon }>): ReactNode {
   return (
     <Row gap={10} align="flex-start">
-      <InlineIcon icon={icon} color="success" />
+      <CaptionIcon icon={icon} color="success" />
       <Text variant="caption" color="textSecondary">
         {children}
       </Text>

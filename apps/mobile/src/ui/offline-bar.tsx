@@ -55,7 +55,6 @@ function formatAge(ageMs: number): string {
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     rowGap: 0,
-
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: VERTICAL_PADDING,
     backgroundColor: colors.warningTint,

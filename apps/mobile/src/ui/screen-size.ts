@@ -21,3 +21,8 @@ export function useIsSmallScreen(): boolean {
   const { width, height } = useSafeAreaFrame();
   return width < MIN_REGULAR_SIZE.width || height < MIN_REGULAR_SIZE.height;
 }
+
+/** Returns the text between two facts: a dot, or a line break on a narrow screen. */
+export function useSeparator(): string {
+  return useIsNarrowScreen() ? '\n' : ' · ';
+}

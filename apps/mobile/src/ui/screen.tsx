@@ -28,6 +28,8 @@ const OPAQUE_HEADER_OFFSET = 140;
 interface ScreenProps {
   /** A `LargeHeader` or a `CompactHeader`. It does not scroll. */
   header?: ReactNode;
+  /** Replaces `header`, on an opaque background, once edge-to-edge content has scrolled under it. */
+  opaqueHeader?: ReactNode;
   /**
    * Stays above the home indicator and, while it leaves space for the content, above the keyboard.
    * With large text it follows the content of the `scroll` layout instead.
@@ -46,6 +48,7 @@ interface ScreenProps {
 
 export function Screen({
   header,
+  opaqueHeader = header,
   footer,
   layout = 'scroll',
   isEdgeToEdge,
@@ -59,7 +62,7 @@ export function Screen({
   const topInset = useSafeAreaInsets().top;
   const screenHeight = useSafeAreaFrame().height;
   const bottomInset = useBottomInset();
-  const tabBarHeight = useContext(TabBarLayoutContext)?.height ?? 0;
+  const tabBarLayout = useContext(TabBarLayoutContext);
   const { isOffline, updatedAtMs } = useContext(OfflineContext);
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -75,7 +78,8 @@ export function Screen({
 
   return (
     <View style={styles.screen}>
-      {isOffline && <OfflineBar updatedAtMs={updatedAtMs} />}
+      {/* The age describes the cached lists of the tabs. A form or a camera has none. */}
+      {isOffline && <OfflineBar updatedAtMs={tabBarLayout ? updatedAtMs : undefined} />}
       <View style={styles.body}>
         <View
           style={[
@@ -84,7 +88,7 @@ export function Screen({
             isHeaderOpaque && styles.opaqueHeader,
           ]}
         >
-          {header}
+          {isHeaderOpaque ? opaqueHeader : header}
         </View>
         {layout === 'scroll' ? (
           <KeyboardAwareScrollView
@@ -113,7 +117,7 @@ export function Screen({
       {hasPinnedFooter && (
         <KeyboardStickyView
           enabled={hasStickyFooter}
-          offset={{ opened: footerInset + tabBarHeight }}
+          offset={{ opened: footerInset + (tabBarLayout?.height ?? 0) }}
           style={[styles.footer, { paddingBottom: footerInset }]}
         >
           <View

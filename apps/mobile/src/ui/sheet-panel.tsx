@@ -27,6 +27,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
+  const hasPinnedFooter = Boolean(footer) && !isLargeText;
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   useAnnouncement(title);
@@ -44,10 +45,10 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
   });
 
   return (
-    <Animated.View role="dialog" aria-label={title} style={[styles.panel, { paddingBottom: insets.bottom }, dragStyle]}>
+    <Animated.View role="dialog" aria-label={title} style={[styles.panel, dragStyle]}>
       <View {...dragProps} style={styles.header}>
         <View style={styles.dragHandle} />
-        <Row gap={12} justify="space-between">
+        <Row gap={12} align="flex-start" justify="space-between">
           <Text role="heading" variant="heading" style={styles.title}>
             {title}
           </Text>
@@ -57,12 +58,12 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom: (hasPinnedFooter ? 0 : insets.bottom) + 16 }]}
       >
         {children}
         {isLargeText && footer}
       </ScrollView>
-      {footer && !isLargeText ? <View style={styles.footer}>{footer}</View> : null}
+      {hasPinnedFooter && <View style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -84,7 +85,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.full,
     backgroundColor: colors.controlOutline,
   },
-  title: { flex: 1, minWidth: 0 },
-  content: { gap: 14, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 16 },
-  footer: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12 },
+  title: { flex: 1, alignSelf: 'center' },
+  content: { gap: 14, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+  footer: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
 }));

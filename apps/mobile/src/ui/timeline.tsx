@@ -1,12 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from './font-scale';
 import { IconCircle } from './icon-circle';
 import { Row } from './row';
 import { Stack } from './stack';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
-import type { Tone } from './tokens';
+import { TEXT_STYLES, type Tone } from './tokens';
+
+/** Each icon extends this far above and below the first line of its title. */
+const TITLE_OFFSET = 3;
 
 export interface TimelineStep {
   title: string;
@@ -17,6 +21,7 @@ export interface TimelineStep {
 
 export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactNode {
   const styles = useStyles();
+  const iconSize = TEXT_STYLES.label.lineHeight * useFontScale() + 2 * TITLE_OFFSET;
   return (
     <View role="list">
       {steps.map((step, index) => {
@@ -24,7 +29,7 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactNo
         return (
           <Row key={step.title} accessible role="listitem" gap={12} align="stretch">
             <Stack align="center">
-              <IconCircle icon={step.icon} tone={step.tone} size={28} />
+              <IconCircle icon={step.icon} tone={step.tone} size={iconSize} />
               {hasNextStep && <View style={styles.connector} />}
             </Stack>
             <Stack flex={1} style={[styles.description, hasNextStep && styles.spacedDescription]}>
@@ -44,6 +49,6 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactNo
 
 const useStyles = createThemedStyles(({ colors }) => ({
   connector: { flex: 1, width: 2, marginVertical: 4, borderRadius: 1, backgroundColor: colors.border },
-  description: { paddingTop: 2 },
+  description: { paddingTop: TITLE_OFFSET },
   spacedDescription: { paddingBottom: 16 },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useOwnProfileQuery } from '../../api/own-profile-query';
 import { useCurrentUser } from '../../api/session';
+import { formatWrappingAddress } from '../../format/wrapping';
 import { Avatar } from '../../ui/avatar';
 import { Card } from '../../ui/card';
 import { InfoLine } from '../../ui/info-line';
@@ -23,7 +24,7 @@ export function AccountSummary(): ReactNode {
             {displayName}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {email}
+            {formatWrappingAddress(email)}
           </Text>
         </Stack>
       </Row>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { formatWrappingAddress } from '../../format/wrapping';
 import { useScreenParams } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { CodeInput } from '../../ui/code-input';
@@ -19,7 +20,8 @@ export function SignInCodeScreen(): ReactNode {
   return (
     <Screen header={<CompactHeader />} footer={<Button label="Continue" {...codeEntry.buttonProps} />}>
       <FormHeading title="Check your email">
-        Enter the 6-digit code we sent to <Text variant="bodyStrong">{email}</Text>. It works for 10 minutes.
+        Enter the 6-digit code we sent to <Text variant="bodyStrong">{formatWrappingAddress(email)}</Text>. It works for
+        10 minutes.
       </FormHeading>
       <CodeInput label="Sign-in code" {...codeEntry.inputProps} />
       <SubmitError message={codeEntry.submitError} />

@@ -7,6 +7,7 @@ import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
 import { CompactHeader } from '../../ui/compact-header';
 import { Screen } from '../../ui/screen';
+import { useIsNarrowScreen } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { OutcomeSummary } from '../requests/outcome-summary';
@@ -17,6 +18,7 @@ import { NextCallCard } from './next-call-card';
 export function CallOutcome({ request }: { request: PaidRequest }): ReactNode {
   const { role } = useCurrentUser();
   const navigation = useStackNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   useAnnouncement(describeOutcome(request)[role].title);
   return (
     <Screen
@@ -37,7 +39,7 @@ export function CallOutcome({ request }: { request: PaidRequest }): ReactNode {
       }
     >
       <Stack justify="center" style={{ flexGrow: 1 }}>
-        <OutcomeSummary request={request} />
+        <OutcomeSummary request={request} avatarSize={isNarrowScreen ? undefined : 144} />
       </Stack>
     </Screen>
   );

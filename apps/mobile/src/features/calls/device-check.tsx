@@ -4,6 +4,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import MicOff from 'lucide-react-native/icons/mic-off';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -44,7 +45,7 @@ function CameraPreview({ localMedia }: { localMedia: LocalMedia }): ReactNode {
   const { stream, isCameraEnabled, isMicrophoneEnabled } = localMedia;
   const enabledLabel = isCameraEnabled ? 'Camera and microphone on' : 'Microphone on';
   const isLargeText = useIsLargeText();
-  const minHeight = useIsSmallScreen() ? 200 : 380;
+  const minHeight = useIsSmallScreen() && !isLargeText ? 200 : 260;
   return (
     <>
       <Stack style={[styles.preview, { minHeight }]}>
@@ -121,10 +122,10 @@ export function DeviceCheck(props: DeviceCheckProps): ReactNode {
 
   return (
     <Screen header={header} footer={<DeviceCheckFooter {...props} />}>
-      {captureStatus === 'unsupported' && (
-        <Notice message="This device can't block screenshots. Please don't record the call." />
-      )}
       <CameraPreview localMedia={localMedia} />
+      {captureStatus === 'unsupported' && (
+        <Notice icon={ShieldAlert} message="This device can't block screenshots. Please don't record the call." />
+      )}
       <BookingCard request={request} />
       {captureStatus === 'blocked' && (
         <InfoLine icon={Lock}>Calls aren&apos;t recorded, and screenshots are blocked on this phone.</InfoLine>

@@ -4,16 +4,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { useIsOffline } from '../../api/connection';
-import { Card } from '../../ui/card';
 import { CompactHeader } from '../../ui/compact-header';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { ListCard } from '../../ui/list-card';
+import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
-import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { Skeleton } from '../../ui/skeleton';
 import { showToast } from '../../ui/toast';
 import { useConfirmation } from '../../ui/use-confirmation';
 import { AddCardButton } from './add-card-button';
@@ -26,20 +24,10 @@ export function CardsScreen(): ReactNode {
   return (
     <Screen
       header={<CompactHeader title="Cards" />}
-      footer={<AddCardButton onAdded={() => showToast('Card added')} />}
+      footer={query.data && <AddCardButton onAdded={() => showToast('Card added')} />}
       onRefresh={query.refetch}
     >
-      <QueryView
-        query={query}
-        skeleton={
-          <Card>
-            <Row gap={12}>
-              <Skeleton width={44} height={44} radius={22} />
-              <Skeleton width="45%" />
-            </Row>
-          </Card>
-        }
-      >
+      <QueryView query={query} skeleton={<ListCardSkeleton rowCount={1} />}>
         {({ items }) => <CardList cards={items} />}
       </QueryView>
     </Screen>

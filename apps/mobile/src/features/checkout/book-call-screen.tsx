@@ -17,6 +17,7 @@ import { ListCard } from '../../ui/list-card';
 import { PersonRow } from '../../ui/person-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Text } from '../../ui/text';
 import { getCallClosedReason, getDmClosedReason } from '../discovery/closed-mode-reasons';
 import type { CheckoutDraft } from './checkout-draft';
@@ -54,6 +55,7 @@ function BookCallForm({ creator, draftStore }: CheckoutInput): ReactNode {
   const closedReason = getCallClosedReason(creator, slotsQuery.data?.slots);
   const noteError = callNoteSchema.safeParse(draft.body).error?.issues[0]?.message;
   const price = formatPrice(creator.callFee);
+  const separator = useIsLargeText() ? '\n' : ' · ';
 
   if (closedReason && !draft.isUnconfirmed) {
     return <BookingClosedScreen creator={creator} reason={closedReason} error={checkout.error} />;
@@ -65,7 +67,7 @@ function BookCallForm({ creator, draftStore }: CheckoutInput): ReactNode {
         <CheckoutFooter
           checkout={checkout}
           purchase={callStart && !noteError ? { type: 'call', callStart } : undefined}
-          payLabel={callStart ? `Pay ${price} · ${formatWeekdayDateTime(callStart)}` : 'Choose a time'}
+          payLabel={callStart ? `Pay ${price}${separator}${formatWeekdayDateTime(callStart)}` : 'Choose a time'}
           terms={callStart && <CallTerms creator={creator} />}
         />
       }

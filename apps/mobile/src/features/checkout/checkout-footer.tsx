@@ -6,8 +6,9 @@ import { useIsOffline } from '../../api/connection';
 import { getErrorMessage, hasErrorCode } from '../../api/errors';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { useIsLargeText, useIsNarrowScreen, useIsSmallScreen } from '../../ui/screen-size';
+import { SubmitError } from '../../ui/submit-error';
 import { Text } from '../../ui/text';
-import { useIsNarrowScreen } from '../../ui/screen-size';
 import { AddCardButton } from '../cards/add-card-button';
 import type { Checkout, Purchase } from './use-checkout';
 
@@ -21,15 +22,12 @@ const NEXT_STEPS: Partial<Record<ErrorCode, string>> = {
   too_many_open_requests: SAVED_DRAFT_MESSAGE,
 };
 
-interface CheckoutNoticeProps {
+interface CheckoutFooterProps {
   checkout: Checkout;
   /** Why the Creator accepts no new request of this type. */
   closedReason?: string;
-  /** Shown above the pay button while there is no other notice, and again with a changed fee. */
+  /** Shown above the pay button. */
   terms?: ReactNode;
-}
-
-interface CheckoutFooterProps extends CheckoutNoticeProps {
   /** Undefined while the form is incomplete or invalid. */
   purchase: Purchase | undefined;
   payLabel: string;
@@ -46,14 +44,25 @@ export function CheckoutFooter({
 }: CheckoutFooterProps): ReactNode {
   const isOffline = useIsOffline();
   const isNarrowScreen = useIsNarrowScreen();
+  const isSmallScreen = useIsSmallScreen();
+  const isLargeText = useIsLargeText();
   const { card, cardsQuery, draft, isPaying } = checkout;
   // An unconfirmed request can itself be what filled the inbox, so it can always be submitted again.
   const isClosed = closedReason !== undefined && !draft.isUnconfirmed;
   const needsCard = cardsQuery.data?.items.length === 0 && !isClosed;
+  const notice = isPaying ? null : renderNotice(checkout, closedReason);
+  // On a small phone a notice replaces the terms, which the Seeker saw before paying, unless their fee has changed.
+  const hasSpaceForTerms = !notice || !isSmallScreen || isLargeText || hasErrorCode(checkout.error, 'fee_changed');
 
   return (
     <>
-      {!isPaying && <CheckoutNotice checkout={checkout} closedReason={closedReason} terms={terms} />}
+      {notice}
+      {!isOffline && !isClosed && hasSpaceForTerms && terms}
+      {isOffline && !notice && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {"Your draft is saved. Pay when you're online."}
+        </Text>
+      )}
       {needsCard ? (
         <AddCardButton label="Add a card to pay" isCompact={isNarrowScreen} onAdded={checkout.selectCard} />
       ) : (
@@ -72,32 +81,17 @@ export function CheckoutFooter({
   );
 }
 
-function CheckoutNotice({ checkout: { draft, error }, closedReason, terms }: CheckoutNoticeProps): ReactNode {
-  const isOffline = useIsOffline();
-
+/** Returns the notice that explains why the last payment failed, or why there can be none. */
+function renderNotice({ draft, error }: Checkout, closedReason: string | undefined): ReactNode {
   if (draft.isUnconfirmed && !hasErrorCode(error, 'idempotency_conflict', 'rate_limited', 'not_found')) {
     return (
       <Notice title="We couldn't confirm your payment" message="Pay again to check. You won't be charged twice." />
     );
   }
   if (closedReason) return <Notice title={closedReason} message={SAVED_DRAFT_MESSAGE} />;
-  if (hasErrorCode(error, 'fee_changed')) {
-    return (
-      <>
-        <Notice message={getErrorMessage(error)} />
-        {terms}
-      </>
-    );
-  }
-  if (error) {
-    const nextStep = error instanceof ApiError ? NEXT_STEPS[error.code] : undefined;
-    if (nextStep) return <Notice tone="danger" title={error.message} message={nextStep} />;
-    return <Notice tone="danger" message={getErrorMessage(error)} />;
-  }
-  if (!isOffline) return terms;
-  return (
-    <Text variant="caption" color="textSecondary" align="center">
-      {"Your draft is saved. Pay when you're back online."}
-    </Text>
-  );
+  if (!error) return null;
+  if (hasErrorCode(error, 'fee_changed')) return <Notice message={getErrorMessage(error)} />;
+  const nextStep = error instanceof ApiError ? NEXT_STEPS[error.code] : undefined;
+  if (nextStep) return <Notice tone="danger" title={error.message.replace(/\.$/, '')} message={nextStep} />;
+  return <SubmitError message={getErrorMessage(error)} />;
 }

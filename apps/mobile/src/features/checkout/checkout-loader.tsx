@@ -3,11 +3,13 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { hasErrorCode } from '../../api/errors';
 import { useCurrentUser } from '../../api/session';
+import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { QueryFallback } from '../../ui/query-fallback';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
+import { TextCardSkeleton } from '../../ui/text-card-skeleton';
 import { RADII } from '../../ui/tokens';
 import { CreatorNotFound } from '../discovery/creator-not-found';
 import { useCreatorProfileQuery } from '../discovery/creator-queries';
@@ -68,8 +70,8 @@ function CheckoutSkeleton(): ReactNode {
           <Skeleton width="60%" />
         </Stack>
       </Row>
-      <Skeleton height={194} />
-      <Skeleton height={104} />
+      <TextCardSkeleton minHeight={194} />
+      <ListCardSkeleton rowCount={2} />
     </>
   );
 }

@@ -10,8 +10,10 @@ import { useTimeSelector } from '../../api/use-time-selector';
 import { formatLongWeekdayDate } from '../../format/dates';
 import { useStackNavigation } from '../../navigation/routes';
 import { Avatar } from '../../ui/avatar';
+import { Card } from '../../ui/card';
 import { LargeHeader } from '../../ui/large-header';
 import { ListCard } from '../../ui/list-card';
+import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
@@ -43,9 +45,14 @@ function HomeHeader({ avatarUrl }: { avatarUrl?: string | null }): ReactNode {
 function HomeSkeleton(): ReactNode {
   return (
     <>
-      <Skeleton height={196} />
-      <Skeleton height={72} />
-      <Skeleton height={144} />
+      <Card gap={14} style={{ padding: 20 }}>
+        <Skeleton width="40%" />
+        <Skeleton width="50%" height={44} radius={12} />
+        <Skeleton width="70%" />
+        <Skeleton height={44} radius={22} />
+      </Card>
+      <ListCardSkeleton rowCount={1} />
+      <ListCardSkeleton rowCount={2} />
     </>
   );
 }
@@ -66,7 +73,7 @@ export function CreatorHomeScreen(): ReactNode {
           <>
             <PendingDmsCard summary={summary} />
             <NextCallCard />
-            <QueryView query={profileQuery} skeleton={<Skeleton height={72} />}>
+            <QueryView query={profileQuery} skeleton={<ListCardSkeleton rowCount={1} />}>
               {(profile) => <ModeSwitches profile={profile} />}
             </QueryView>
             {profileQuery.data?.callEnabled && <MissingHoursNotice />}

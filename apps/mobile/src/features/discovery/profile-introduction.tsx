@@ -6,6 +6,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 
+import { preventWrapping } from '../../format/wrapping';
 import { Badge } from '../../ui/badge';
 import { MessageText } from '../../ui/message-text';
 import { Row } from '../../ui/row';
@@ -29,7 +30,7 @@ export function ProfileIntroduction({ creator }: { creator: CreatorSummary }): R
           </Text>
           {creator.isVerified && <VerifiedBadge size={24} />}
         </Row>
-        <Text color="textSecondary">{`@${creator.handle} · ${CATEGORY_LABELS[creator.category].singular}`}</Text>
+        <Text color="textSecondary">{`@${creator.handle} · ${preventWrapping(CATEGORY_LABELS[creator.category].singular)}`}</Text>
       </Stack>
       {creator.bio !== '' && <MessageText text={creator.bio} />}
       <Row isWrapping>

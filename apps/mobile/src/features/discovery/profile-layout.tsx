@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { Skeleton } from '../../ui/skeleton';
 import { createThemedStyles, useTheme } from '../../ui/theme';
 import { RADII, SCREEN_MARGIN } from '../../ui/tokens';
@@ -28,7 +29,7 @@ export function ProfileSkeleton(): ReactNode {
       <Skeleton width="40%" />
       <Skeleton />
       <Skeleton width="80%" />
-      <Skeleton height={190} />
+      <ListCardSkeleton rowCount={2} />
     </ProfileLayout>
   );
 }

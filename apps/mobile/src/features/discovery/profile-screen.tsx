@@ -46,7 +46,10 @@ export function ProfileScreen(): ReactNode {
   return (
     <Screen
       isEdgeToEdge
-      header={<CompactHeader isOverMedia trailing={<HeaderActions creator={creator} />} />}
+      header={<CompactHeader isOverMedia trailing={<HeaderActions creator={creator} variant="media" />} />}
+      opaqueHeader={
+        <CompactHeader title={creator.displayName} trailing={<HeaderActions creator={creator} variant="surface" />} />
+      }
       footer={isSeeker ? <ProfileActions creator={creator} nextSlots={nextSlots} /> : <ProfilePreviewNotice />}
       onRefresh={query.refetch}
     >
@@ -59,16 +62,18 @@ export function ProfileScreen(): ReactNode {
   );
 }
 
-function HeaderActions({ creator }: { creator: CreatorProfile }): ReactNode {
+function HeaderActions({ creator, variant }: { creator: CreatorProfile; variant: 'media' | 'surface' }): ReactNode {
   const { sharing } = useDeviceServices();
   const isOwnProfile = useOwnProfileQuery().data?.handle === creator.handle;
   return (
     <>
-      {!isOwnProfile && <ReportProfileButton handle={creator.handle} displayName={creator.displayName} />}
+      {!isOwnProfile && (
+        <ReportProfileButton handle={creator.handle} displayName={creator.displayName} variant={variant} />
+      )}
       <IconButton
         icon={Share}
         label="Share profile"
-        variant="media"
+        variant={variant}
         onPress={() => void sharing.shareText(creator.profileUrl)}
       />
     </>

@@ -2,6 +2,7 @@ import { formatAmount } from '@reach/contracts/money';
 import type { ReactNode } from 'react';
 
 import { Row } from '../../ui/row';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 
@@ -23,10 +24,11 @@ export function LargeAmount({ label, amount }: { label: string; amount: number }
 }
 
 export function FigureRow({ figures }: { figures: { label: string; value: string }[] }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Row gap={12} justify="space-between" isWrapping>
       {figures.map(({ label, value }) => (
-        <Stack key={label} accessible>
+        <Stack key={label} accessible style={isLargeText && { width: '100%' }}>
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>

@@ -11,6 +11,7 @@ import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
+import { useIsLargeText, useSeparator } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { FigureRow, LargeAmount } from './amount-figures';
 import { MonthlyChart } from './monthly-chart';
@@ -21,8 +22,8 @@ function getMonthlyTotal({ monthlyTotals }: Earnings, month: string): MonthlyTot
   return monthlyTotals.find((monthlyTotal) => monthlyTotal.month === month) ?? { month, ...ZERO_AMOUNTS };
 }
 
-function describeAmounts({ net, gst, total }: MonthlyTotal): string {
-  if (gst !== 0) return `Net ${formatAmount(net)} · GST\u00a0${formatAmount(gst)}`;
+function describeAmounts({ net, gst, total }: MonthlyTotal, separator: string): string {
+  if (gst !== 0) return `Net ${formatAmount(net)}${separator}GST\u00a0${formatAmount(gst)}`;
   return total === 0 ? 'Nothing earned' : NO_GST_MESSAGE;
 }
 
@@ -37,7 +38,10 @@ export function EarningsOverview({ earnings }: { earnings: Earnings }): ReactNod
   const [selectedMonth = earnings.currentMonth, setSelectedMonth] = useState<string>();
   const selectedTotal = getMonthlyTotal(earnings, selectedMonth);
   const monthName = getMonthName(selectedMonth);
-  const monthPhrase = selectedMonth === earnings.currentMonth ? `so far in ${monthName}` : `in ${monthName}`;
+  const isLargeText = useIsLargeText();
+  const separator = useSeparator();
+  const monthPhrase =
+    selectedMonth === earnings.currentMonth && !isLargeText ? `so far in ${monthName}` : `in ${monthName}`;
   const chartMonths = CHART_MONTH_OFFSETS.map((offset) => addMonths(earnings.currentMonth, offset));
   return (
     <>
@@ -66,7 +70,7 @@ export function EarningsOverview({ earnings }: { earnings: Earnings }): ReactNod
       <ListCard>
         <ListRow
           title={`${monthName} report`}
-          subtitle={describeAmounts(selectedTotal)}
+          subtitle={describeAmounts(selectedTotal, separator)}
           icon={FileChartColumn}
           onPress={() => navigation.navigate('EarningsReport', { month: selectedMonth })}
         />

@@ -6,12 +6,13 @@ import { useApiPagedQuery, useApiQuery } from '../../api/hooks';
 import { useStackNavigation } from '../../navigation/routes';
 import { IconButton } from '../../ui/icon-button';
 import { LargeHeader } from '../../ui/large-header';
+import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { PagedList } from '../../ui/paged-list';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { SectionHeading } from '../../ui/section-heading';
 import { EarningsOverview } from './earnings-overview';
-import { AmountRowsSkeleton, SummarySkeleton } from './earnings-skeletons';
+import { SummarySkeleton } from './earnings-skeletons';
 import { InvoiceRow } from './invoice-row';
 import { NoEarningsState } from './no-earnings-state';
 
@@ -52,9 +53,9 @@ export function EarningsScreen(): ReactNode {
         }
         renderItem={(invoice) => <InvoiceRow invoice={invoice} />}
         getKey={(invoice) => invoice.id}
-        skeleton={<AmountRowsSkeleton />}
+        skeleton={<ListCardSkeleton />}
         // A document exists, so an empty list is only a stale one that is being refetched.
-        empty={<AmountRowsSkeleton />}
+        empty={<ListCardSkeleton />}
       />
     </Screen>
   );

@@ -1,29 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '../../ui/card';
-import { ListCard } from '../../ui/list-card';
+import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { Row } from '../../ui/row';
 import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
 
 const BAR_HEIGHTS = [30, 44, 38, 58, 72, 28];
-
-export function AmountRowsSkeleton(): ReactNode {
-  return (
-    <ListCard>
-      {[0, 1, 2].map((index) => (
-        <Row key={index} gap={12} style={{ paddingVertical: 12 }}>
-          <Skeleton width={44} height={44} radius={22} />
-          <Stack flex={1} gap={8}>
-            <Skeleton width="55%" />
-            <Skeleton width="80%" height={10} />
-          </Stack>
-          <Skeleton width={56} />
-        </Row>
-      ))}
-    </ListCard>
-  );
-}
 
 export function SummarySkeleton({ hasChart }: { hasChart?: boolean }): ReactNode {
   return (
@@ -47,7 +30,7 @@ export function SummarySkeleton({ hasChart }: { hasChart?: boolean }): ReactNode
           </Row>
         )}
       </Card>
-      <AmountRowsSkeleton />
+      <ListCardSkeleton />
     </>
   );
 }

@@ -40,7 +40,7 @@ describe('Earnings', () => {
     await openEarnings();
 
     expect(await screen.findByRole('button', { name: /CN-000001/ })).toHaveTextContent(
-      /Credit for INV-000003.*-\$110\.00/,
+      /Credit for INV-\u2060000003.*-\$110\.00/,
     );
   });
 

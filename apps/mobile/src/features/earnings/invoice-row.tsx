@@ -6,25 +6,30 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactNode } from 'react';
 
 import { getServerTime } from '../../api/server-time';
+import { preventWrapping } from '../../format/wrapping';
 import { useStackNavigation } from '../../navigation/routes';
 import { ListRow } from '../../ui/list-row';
+import { useSeparator } from '../../ui/screen-size';
 
 const SERVICE_LABELS = { dm: 'Video reply', call: 'Call' };
 
-/** Omits the current year, and never wraps. */
+/** Omits the current year. */
 function formatIssueDate(issueDate: string): string {
   const isCurrentYear = issueDate.startsWith(String(getServerTime().getFullYear()));
-  return (isCurrentYear ? formatDayAndMonth(issueDate) : formatCalendarDate(issueDate)).replaceAll(' ', '\u00a0');
+  return preventWrapping(isCurrentYear ? formatDayAndMonth(issueDate) : formatCalendarDate(issueDate));
 }
 
 export const InvoiceRow = memo(function InvoiceRow({ invoice }: { invoice: Invoice }): ReactNode {
   const navigation = useStackNavigation();
+  const separator = useSeparator();
   const isCredit = invoice.kind === 'credit';
-  const description = isCredit ? `Credit for ${invoice.originalInvoiceNumber}` : SERVICE_LABELS[invoice.requestType];
+  const description = invoice.originalInvoiceNumber
+    ? `Credit for ${preventWrapping(invoice.originalInvoiceNumber)}`
+    : SERVICE_LABELS[invoice.requestType];
   return (
     <ListRow
       title={invoice.number}
-      subtitle={`${description}\u00a0· ${formatIssueDate(invoice.issueDate)}`}
+      subtitle={`${description}${separator}${formatIssueDate(invoice.issueDate)}`}
       icon={isCredit ? Undo2 : FileText}
       iconTone={isCredit ? 'danger' : 'neutral'}
       value={formatAmount(getSignedAmounts(invoice).total)}

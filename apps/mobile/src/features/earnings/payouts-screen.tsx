@@ -10,11 +10,11 @@ import { CompactHeader } from '../../ui/compact-header';
 import { EmptyState } from '../../ui/empty-state';
 import { InfoLine } from '../../ui/info-line';
 import { ListCard } from '../../ui/list-card';
+import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { ListRow } from '../../ui/list-row';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { useIsNarrowScreen } from '../../ui/screen-size';
-import { AmountRowsSkeleton } from './earnings-skeletons';
 
 function BalanceSummary({ earnings }: { earnings: Earnings }): ReactNode {
   const lastDigits = useOwnProfileQuery().data?.payoutLastDigits;
@@ -32,7 +32,9 @@ function BalanceSummary({ earnings }: { earnings: Earnings }): ReactNode {
         />
         <ListRow title="Paid out" subtitle="Already sent to your bank" value={formatAmount(paidOutAmount)} />
       </ListCard>
-      {lastDigits ? <InfoLine icon={Landmark}>Payouts go to your account ending in {lastDigits}.</InfoLine> : null}
+      {lastDigits ? (
+        <InfoLine icon={Landmark}>Payouts go to your account ending&nbsp;in&nbsp;{lastDigits}.</InfoLine>
+      ) : null}
     </>
   );
 }
@@ -61,7 +63,7 @@ export function PayoutsScreen(): ReactNode {
         header={earningsQuery.data && <BalanceSummary earnings={earningsQuery.data} />}
         renderItem={(payout) => <PayoutRow payout={payout} />}
         getKey={(payout) => payout.id}
-        skeleton={<AmountRowsSkeleton />}
+        skeleton={<ListCardSkeleton />}
         empty={
           <EmptyState
             icon={Landmark}

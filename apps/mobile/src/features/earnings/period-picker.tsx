@@ -6,15 +6,10 @@ import type { ReactNode } from 'react';
 import { IconButton } from '../../ui/icon-button';
 import type { Option } from '../../ui/option';
 import { Row } from '../../ui/row';
+import { useIsLargeText } from '../../ui/screen-size';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
-
-const UNIT_OPTIONS: Option<PeriodUnit>[] = [
-  { value: 'month', label: 'Month' },
-  { value: 'quarter', label: 'Quarter' },
-  { value: 'year', label: 'Tax year' },
-];
 
 interface PeriodPickerProps {
   unit: PeriodUnit;
@@ -33,10 +28,15 @@ export function PeriodPicker({
   onChangeUnit,
   onChangeMonth,
 }: PeriodPickerProps): ReactNode {
+  const unitOptions: Option<PeriodUnit>[] = [
+    { value: 'month', label: 'Month' },
+    { value: 'quarter', label: 'Quarter' },
+    { value: 'year', label: useIsLargeText() ? 'Year' : 'Tax year' },
+  ];
   useAnnouncement(formatPeriod(period));
   return (
     <>
-      <SegmentedControl label="Report period" options={UNIT_OPTIONS} value={unit} onChange={onChangeUnit} />
+      <SegmentedControl label="Report period" options={unitOptions} value={unit} onChange={onChangeUnit} />
       <Row justify="space-between">
         <IconButton
           icon={ChevronLeft}

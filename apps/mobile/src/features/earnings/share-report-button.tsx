@@ -8,6 +8,7 @@ import { useSession } from '../../api/session';
 import { useDeviceServices } from '../../device/device-services';
 import { useTemporaryDownload } from '../../device/use-temporary-download';
 import { Button } from '../../ui/button';
+import { useIsLargeText } from '../../ui/screen-size';
 import { showToast } from '../../ui/toast';
 
 interface ShareReportButtonProps {
@@ -20,6 +21,7 @@ export function ShareReportButton({ period, format }: ShareReportButtonProps): R
   const { sharing } = useDeviceServices();
   const downloadFile = useTemporaryDownload();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const formatName = format.toUpperCase();
 
   async function shareReport(): Promise<void> {
@@ -39,7 +41,8 @@ export function ShareReportButton({ period, format }: ShareReportButtonProps): R
   return (
     <Button
       flex={1}
-      label={`Share ${formatName}`}
+      label={isLargeText ? formatName : `Share ${formatName}`}
+      aria-label={`Share ${formatName}`}
       variant={format === 'pdf' ? 'primary' : 'secondary'}
       isLoading={shareMutation.isPending}
       isDisabled={isOffline}

@@ -2,11 +2,13 @@ import type { PropsWithChildren, ReactNode } from 'react';
 
 import { LargeHeader } from '../../ui/large-header';
 import { ProgressBar } from '../../ui/progress-bar';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Text } from '../../ui/text';
 import { useInboxCapacity } from './use-inbox-capacity';
 
 export function InboxHeader({ children }: PropsWithChildren): ReactNode {
   const capacity = useInboxCapacity();
+  const isLargeText = useIsLargeText();
   return (
     <LargeHeader
       title="Inbox"
@@ -16,7 +18,7 @@ export function InboxHeader({ children }: PropsWithChildren): ReactNode {
             <Text variant="captionStrong" color={capacity.isFull ? 'warning' : 'text'}>
               {capacity.dmCount}
             </Text>{' '}
-            of {capacity.dmLimit} active DMs
+            of {capacity.dmLimit} {isLargeText ? 'DMs' : 'active DMs'}
           </Text>
         )
       }

@@ -14,6 +14,8 @@ import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/stack';
 
+export const AVATAR_MUTATION_KEY = ['replace-avatar'];
+
 interface AvatarPickerProps {
   profile: OwnCreatorProfile;
   size?: number;
@@ -40,6 +42,7 @@ export function AvatarPicker({ profile, size = 112 }: AvatarPickerProps): ReactN
   }
 
   const mutation = useMutation({
+    mutationKey: AVATAR_MUTATION_KEY,
     mutationFn: replaceAvatar,
     onError: showErrorToast,
   });

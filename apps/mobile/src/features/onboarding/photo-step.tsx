@@ -1,4 +1,5 @@
 import { formatPrice } from '@reach/contracts/money';
+import { useIsMutating } from '@tanstack/react-query';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
@@ -13,15 +14,17 @@ import { ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
-import { AvatarPicker } from './avatar-picker';
+import { AVATAR_MUTATION_KEY, AvatarPicker } from './avatar-picker';
 import { OnboardingHeader } from './onboarding-header';
 
 export function PhotoStep({ onFinish }: { onFinish: () => void }): ReactNode {
   const profileQuery = useOwnProfileQuery();
+  const isUploading = useIsMutating({ mutationKey: AVATAR_MUTATION_KEY }) > 0;
+  const finishLabel = profileQuery.data?.avatarUrl || isUploading ? 'Finish' : 'Finish without a photo';
   return (
     <Screen
       header={<OnboardingHeader stepNumber={4} leading="none" />}
-      footer={<Button label={profileQuery.data?.avatarUrl ? 'Finish' : 'Finish without a photo'} onPress={onFinish} />}
+      footer={<Button label={finishLabel} isDisabled={isUploading} onPress={onFinish} />}
     >
       <FormHeading title="Add your photo">{"It's the first thing people see on your profile."}</FormHeading>
       <QueryView query={profileQuery} skeleton={<CardListSkeleton />}>

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { useDeviceServices } from '../../device/device-services';
+import { formatWrappingUrl } from '../../format/wrapping';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { copyText } from '../../ui/copy-text';
@@ -14,7 +15,7 @@ import { Row } from '../../ui/row';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
 
-export function PostSection({ posts }: Pick<Promotion, 'posts'>): ReactNode {
+export function PostSection({ posts, profileUrl }: Pick<Promotion, 'posts' | 'profileUrl'>): ReactNode {
   const { sharing } = useDeviceServices();
   const [selectedIndex, setSelectedIndex] = useState(0);
   // A refetch can shorten `posts`.
@@ -36,7 +37,7 @@ export function PostSection({ posts }: Pick<Promotion, 'posts'>): ReactNode {
         }
       />
       <Card>
-        <Text selectable>{text}</Text>
+        <Text>{text.replace(profileUrl, formatWrappingUrl(profileUrl))}</Text>
         <Row isWrapping>
           <Button
             label="Another"

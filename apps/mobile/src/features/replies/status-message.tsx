@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconCircle } from '../../ui/icon-circle';
 import { Stack } from '../../ui/stack';
+import { StateIcon } from '../../ui/state-icon';
 import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/tokens';
 
@@ -18,8 +18,8 @@ interface StatusMessageProps {
 /** A centered icon, title and sentence, compact enough to sit in a card or above one. */
 export function StatusMessage({ icon, tone, title, message, children }: StatusMessageProps): ReactNode {
   return (
-    <Stack gap={16} align="center" justify="center" style={styles.container}>
-      <IconCircle icon={icon} tone={tone} size={64} />
+    <Stack gap={12} align="center" justify="center" style={styles.container}>
+      <StateIcon icon={icon} tone={tone} />
       <Stack gap={6}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -34,5 +34,5 @@ export function StatusMessage({ icon, tone, title, message, children }: StatusMe
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingVertical: 24 },
+  container: { flexGrow: 1, paddingVertical: 8 },
 });

@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useIsOffline } from '../../api/connection';
 import { useApiMutation } from '../../api/hooks';
 import { Button } from '../../ui/button';
+import { useIsLargeText } from '../../ui/screen-size';
 import { useConfirmation } from '../../ui/use-confirmation';
 import { formatCardDescription } from '../cards/card-label';
 import { CardPickerSheet } from '../cards/card-picker-sheet';
@@ -14,6 +15,7 @@ import { useRequestMutationOptions } from './use-request-mutation-options';
 
 export function AnotherCardButton({ request }: { request: PaidRequest }): ReactNode {
   const isOffline = useIsOffline();
+  const separator = useIsLargeText() ? '\n' : ' · ';
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const mutation = useApiMutation(replaceRequestCardEndpoint, useRequestMutationOptions('Your card was accepted'));
   const requestConfirmation = useConfirmation();
@@ -35,7 +37,7 @@ export function AnotherCardButton({ request }: { request: PaidRequest }): ReactN
   return (
     <>
       <Button
-        label={`Use another card · ${formatPrice(request.fee)}`}
+        label={`Use another card${separator}${formatPrice(request.fee)}`}
         icon={CreditCard}
         isLoading={mutation.isPending}
         isDisabled={isOffline}
@@ -43,7 +45,6 @@ export function AnotherCardButton({ request }: { request: PaidRequest }): ReactN
       />
       <CardPickerSheet
         isOpen={isPickerOpen}
-
         onSelect={(card) => void confirmPayment(card)}
         onClose={() => setIsPickerOpen(false)}
       />

@@ -5,6 +5,7 @@ import { useCurrentUser } from '../../api/session';
 import { useStackNavigation } from '../../navigation/routes';
 import { Avatar } from '../../ui/avatar';
 import { Row } from '../../ui/row';
+import { useIsNarrowScreen } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
@@ -13,15 +14,16 @@ import { describeOutcome } from './request-outcome';
 import { getOtherParty } from './request-party';
 import { StatusBadge } from './status-badge';
 
-export function OutcomeSummary({ request }: { request: PaidRequest }): ReactNode {
+export function OutcomeSummary({ request, avatarSize = 88 }: { request: PaidRequest; avatarSize?: number }): ReactNode {
   const { role } = useCurrentUser();
   const navigation = useStackNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { displayName, avatarUrl } = getOtherParty(request, role);
   const { title, message } = describeOutcome(request)[role];
-  const avatar = <Avatar name={displayName} uri={avatarUrl} size={88} />;
+  const avatar = <Avatar name={displayName} uri={avatarUrl} size={avatarSize} />;
 
   return (
-    <Stack gap={12} align="center" style={{ paddingHorizontal: 12, paddingVertical: 6 }}>
+    <Stack gap={12} align="center" style={{ paddingHorizontal: isNarrowScreen ? 0 : 12, paddingVertical: 6 }}>
       {role === 'seeker' && !request.creator.isDeleted ? (
         <Touchable
           aria-label={`Open ${displayName}'s profile`}

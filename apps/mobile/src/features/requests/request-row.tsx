@@ -2,6 +2,7 @@ import { formatPrice } from '@reach/contracts/money';
 import type { PaidRequest } from '@reach/contracts/requests';
 import type { Role } from '@reach/contracts/users';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useCurrentUser } from '../../api/session';
 import { formatDate, formatWeekdayDateTime } from '../../format/dates';
@@ -10,6 +11,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/card';
 import { PersonRow } from '../../ui/person-row';
 import { Row } from '../../ui/row';
+import { useIsLargeText, useSeparator } from '../../ui/screen-size';
 import { Text } from '../../ui/text';
 import { arePropsEqual } from './are-props-equal';
 import { Countdown } from './countdown';
@@ -18,14 +20,14 @@ import { getOtherParty } from './request-party';
 import { StatusBadge } from './status-badge';
 import { useEffectiveRequest } from './use-effective-request';
 
-function renderStatusDetail(request: PaidRequest, role: Role): ReactNode {
+function renderStatusDetail(request: PaidRequest, role: Role, separator: string): ReactNode {
   const { status, refundReason, reply, expiresAt, callStart } = request;
   const price = formatPrice(request.fee);
   if (request.needsAnotherCard) return CARD_PROBLEM_LABELS[role];
   if (refundReason && status !== 'refunded') return `${price} refund on its way`;
   if (refundReason) {
     const outcome = request.paymentStatus === 'refunded' ? 'refunded' : 'released';
-    return `${REFUND_REASON_LABELS[refundReason]} · ${price} ${outcome}`;
+    return `${REFUND_REASON_LABELS[refundReason]}${separator}${price} ${outcome}`;
   }
   if (reply) {
     const isNew = role === 'seeker' && reply.availability === 'available' && !reply.isPlayed;
@@ -35,7 +37,9 @@ function renderStatusDetail(request: PaidRequest, role: Role): ReactNode {
   if (status === 'pending' && expiresAt) {
     return (
       <>
-        Expires in <Countdown deadline={expiresAt} /> · {price} held
+        Expires in <Countdown deadline={expiresAt} />
+        {separator}
+        {price} held
       </>
     );
   }
@@ -48,16 +52,27 @@ export const RequestRow = memo(function RequestRow(props: { request: PaidRequest
   const request = useEffectiveRequest(props.request);
   const { role } = useCurrentUser();
   const navigation = useStackNavigation();
+  const isLargeText = useIsLargeText();
+  const separator = useSeparator();
 
   return (
     <Card gap={10} onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}>
       <PersonRow person={getOtherParty(request, role)} subtitle={getBodyPreview(request)} isExcerpt />
-      <Row justify="space-between" isWrapping>
+      <Row justify="space-between" isWrapping={isLargeText}>
         <StatusBadge status={request.status} />
-        <Text variant="caption" color={request.needsAnotherCard ? 'danger' : 'textSecondary'}>
-          {renderStatusDetail(request, role)}
+        <Text
+          variant="caption"
+          color={request.needsAnotherCard ? 'danger' : 'textSecondary'}
+          style={isLargeText ? styles.detailLine : styles.detailColumn}
+        >
+          {renderStatusDetail(request, role, separator)}
         </Text>
       </Row>
     </Card>
   );
 }, arePropsEqual);
+
+const styles = StyleSheet.create({
+  detailColumn: { flex: 1, textAlign: 'right' },
+  detailLine: { width: '100%' },
+});

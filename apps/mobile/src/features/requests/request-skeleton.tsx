@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
+import { TextCardSkeleton } from '../../ui/text-card-skeleton';
 import { RADII } from '../../ui/tokens';
 
 /** The loading state of Request Detail and of the receipt. */
@@ -14,8 +16,8 @@ export function RequestSkeleton(): ReactNode {
         <Skeleton width="80%" />
         <Skeleton width="55%" />
       </Stack>
-      <Skeleton height={96} />
-      <Skeleton height={180} />
+      <TextCardSkeleton />
+      <ListCardSkeleton />
     </>
   );
 }

@@ -10,15 +10,16 @@ import { ReportSheet } from './report-sheet';
 interface ReportProfileButtonProps {
   handle: string;
   displayName: string;
+  variant: 'media' | 'surface';
 }
 
-/** The flag button over a Creator's photo. */
-export function ReportProfileButton({ handle, displayName }: ReportProfileButtonProps): ReactNode {
+/** The flag button in the header of a Creator's profile. */
+export function ReportProfileButton({ handle, displayName, variant }: ReportProfileButtonProps): ReactNode {
   const apiClient = useApiClient();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <IconButton icon={Flag} label="Report profile" variant="media" onPress={() => setIsSheetOpen(true)} />
+      <IconButton icon={Flag} label="Report profile" variant={variant} onPress={() => setIsSheetOpen(true)} />
       <ReportSheet
         isOpen={isSheetOpen}
         title="Report this profile"

@@ -8,6 +8,7 @@ import { showErrorToast } from '../../api/error-toast';
 import { getQueryKey, useApiMutation } from '../../api/hooks';
 import { refetchRequestQueries, storeRequest } from '../../api/request-cache';
 import { useCurrentUser } from '../../api/session';
+import { shortenName } from '../../format/names';
 import { showToast } from '../../ui/toast';
 import { useConfirmation } from '../../ui/use-confirmation';
 
@@ -47,7 +48,7 @@ export function useBlockUser(
 
   async function confirmBlock(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `Block ${displayName}?`,
+      title: `Block ${shortenName(displayName)}?`,
       message: listBlockConsequences(request, role).join('\n\n'),
       confirmLabel: 'Block',
     });

@@ -5,13 +5,14 @@ import {
   type AvailabilityRange,
 } from '@reach/contracts/availability';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useIsOffline } from '../../api/connection';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
 import { ChoiceTile } from '../../ui/choice-tile';
 import { Row } from '../../ui/row';
-import { useIsLargeText } from '../../ui/screen-size';
+import { useIsLargeText, useIsSmallScreen } from '../../ui/screen-size';
 import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -108,10 +109,11 @@ interface WeekdayCheckboxesProps {
 }
 
 function WeekdayCheckboxes({ weekdays, onChange }: WeekdayCheckboxesProps): ReactNode {
+  const tileStyle = useIsSmallScreen() ? styles.quarterWidthTile : styles.flexibleTile;
   return (
     <Stack gap={8}>
       <Text variant="control">Every</Text>
-      <Row gap={6} isWrapping>
+      <Row gap={4} isWrapping>
         {WEEKDAYS.map(({ weekday, shortName, name }) => (
           <ChoiceTile
             key={weekday}
@@ -120,10 +122,15 @@ function WeekdayCheckboxes({ weekdays, onChange }: WeekdayCheckboxesProps): Reac
             aria-label={name}
             isSelected={weekdays.includes(weekday)}
             onPress={() => onChange(toggleItem(weekdays, weekday))}
-            style={{ flexGrow: 1, maxWidth: 52 }}
+            style={tileStyle}
           />
         ))}
       </Row>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  flexibleTile: { flex: 1 },
+  quarterWidthTile: { width: '23.9%' },
+});

@@ -8,20 +8,22 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { formatLongWeekdayDate } from '../../format/dates';
 import { ChoiceTile } from '../../ui/choice-tile';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/row';
-import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
-import { REDUCED_MAX_FONT_SCALE, SCREEN_MARGIN } from '../../ui/tokens';
-import { useIsNarrowScreen } from '../../ui/screen-size';
+import { useTheme } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, REDUCED_MAX_FONT_SCALE, SCREEN_MARGIN } from '../../ui/tokens';
 import { formatIsoDate } from './days-off';
 import { WEEKDAYS } from './weekly-hours';
 
 const MAX_MONTH_OFFSET = 11;
 const CELL_PADDING = 2;
+/** On a narrower screen, seven touch targets fit only in a panel that also covers the screen margins. */
+const MIN_TILED_SCREEN_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * SCREEN_MARGIN;
 
 interface MonthCalendarProps {
   now: Date;
@@ -35,30 +37,29 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
   const monthStart = addMonths(startOfMonth(now), monthOffset);
   const dates = eachDayOfInterval({ start: monthStart, end: endOfMonth(monthStart) });
   const emptyCellCount = WEEKDAYS.findIndex(({ weekday }) => weekday === monthStart.getDay());
-  const isNarrowScreen = useIsNarrowScreen();
+  const { colors } = useTheme();
+  const isFullWidth = useSafeAreaFrame().width < MIN_TILED_SCREEN_WIDTH;
 
   return (
     <>
-      <SectionHeading
-        title={format(monthStart, 'MMMM yyyy')}
-        trailing={
-          <Row>
-            <IconButton
-              icon={ChevronLeft}
-              label="Previous month"
-              isDisabled={monthOffset === 0}
-              onPress={() => setMonthOffset(monthOffset - 1)}
-            />
-            <IconButton
-              icon={ChevronRight}
-              label="Next month"
-              isDisabled={monthOffset === MAX_MONTH_OFFSET}
-              onPress={() => setMonthOffset(monthOffset + 1)}
-            />
-          </Row>
-        }
-      />
-      <Row gap={0} isWrapping style={isNarrowScreen ? styles.fullWidthGrid : styles.grid}>
+      <Row>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE} style={styles.title}>
+          {format(monthStart, 'MMMM yyyy')}
+        </Text>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous month"
+          isDisabled={monthOffset === 0}
+          onPress={() => setMonthOffset(monthOffset - 1)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label="Next month"
+          isDisabled={monthOffset === MAX_MONTH_OFFSET}
+          onPress={() => setMonthOffset(monthOffset + 1)}
+        />
+      </Row>
+      <Row gap={0} isWrapping style={isFullWidth ? [styles.panel, { backgroundColor: colors.surface }] : styles.grid}>
         {WEEKDAYS.map(({ shortName }) => (
           <View key={shortName} aria-hidden style={styles.cell}>
             <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
@@ -81,7 +82,7 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
                 isSelected={isSelected}
                 isDisabled={isDisabled || date < startOfDay(now)}
                 onPress={() => onToggle(formatIsoDate(date))}
-                style={[styles.date, isNarrowScreen && !isSelected && styles.transparentDate]}
+                style={[styles.date, isFullWidth && !isSelected && styles.transparentDate]}
               />
             </View>
           );
@@ -93,10 +94,9 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
 
 const styles = StyleSheet.create({
   grid: { margin: -CELL_PADDING },
-  // Seven 44-point targets fit in 320 points only with the screen margins.
-  fullWidthGrid: { marginHorizontal: 5 - SCREEN_MARGIN },
+  panel: { marginHorizontal: -SCREEN_MARGIN, paddingHorizontal: 5, paddingVertical: 10 },
+  title: { flex: 1 },
   cell: { width: '14.28%', padding: CELL_PADDING },
-
   date: { minWidth: 0 },
   transparentDate: { borderColor: 'transparent', backgroundColor: 'transparent' },
 });

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { useApiClient } from '../../api/hooks';
 import { useCurrentUser } from '../../api/session';
+import { formatWrappingAddress } from '../../format/wrapping';
 import { Button } from '../../ui/button';
 import { CodeInput } from '../../ui/code-input';
 import { Sheet } from '../../ui/sheet';
@@ -40,7 +41,7 @@ function PayoutCodeForm({ payout, onSaved }: PayoutCodeFormProps): ReactNode {
   return (
     <>
       <Text color="textSecondary">
-        Enter the 6-digit code we sent to <Text variant="bodyStrong">{email}</Text>.
+        Enter the 6-digit code we sent to <Text variant="bodyStrong">{formatWrappingAddress(email)}</Text>.
       </Text>
       <CodeInput label="Confirmation code" {...codeEntry.inputProps} />
       <SubmitError message={codeEntry.submitError} />

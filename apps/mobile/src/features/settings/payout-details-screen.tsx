@@ -45,7 +45,7 @@ export function PayoutDetailsScreen(): ReactNode {
       {payoutLastDigits ? (
         <ListCard>
           <ListRow
-            title={`Account ending in ${payoutLastDigits}`}
+            title={`Account ending in\u00a0${payoutLastDigits}`}
             subtitle="Your payouts go here now"
             icon={Landmark}
           />

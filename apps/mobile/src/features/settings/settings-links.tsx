@@ -54,7 +54,7 @@ export function ProfileLinks({ profile }: { profile: OwnCreatorProfile }): React
         />
         <ListRow
           title="Payout details"
-          subtitle={payoutLastDigits ? `Account ending in ${payoutLastDigits}` : 'Add your bank account'}
+          subtitle={payoutLastDigits ? `Account ending in\u00a0${payoutLastDigits}` : 'Add your bank account'}
           icon={Landmark}
           onPress={() => navigation.navigate('PayoutDetails')}
         />

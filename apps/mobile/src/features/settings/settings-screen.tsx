@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useOwnProfileQuery } from '../../api/own-profile-query';
 import { LargeHeader } from '../../ui/large-header';
+import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Skeleton } from '../../ui/skeleton';
@@ -36,10 +37,10 @@ export function SettingsScreen(): ReactNode {
 function SettingsSkeleton(): ReactNode {
   return (
     <>
-      <Skeleton height={180} />
-      <Skeleton height={128} />
+      <ListCardSkeleton />
+      <ListCardSkeleton rowCount={2} />
       <Skeleton width="50%" height={24} />
-      <Skeleton height={370} />
+      <ListCardSkeleton rowCount={5} />
     </>
   );
 }

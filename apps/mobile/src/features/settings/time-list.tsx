@@ -3,7 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { ChoiceTile } from '../../ui/choice-tile';
-import { useIsLargeText } from '../../ui/screen-size';
+import { useIsLargeText, useIsSmallScreen } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { createThemedStyles, useTheme } from '../../ui/theme';
@@ -12,8 +12,9 @@ import { formatMinuteOfDay } from './weekly-hours';
 
 const ROW_HEIGHT = MIN_TOUCH_SIZE;
 const LIST_PADDING = 6;
-/** Not a multiple of `ROW_HEIGHT`, so that the clipped rows show that the list scrolls. */
-const LIST_HEIGHT = 184;
+/** The first and last visible rows fade, which shows that the list scrolls. */
+const VISIBLE_ROW_COUNT = 5;
+const SMALL_SCREEN_ROW_COUNT = 3;
 
 interface TimeListProps {
   label: string;
@@ -26,13 +27,14 @@ interface TimeListProps {
 export function TimeList({ label, minutes, value, onChange }: TimeListProps): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const listHeight = ROW_HEIGHT * (useIsSmallScreen() ? SMALL_SCREEN_ROW_COUNT : VISIBLE_ROW_COUNT);
   const { surface } = useTheme().colors;
   const transparentSurface = `${surface}00`;
   const scrollViewRef = useRef<ScrollView>(null);
 
   function scrollToValue(): void {
     const rowCenter = LIST_PADDING + (minutes.indexOf(value) + 0.5) * ROW_HEIGHT;
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, rowCenter - LIST_HEIGHT / 2), animated: false });
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, rowCenter - listHeight / 2), animated: false });
   }
 
   return (
@@ -47,6 +49,8 @@ export function TimeList({ label, minutes, value, onChange }: TimeListProps): Re
       <View style={styles.frame}>
         <ScrollView
           ref={scrollViewRef}
+          style={{ height: listHeight }}
+          onLayout={scrollToValue}
           nestedScrollEnabled
           showsVerticalScrollIndicator={false}
           onContentSizeChange={scrollToValue}
@@ -66,7 +70,7 @@ export function TimeList({ label, minutes, value, onChange }: TimeListProps): Re
         </ScrollView>
         <LinearGradient
           colors={[surface, transparentSurface, transparentSurface, surface]}
-          locations={[0.02, 0.25, 0.75, 0.98]}
+          locations={[0, 0.22, 0.78, 1]}
           style={styles.edgeGradient}
         />
       </View>
@@ -76,7 +80,6 @@ export function TimeList({ label, minutes, value, onChange }: TimeListProps): Re
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
-    height: LIST_HEIGHT,
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: RADII.card,

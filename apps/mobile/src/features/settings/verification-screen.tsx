@@ -1,27 +1,23 @@
 import { requestVerificationEndpoint, type OwnCreatorProfile } from '@reach/contracts/creators';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
-import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { setFormErrors } from '../../api/form-errors';
 import { useApiClient } from '../../api/hooks';
-import { formatWrappingUrl } from '../../format/urls';
 import { CompactHeader } from '../../ui/compact-header';
-import { copyText } from '../../ui/copy-text';
 import { EmptyState } from '../../ui/empty-state';
 import { FormHeading } from '../../ui/form-heading';
 import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
-import { IconButton } from '../../ui/icon-button';
-import { ListCard } from '../../ui/list-card';
-import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { ProfileLinkRow } from '../promotion/profile-link-row';
 import { OwnProfileLoader } from './own-profile-loader';
 import { SubmitFooter } from './submit-footer';
 import { useFinishEditing } from './use-finish-editing';
@@ -50,6 +46,7 @@ function VerifiedState(): ReactNode {
 
 function VerificationForm({ profile }: { profile: OwnCreatorProfile }): ReactNode {
   const apiClient = useApiClient();
+  const isLargeText = useIsLargeText();
   const form = useForm({ resolver: createFormResolver(requestVerificationEndpoint.body), defaultValues: { url: '' } });
   const finishEditing = useFinishEditing(form.formState.isDirty);
 
@@ -80,30 +77,19 @@ function VerificationForm({ profile }: { profile: OwnCreatorProfile }): ReactNod
           tone="accent"
           icon={Clock}
           title="Your request is in review"
-          message={`Keep your profile link on ${profile.verificationUrl} until the badge appears.`}
+          message={`Until the badge appears, keep your profile link on ${profile.verificationUrl}`}
         />
       )}
       <Stack gap={8}>
         <Text variant="control">1. Put your profile link on a public account</Text>
-        <ListCard>
-          <ListRow
-            title={formatWrappingUrl(profile.profileUrl)}
-            trailing={
-              <IconButton
-                icon={Copy}
-                label="Copy profile link"
-                onPress={() => void copyText(profile.profileUrl, 'Link copied')}
-              />
-            }
-          />
-        </ListCard>
+        <ProfileLinkRow profileUrl={profile.profileUrl} />
       </Stack>
       <FormTextField
         control={form.control}
         name="url"
         label="2. Paste the link to that account"
         icon={Link}
-        placeholder="instagram.com/yourname"
+        placeholder={isLargeText ? 'Link' : 'instagram.com/yourname'}
         hint="Use an account or website that people already know is yours."
         inputMode="url"
         autoCapitalize="none"

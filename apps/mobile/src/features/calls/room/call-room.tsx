@@ -101,7 +101,6 @@ export function CallRoom(props: CallRoomProps): ReactNode {
 
 const styles = StyleSheet.create({
   room: { flex: 1, backgroundColor: DARK_COLORS.background },
-
   overlay: { flex: 1, paddingHorizontal: SCREEN_MARGIN },
   selfView: { width: 100, height: 140 },
   smallSelfView: { width: 76, height: 100 },

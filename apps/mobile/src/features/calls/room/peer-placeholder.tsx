@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useCurrentUser } from '../../../api/session';
 import { useTimeSelector } from '../../../api/use-time-selector';
+import { shortenName } from '../../../format/names';
 import { Avatar } from '../../../ui/avatar';
 import { useIsLargeText, useIsSmallScreen } from '../../../ui/screen-size';
 import { Spinner } from '../../../ui/spinner';
@@ -37,7 +38,7 @@ export function PeerPlaceholder({ request, callState }: { request: PaidRequest; 
   const { displayName, avatarUrl } = getOtherParty(request, role);
   const isSmallScreen = useIsSmallScreen();
   const isLargeText = useIsLargeText();
-  const title = getTitle(callState, displayName);
+  const title = getTitle(callState, shortenName(displayName));
   const description = useTimeSelector((now) => {
     if (status === 'retrying') return "We'll keep trying for 2 minutes. Another network may help.";
     return status === 'waiting' && room ? describeWait(request, role, room, now) : '';
@@ -45,7 +46,7 @@ export function PeerPlaceholder({ request, callState }: { request: PaidRequest; 
   useAnnouncement(title);
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {!isLargeText && <Avatar name={displayName} uri={avatarUrl} size={isSmallScreen ? 88 : 144} />}
+      {!(isLargeText && description) && <Avatar name={displayName} uri={avatarUrl} size={isSmallScreen ? 88 : 144} />}
       <Text role="heading" variant={isSmallScreen ? 'heading' : 'headline'} align="center">
         {title}
       </Text>

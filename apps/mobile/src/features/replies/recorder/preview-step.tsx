@@ -60,8 +60,7 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
         onError={() => setHasFailed(true)}
         style={StyleSheet.absoluteFill}
       />
-      {/* With large text the controls reach the center of the screen. */}
-      {!isLargeText && <PlaybackOverlay status={playback.status} onPress={playback.togglePlayback} />}
+      <PlaybackOverlay status={playback.status} onPress={playback.togglePlayback} />
     </>
   );
 
@@ -69,6 +68,7 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
     <RecorderLayout
       request={request}
       media={video}
+      hasSeparateControls
       status={
         <Text role="heading" variant="bodyStrong" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
           Preview
@@ -84,7 +84,8 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
       <ButtonRow>
         <Button label="Re-take" variant="secondary" flex={1} onPress={() => void confirmRetake()} />
         <Button
-          label="Send reply"
+          label={isLargeText ? 'Send' : 'Send reply'}
+          aria-label="Send reply"
           icon={Send}
           flex={1.7}
           hasHaptic
@@ -92,7 +93,7 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
           onPress={() => uploadManager.sendDraft(request.id)}
         />
       </ButtonRow>
-      <Text variant="caption" align="center">
+      <Text variant="caption" color="textSecondary" align="center">
         {isOffline
           ? "Your recording is saved. Send it when you're online."
           : `You earn ${formatPrice(request.fee)} when your reply is delivered.`}

@@ -16,12 +16,11 @@ import { RADII, SCREEN_MARGIN } from '../../../ui/tokens';
 import { useBottomInset } from '../../../ui/use-bottom-inset';
 import { QuestionCard } from './question-card';
 
-const FADE_HEIGHT = 90;
-
 interface RecorderLayoutProps {
   request: PaidRequest;
-  /** Fills the screen. */
   media: ReactNode;
+  /** Places the controls below `media`, instead of over it. */
+  hasSeparateControls?: boolean;
   /** The content of the label between the header's buttons. */
   status: ReactNode;
   isQuestionInitiallyVisible: boolean;
@@ -32,6 +31,7 @@ interface RecorderLayoutProps {
 export function RecorderLayout({
   request,
   media,
+  hasSeparateControls,
   status,
   isQuestionInitiallyVisible,
   children,
@@ -60,19 +60,14 @@ export function RecorderLayout({
 
   return (
     <Screen layout="fixed" isEdgeToEdge header={header}>
-      {media}
-      <MediaGradient edge="top" height={150} />
-      <View style={styles.footer}>
-        <View style={styles.fade}>
-          <MediaGradient edge="bottom" height={FADE_HEIGHT} />
-        </View>
-        <Stack
-          gap={10}
-          style={[styles.controls, { paddingBottom: bottomInset + 14, backgroundColor: colors.mediaScrim }]}
-        >
-          {children}
-        </Stack>
+      <View style={hasSeparateControls ? styles.mediaPanel : StyleSheet.absoluteFill}>
+        {media}
+        <MediaGradient edge="top" height={150} />
+        {!hasSeparateControls && <MediaGradient edge="bottom" height={bottomInset + 200} />}
       </View>
+      <Stack gap={10} style={[styles.controls, { paddingBottom: bottomInset + 14 }]}>
+        {children}
+      </Stack>
     </Screen>
   );
 }
@@ -80,7 +75,11 @@ export function RecorderLayout({
 const styles = StyleSheet.create({
   header: { paddingTop: 4, paddingHorizontal: SCREEN_MARGIN },
   status: { flexShrink: 1, paddingHorizontal: 16, paddingVertical: 7, borderRadius: RADII.full },
-  footer: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
-  fade: { height: FADE_HEIGHT, pointerEvents: 'none' },
-  controls: { paddingHorizontal: SCREEN_MARGIN },
+  mediaPanel: {
+    flex: 1,
+    overflow: 'hidden',
+    borderBottomLeftRadius: RADII.sheet,
+    borderBottomRightRadius: RADII.sheet,
+  },
+  controls: { marginTop: 'auto', paddingTop: 6, paddingHorizontal: SCREEN_MARGIN },
 });
