@@ -15,6 +15,7 @@ export function buildRequest(overrides: Partial<PaidRequest> = {}): PaidRequest 
     callStart: null,
     paymentStatus: 'held',
     needsAnotherCard: false,
+    declinedPaymentMethodId: null,
     refundReason: null,
     refundAmount: null,
     statusHistory: [{ status: 'pending', changedAt: '2027-01-10T00:00:00.000Z' }],

@@ -43,6 +43,7 @@ const requestColumns = {
   callStart: requests.callStart,
   paymentStatus: requests.paymentStatus,
   cardDeclinedAt: requests.cardDeclinedAt,
+  paymentMethodId: requests.paymentMethodId,
   refundReason: requests.refundReason,
   seekerName: seekers.displayName,
   creatorName: creators.displayName,
@@ -120,6 +121,7 @@ export function toPaidRequest(row: RequestViewRow, viewer: Viewer, now: Date): P
     callStart: row.callStart && row.callStart.toISOString(),
     paymentStatus: row.paymentStatus,
     needsAnotherCard: row.cardDeclinedAt !== null,
+    declinedPaymentMethodId: row.cardDeclinedAt && viewer.user.role === 'seeker' ? row.paymentMethodId : null,
     refundReason: isAwaitingExpiryJob ? 'expired' : row.refundReason,
     refundAmount: status === 'refunded' ? row.fee : null,
     creator: {

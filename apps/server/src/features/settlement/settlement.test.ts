@@ -133,6 +133,20 @@ describe('a failed payment', () => {
     });
   });
 
+  test('identifies the declined card to the Seeker', async () => {
+    const request = await createFailedPayment();
+
+    expect((await reloadRequest(context, request)).declinedPaymentMethodId).toBe(request.seeker.paymentMethodId);
+  });
+
+  test('does not identify the declined card to the Creator', async () => {
+    const request = await createFailedPayment();
+
+    const creatorView = await fetchResult(context, request.creator, `GET /v1/requests/${request.id}`);
+
+    expect(creatorView).toMatchObject({ needsAnotherCard: true, declinedPaymentMethodId: null });
+  });
+
   test('is captured from another card', async () => {
     const request = await createFailedPayment();
 
