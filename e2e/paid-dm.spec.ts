@@ -29,7 +29,7 @@ async function completeOnboarding(page: Page) {
   await page.getByLabel('BSB').fill('062-000');
   await page.getByLabel('Account number').fill('12345678');
   await pressButton(page, 'Create profile');
-  await pressButton(page, 'Finish without a photo');
+  await pressButton(page, 'Skip for now');
 }
 
 async function payAndSend(page: Page) {

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 import {
   captureLoadingAndError,
@@ -47,8 +48,9 @@ test('Compose DM with failing cards', async ({ api, openApp }) => {
   await pressButton(page, PAY_LABEL);
   await captureWhenVisible(page, 'Try another card', 'compose-dm-declined');
 
-  await pressButton(page, /^Change card/);
-  await captureWhenVisible(page, 'Pay with', 'card-picker');
+  await pressButton(page, 'Use another card');
+  await captureScreen(page, 'card-picker', () => pressButton(page, 'Use another card'));
+  await pressButton(page, 'Use another card');
 
   await page.getByRole('radio', { name: /Mastercard/ }).click();
   await pressButton(page, PAY_LABEL);
@@ -108,7 +110,7 @@ test('Book Call while paying', async ({ api, openApp }) => {
   await pressButton(page, PAY_LABEL);
   await captureWhenVisible(page, 'Try another card', 'book-call-declined');
 
-  await pressButton(page, /^Change card/);
+  await pressButton(page, 'Use another card');
   await page.getByRole('radio', { name: /Mastercard/ }).click();
   await pressButton(page, PAY_LABEL);
   await captureWhenVisible(page, "We couldn't reach your bank", 'book-call-timeout');

@@ -102,6 +102,6 @@ test('the highest fee, and a credit note', async ({ api, openApp }) => {
 
   await page.getByRole('button', { name: /^CN-000001/ }).click();
   await waitForRenderedPdf(page);
-  await captureWhenVisible(page, 'Your customer never sees this document.', 'invoice');
+  await captureWhenVisible(page, 'The Seeker never sees this document.', 'invoice');
   await captureLoadingAndError(page, '**/pdf-url', 'invoice');
 });

@@ -85,7 +85,7 @@ test('a failed upload', async ({ api, openApp }) => {
   await recordReply(page);
   await page.route(/video-upload/, (route) => route.abort());
   await pressButton(page, 'Send reply');
-  await captureWhenVisible(page, 'This DM is still waiting', 'record-failed');
+  await captureWhenVisible(page, 'Send it later', 'record-failed');
 
   await stallRequests(page, /video-upload/);
   await page.goto(new URL('/replies', page.url()).href);
@@ -97,7 +97,7 @@ test('Record Reply with the longest values, offline and closed', async ({ api, c
   const { id } = await sendDm(api, creator, LONGEST_NAME, `${QUESTION} `.repeat(12).slice(0, 1000));
   const page = await openApp({ account: creator, path: `/requests/${id}/record` });
   await expect(page.getByRole('button', { name: 'Start recording' })).toBeEnabled();
-  await captureWhenVisible(page, `${LONGEST_NAME} asked`, 'record-longest');
+  await captureWhenVisible(page, 'Maximiliana… asked', 'record-longest');
 
   await recordReply(page);
   await context.setOffline(true);

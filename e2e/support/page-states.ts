@@ -47,7 +47,7 @@ export async function captureLoadingAndError(page: Page, urlPattern: string, scr
 
   await page.route(urlPattern, fulfillWithServerError);
   await page.reload();
-  await captureWhenVisible(page, "We couldn't load this", `${screenName}-error`);
+  await captureWhenVisible(page, "We couldn't load", `${screenName}-error`);
 }
 
 export async function captureOffline(page: Page, screenName: string) {

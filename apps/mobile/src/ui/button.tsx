@@ -53,8 +53,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const isDisabledPrimary = variant === 'primary' && isDisabled && !isLoading;
-  const { foreground, background } = isDisabledPrimary ? DISABLED_COLORS : VARIANT_COLORS[variant];
+  const hasDisabledFill = variant !== 'text' && isDisabled && !isLoading;
+  const { foreground, background } = hasDisabledFill ? DISABLED_COLORS : VARIANT_COLORS[variant];
 
   function handlePress(): void {
     if (hasHaptic) playHaptic('impact');
@@ -73,7 +73,7 @@ export function Button({
         background ? { backgroundColor: colors[background] } : styles.unfilled,
         flex !== undefined && [styles.flexible, { flexGrow: flex, flexBasis: isLargeText ? 'auto' : 0 }],
         isLargeText && background && styles.largeText,
-        (isLoading || isDisabledPrimary) && styles.opaque,
+        (isLoading || hasDisabledFill) && styles.opaque,
         style,
       ]}
     >
@@ -93,13 +93,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
     maxWidth: '100%',
-    paddingVertical: 4,
+    paddingVertical: 8,
     borderRadius: RADII.sheet,
   },
   regular: { minHeight: 54, paddingHorizontal: 28 },
   compact: { paddingHorizontal: 18 },
   flexible: { paddingHorizontal: 8 },
-  largeText: { paddingHorizontal: 16, paddingVertical: 8 },
-  unfilled: { paddingHorizontal: 4 },
+  largeText: { paddingHorizontal: 16 },
+  unfilled: { paddingHorizontal: 0, paddingVertical: 0 },
   opaque: { opacity: 1 },
 });

@@ -57,5 +57,5 @@ export function Chip({
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 4 },
-  chip: { minHeight: 36, paddingHorizontal: 16, paddingVertical: 4, borderRadius: RADII.full },
+  chip: { minHeight: 36, paddingHorizontal: 16, paddingVertical: 4, borderRadius: RADII.card },
 });

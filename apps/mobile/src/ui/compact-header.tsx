@@ -14,6 +14,9 @@ const LEADING_BUTTONS = {
   close: { icon: X, label: 'Close' },
 };
 
+/** Large enough that the leading slot gives up its spare width before the title is truncated. */
+const LEADING_SLOT_SHRINK = 10_000;
+
 interface CompactHeaderProps {
   title?: string;
   leading?: 'back' | 'close' | 'none';
@@ -39,7 +42,7 @@ export function CompactHeader({
   return (
     <Stack gap={12} style={styles.header}>
       <Row justify="space-between" style={styles.titleRow}>
-        <Row style={[styles.slot, { width: trailingWidth }]}>
+        <Row style={[styles.slot, { width: trailingWidth, flexShrink: LEADING_SLOT_SHRINK }]}>
           {leading !== 'none' && (
             <IconButton
               {...LEADING_BUTTONS[leading]}

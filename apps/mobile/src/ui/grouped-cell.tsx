@@ -22,5 +22,12 @@ export function GroupedCell({ isFirst, isLast, children }: GroupedCellProps): Re
 const styles = StyleSheet.create({
   cell: { paddingVertical: 0 },
   joinedTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  joinedBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  // The list rounds each cell's position, so a cell extends under the next one to leave no gap.
+  joinedBottom: {
+    marginBottom: -2,
+    paddingBottom: 2,
+    borderBottomWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
 });

@@ -4,12 +4,17 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { CaptionIcon } from './icon';
 import { Row } from './row';
 import { Text } from './text';
+import type { ColorName } from './tokens';
 
-/** One sentence about money or privacy, after a green icon. */
-export function InfoLine({ icon = ShieldCheck, children }: PropsWithChildren<{ icon?: LucideIcon }>): ReactNode {
+/** One sentence about money or privacy, after an icon. */
+export function InfoLine({
+  icon = ShieldCheck,
+  iconColor = 'success',
+  children,
+}: PropsWithChildren<{ icon?: LucideIcon; iconColor?: ColorName }>): ReactNode {
   return (
     <Row gap={10} align="flex-start">
-      <CaptionIcon icon={icon} color="success" />
+      <CaptionIcon icon={icon} color={iconColor} />
       <Text variant="caption" color="textSecondary">
         {children}
       </Text>

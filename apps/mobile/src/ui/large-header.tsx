@@ -24,7 +24,7 @@ export function LargeHeader({ title, caption, trailing, children }: LargeHeaderP
               {caption}
             </Text>
           ) : null}
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text role="heading" variant="title" numberOfLines={caption ? 1 : 2}>
             {title}
           </Text>
         </Stack>

@@ -6,12 +6,13 @@ import { SelectionIndicator } from './selection-indicator';
 import { Stack } from './stack';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
-import { RADII } from './tokens';
+import { RADII, type ColorName } from './tokens';
 import { Touchable } from './touchable';
 
 interface OptionCardProps {
   title: string;
   subtitle?: string;
+  subtitleColor?: ColorName;
   icon?: LucideIcon;
   isSelected: boolean;
   onPress: () => void;
@@ -23,6 +24,7 @@ interface OptionCardProps {
 export function OptionCard({
   title,
   subtitle,
+  subtitleColor = 'textSecondary',
   icon,
   isSelected,
   onPress,
@@ -42,7 +44,7 @@ export function OptionCard({
       <Stack flex={1} gap={2}>
         <Text variant="label">{title}</Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color={subtitleColor}>
             {subtitle}
           </Text>
         ) : null}

@@ -7,6 +7,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HeaderOpacityContext } from './header-opacity-context';
 import { OfflineBar } from './offline-bar';
 import { OfflineContext } from './offline-context';
 import { useIsLargeText } from './screen-size';
@@ -23,7 +24,7 @@ const CARET_MARGIN = 56;
 /** A taller footer, as with an error on a small phone, would leave no space for the focused field above the keyboard. */
 const MAX_STICKY_FOOTER_FRACTION = 0.3;
 /** The scroll offset after which an edge-to-edge header is opaque, so that text stays clear of the status bar. */
-const OPAQUE_HEADER_OFFSET = 140;
+const OPAQUE_HEADER_OFFSET = 150;
 
 interface ScreenProps {
   /** A `LargeHeader` or a `CompactHeader`. It does not scroll. */
@@ -35,10 +36,14 @@ interface ScreenProps {
    * With large text it follows the content of the `scroll` layout instead.
    */
   footer?: ReactNode;
+  /** Keeps a short footer with an urgent action in view, also with large text. */
+  isFooterAlwaysPinned?: boolean;
   /** `scroll` adds margins, gaps and keyboard avoidance. `fixed` adds none, for a `PagedList` or media. */
   layout?: 'scroll' | 'fixed';
   /** Draws the content without margins, under the status bar and the header. */
   isEdgeToEdge?: boolean;
+  /** Omits the age of the cached data from the offline bar, on a screen that shows none. */
+  isDataAgeHidden?: boolean;
   /** Enables pull-to-refresh in the `scroll` layout. */
   onRefresh?: () => Promise<unknown>;
   /** Receives the scroll view of the `scroll` layout. */
@@ -50,8 +55,10 @@ export function Screen({
   header,
   opaqueHeader = header,
   footer,
+  isFooterAlwaysPinned,
   layout = 'scroll',
   isEdgeToEdge,
+  isDataAgeHidden,
   onRefresh,
   scrollRef: callerScrollRef,
   children,
@@ -68,7 +75,7 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   const footerInset = Math.max(0, bottomInset - FOOTER_PADDING);
-  const hasInlineFooter = useIsLargeText() && layout === 'scroll' && Boolean(footer);
+  const hasInlineFooter = useIsLargeText() && layout === 'scroll' && !isFooterAlwaysPinned && Boolean(footer);
   const hasPinnedFooter = Boolean(footer) && !hasInlineFooter;
   const hasStickyFooter = hasPinnedFooter && footerHeight <= screenHeight * MAX_STICKY_FOOTER_FRACTION;
 
@@ -78,8 +85,7 @@ export function Screen({
 
   return (
     <View style={styles.screen}>
-      {/* The age describes the cached lists of the tabs. A form or a camera has none. */}
-      {isOffline && <OfflineBar updatedAtMs={tabBarLayout ? updatedAtMs : undefined} />}
+      {isOffline && <OfflineBar updatedAtMs={isDataAgeHidden ? undefined : updatedAtMs} />}
       <View style={styles.body}>
         <View
           style={[
@@ -105,7 +111,7 @@ export function Screen({
             ]}
           >
             <TabScrollReset scrollRef={scrollRef} />
-            {children}
+            <HeaderOpacityContext value={isHeaderOpaque}>{children}</HeaderOpacityContext>
             {hasInlineFooter && (
               <View style={[styles.inlineFooter, isEdgeToEdge && styles.paddedFooter]}>{footer}</View>
             )}

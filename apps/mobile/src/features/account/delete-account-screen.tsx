@@ -40,7 +40,11 @@ const CONSEQUENCES: Record<Role, { icon: LucideIcon; title: string; subtitle: st
       title: 'Your data is erased',
       subtitle: "You lose your profile and video replies. Your handle can't be used again.",
     },
-    { icon: Undo2, title: 'Open requests are refunded', subtitle: 'So are replies nobody has watched.' },
+    {
+      icon: Undo2,
+      title: 'Open requests are refunded',
+      subtitle: 'So are replies that nobody has watched, and you lose those fees.',
+    },
     {
       icon: Wallet,
       title: "You're still paid",

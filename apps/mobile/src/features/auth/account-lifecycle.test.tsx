@@ -17,6 +17,7 @@ async function submitExpiredCode() {
 }
 
 async function signUpAsSeeker() {
+  fireEvent.press(await screen.findByRole('radio', { name: /I'm a Seeker/ }));
   await fillField('Display name', 'trailkid');
   fireEvent.press(screen.getByRole('checkbox'));
   await pressButton('Create account');
@@ -131,6 +132,16 @@ describe('sign-in', () => {
 });
 
 describe('sign-up', () => {
+  test('requires a choice of role', async () => {
+    await renderApp({ account: { email: api.createEmail(), user: null } });
+
+    await fillField('Display name', 'trailkid');
+    fireEvent.press(screen.getByRole('checkbox'));
+    await pressButton('Create account');
+
+    expect(await screen.findByText('Choose a role')).toBeVisible();
+  });
+
   test('requires the age and terms confirmation', async () => {
     await renderApp({ account: { email: api.createEmail(), user: null } });
 
@@ -170,7 +181,7 @@ describe('Creator onboarding', () => {
     await completeProfileStep(' @New_Runner');
     await completeGstStep('51 824 753 556');
     await completePayoutStep();
-    await pressButton('Finish without a photo');
+    await pressButton('Skip for now');
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
     expect(await api.callRoute(account, 'GET /v1/me/creator-profile')).toMatchObject({

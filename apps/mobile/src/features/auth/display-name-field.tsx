@@ -15,7 +15,8 @@ interface DisplayNameFieldProps<Values extends { displayName: string }, Output> 
   'autoFocus' | 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'
 > {
   control: Control<Values, unknown, Output>;
-  userRole: Role;
+  /** Undefined until a role is chosen. */
+  userRole: Role | undefined;
 }
 
 export function DisplayNameField<Values extends { displayName: string }, Output>({
@@ -26,7 +27,7 @@ export function DisplayNameField<Values extends { displayName: string }, Output>
     <FormTextField
       name={'displayName' as FieldPath<Values>}
       label="Display name"
-      hint={DISPLAY_NAME_HINTS[userRole]}
+      hint={userRole && DISPLAY_NAME_HINTS[userRole]}
       autoCapitalize="words"
       autoComplete="off"
       autoCorrect={false}

@@ -20,8 +20,9 @@ export function SignInCodeScreen(): ReactNode {
   return (
     <Screen header={<CompactHeader />} footer={<Button label="Continue" {...codeEntry.buttonProps} />}>
       <FormHeading title="Check your email">
-        Enter the 6-digit code we sent to <Text variant="bodyStrong">{formatWrappingAddress(email)}</Text>. It works for
-        10 minutes.
+        {'Enter the 6-digit code we sent to\n'}
+        <Text variant="bodyStrong">{formatWrappingAddress(email)}</Text>
+        {'\nIt works for 10\u00a0minutes.'}
       </FormHeading>
       <CodeInput label="Sign-in code" {...codeEntry.inputProps} />
       <SubmitError message={codeEntry.submitError} />

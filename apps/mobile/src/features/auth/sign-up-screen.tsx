@@ -1,5 +1,5 @@
 import { APP_NAME } from '@reach/contracts/brand';
-import { getCurrentUserEndpoint, signUpEndpoint, type Role, type User } from '@reach/contracts/users';
+import { getCurrentUserEndpoint, signUpEndpoint, type User } from '@reach/contracts/users';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRef, type ReactNode } from 'react';
@@ -14,11 +14,13 @@ import { useSession } from '../../api/session';
 import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';
 import { CompactHeader } from '../../ui/compact-header';
+import { FieldError } from '../../ui/field-error';
 import { FormHeading } from '../../ui/form-heading';
 import { createFormResolver } from '../../ui/form-resolver';
 import { OptionCard } from '../../ui/option-card';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { SubmitError } from '../../ui/submit-error';
 import { DisplayNameField } from './display-name-field';
@@ -44,20 +46,22 @@ export function SignUpScreen(): ReactNode {
   const { apiClient, updateSession } = useSession();
   const confirmSignOut = useConfirmedSignOut();
   const openWebPage = useOpenWebPage();
+  const isLargeText = useIsLargeText();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useForm({
     resolver: createFormResolver(signUpEndpoint.body),
-    defaultValues: { role: 'seeker' as Role, displayName: '', hasAcceptedTerms: false },
+    defaultValues: { displayName: '', hasAcceptedTerms: false },
   });
   const { errors, isSubmitting } = form.formState;
   const roleField = useController({ control: form.control, name: 'role' }).field;
   const termsField = useController({ control: form.control, name: 'hasAcceptedTerms' }).field;
 
-  /** The form focuses an invalid name by itself. The checkbox can be under the keyboard or off the screen. */
-  function revealTermsError({ displayName: nameError }: FieldErrors): void {
+  /** The form focuses an invalid name by itself. The other fields can be under the keyboard or off the screen. */
+  function revealError({ role: roleError, displayName: nameError }: FieldErrors): void {
     if (nameError) return;
     Keyboard.dismiss();
-    scrollRef.current?.scrollToEnd();
+    if (roleError) scrollRef.current?.scrollTo({ y: 0 });
+    else scrollRef.current?.scrollToEnd();
   }
 
   const submitForm = (): Promise<void> =>
@@ -67,7 +71,7 @@ export function SignUpScreen(): ReactNode {
       } catch (error) {
         setFormErrors(form, error);
       }
-    }, revealTermsError)();
+    }, revealError)();
 
   return (
     <Screen
@@ -95,6 +99,7 @@ export function SignUpScreen(): ReactNode {
             onPress={() => roleField.onChange(value)}
           />
         ))}
+        <FieldError message={errors.role?.message} />
       </Stack>
       <DisplayNameField control={form.control} userRole={roleField.value} />
       <Stack>
@@ -104,7 +109,7 @@ export function SignUpScreen(): ReactNode {
           onChange={termsField.onChange}
           error={errors.hasAcceptedTerms?.message}
         />
-        <Row justify="center" isWrapping>
+        <Row gap={20} isWrapping style={{ paddingLeft: isLargeText ? 0 : 36, rowGap: 0 }}>
           <Button label="Terms" variant="text" isCompact onPress={() => openWebPage('/terms')} />
           <Button label="Privacy policy" variant="text" isCompact onPress={() => openWebPage('/privacy')} />
         </Row>

@@ -1,7 +1,11 @@
 import type { PaidRequest } from '@reach/contracts/requests';
+import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
+import { useIsOffline } from '../../api/connection';
 import { useCurrentUser } from '../../api/session';
+import { useTimeSelector } from '../../api/use-time-selector';
+import { shortenName } from '../../format/names';
 import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
@@ -12,20 +16,32 @@ import { Stack } from '../../ui/stack';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { OutcomeSummary } from '../requests/outcome-summary';
 import { describeOutcome } from '../requests/request-outcome';
+import { getOtherParty } from '../requests/request-party';
 import { RequestSafetyButton } from '../safety/request-safety-button';
-import { NextCallCard } from './next-call-card';
+import { getCallPhase, isJoinable } from './call-phase';
+import { useNextCall } from './use-next-call';
 
 export function CallOutcome({ request }: { request: PaidRequest }): ReactNode {
   const { role } = useCurrentUser();
   const navigation = useStackNavigation();
   const isNarrowScreen = useIsNarrowScreen();
+  const isOffline = useIsOffline();
+  const nextCall = useNextCall(request);
+  const isNextCallOpen = useTimeSelector((now) => nextCall !== undefined && isJoinable(getCallPhase(nextCall, now)));
   useAnnouncement(describeOutcome(request)[role].title);
   return (
     <Screen
       header={<CompactHeader leading="close" trailing={<RequestSafetyButton request={request} />} />}
       footer={
         <>
-          <NextCallCard />
+          {nextCall && isNextCallOpen && (
+            <Button
+              label={`Join call with ${shortenName(getOtherParty(nextCall, role).displayName)}`}
+              icon={Video}
+              isDisabled={isOffline}
+              onPress={() => navigation.navigate('CallRoom', { requestId: nextCall.id })}
+            />
+          )}
           <ButtonRow>
             <Button
               label="View details"
@@ -33,7 +49,12 @@ export function CallOutcome({ request }: { request: PaidRequest }): ReactNode {
               flex={1}
               onPress={() => navigation.popTo('RequestDetail', { requestId: request.id })}
             />
-            <Button label="Done" flex={1} onPress={() => navigation.goBack()} />
+            <Button
+              label="Done"
+              variant={isNextCallOpen ? 'secondary' : 'primary'}
+              flex={1}
+              onPress={() => navigation.goBack()}
+            />
           </ButtonRow>
         </>
       }

@@ -2,6 +2,7 @@ import type { PaidRequest } from '@reach/contracts/requests';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Video from 'lucide-react-native/icons/video';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 
 import { useIsOffline } from '../../api/connection';
@@ -51,7 +52,13 @@ function UpcomingCalls(): ReactNode {
     <PagedList
       query={query}
       getKey={getRequestId}
-      header={hasCalls && <InfoLine icon={Clock}>{joinHint}</InfoLine>}
+      header={
+        hasCalls && (
+          <InfoLine icon={isOffline ? WifiOff : Clock} iconColor="textSecondary">
+            {joinHint}
+          </InfoLine>
+        )
+      }
       renderItem={(request) => <UpcomingCallCard request={request} />}
       empty={
         <EmptyState

@@ -43,15 +43,15 @@ interface DeviceCheckProps {
 
 function CameraPreview({ localMedia }: { localMedia: LocalMedia }): ReactNode {
   const { stream, isCameraEnabled, isMicrophoneEnabled } = localMedia;
-  const enabledLabel = isCameraEnabled ? 'Camera and microphone on' : 'Microphone on';
   const isLargeText = useIsLargeText();
+  const enabledLabel = isCameraEnabled && !isLargeText ? 'Camera and microphone on' : 'Mic on';
   const minHeight = useIsSmallScreen() && !isLargeText ? 200 : 260;
   return (
     <>
       <Stack style={[styles.preview, { minHeight }]}>
         <SelfView localMedia={localMedia} style={StyleSheet.absoluteFill} />
         <Row>
-          {stream && isMicrophoneEnabled && !isLargeText && <Badge tone="media" icon={Check} label={enabledLabel} />}
+          {stream && isMicrophoneEnabled && <Badge tone="media" icon={Check} label={enabledLabel} />}
           {!isMicrophoneEnabled && <Badge tone="warning" icon={MicOff} label="You're muted" />}
         </Row>
       </Stack>
@@ -63,12 +63,10 @@ function CameraPreview({ localMedia }: { localMedia: LocalMedia }): ReactNode {
 function BookingCard({ request }: { request: PaidRequest }): ReactNode {
   const person = getOtherParty(request, useCurrentUser().role);
   const timing = useTimeSelector((now) => formatCallTiming(request, now));
-  // With large text Join follows the note.
-  const noteLineCount = useIsLargeText() ? 3 : undefined;
   return (
     <Card>
       <PersonRow person={person} title={`Call with ${person.displayName}`} subtitle={timing} />
-      {request.body ? <MessageText text={request.body} numberOfLines={noteLineCount} /> : null}
+      {request.body ? <MessageText text={request.body} /> : null}
     </Card>
   );
 }
@@ -121,7 +119,7 @@ export function DeviceCheck(props: DeviceCheckProps): ReactNode {
   }
 
   return (
-    <Screen header={header} footer={<DeviceCheckFooter {...props} />}>
+    <Screen header={header} isDataAgeHidden isFooterAlwaysPinned footer={<DeviceCheckFooter {...props} />}>
       <CameraPreview localMedia={localMedia} />
       {captureStatus === 'unsupported' && (
         <Notice icon={ShieldAlert} message="This device can't block screenshots. Please don't record the call." />
@@ -135,5 +133,5 @@ export function DeviceCheck(props: DeviceCheckProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  preview: { flexGrow: 1, padding: 12 },
+  preview: { flexGrow: 1, justifyContent: 'flex-end', padding: 12 },
 });

@@ -6,6 +6,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { useIsOffline } from '../../api/connection';
+import { useCurrentUser } from '../../api/session';
 import { formatTime } from '../../format/dates';
 import { useStackNavigation } from '../../navigation/routes';
 import { CompactHeader } from '../../ui/compact-header';
@@ -27,12 +28,16 @@ export function DisconnectedCall({ request, reason, onRejoin }: DisconnectedCall
   const navigation = useStackNavigation();
   const isOffline = useIsOffline();
   const price = formatPrice(request.fee);
+  const failureConsequence =
+    useCurrentUser().role === 'seeker'
+      ? `If you both joined and the video never connected, you pay nothing. If you miss the call, you pay ${price}.`
+      : `If the call doesn't go ahead, you may not be paid the ${price}.`;
   const contentByReason: Record<DisconnectReason, ComponentProps<typeof EmptyState>> = {
     failed: {
       icon: WifiOff,
       tone: 'danger',
       title: "We couldn't connect your call",
-      message: `Try another network, then rejoin by ${formatTime(getJoinDeadline(request))}. The ${price} stays on hold until then.`,
+      message: `Try another network, then rejoin by ${formatTime(getJoinDeadline(request))}. ${failureConsequence}`,
       action: { label: 'Try again', onPress: onRejoin, isDisabled: isOffline },
     },
     replaced: {

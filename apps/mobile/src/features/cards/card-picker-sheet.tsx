@@ -14,24 +14,27 @@ import { useCardsQuery } from './card-queries';
 
 interface CardOptionsProps {
   selectedCardId?: string;
+  /** Marked as declined. It can still be selected, because the cause may have been resolved. */
+  declinedCardId?: string | null;
   /** Called with the card that the user taps or adds. */
   onSelect: (card: PaymentMethod) => void;
 }
 
 interface CardPickerSheetProps extends CardOptionsProps {
   isOpen: boolean;
-
   onClose: () => void;
 }
 
 /** Lists the saved cards and offers to add one. It closes before it calls `onSelect`. */
 export function CardPickerSheet({
   isOpen,
-
   selectedCardId,
+  declinedCardId,
   onSelect,
   onClose,
 }: CardPickerSheetProps): ReactNode {
+  const hasUsableCard = useCardsQuery().data?.items.some(({ id }) => id !== declinedCardId);
+
   function selectCard(card: PaymentMethod): void {
     onClose();
     onSelect(card);
@@ -42,15 +45,15 @@ export function CardPickerSheet({
       isOpen={isOpen}
       title="Pay with"
       onClose={onClose}
-      footer={<AddCardButton variant="secondary" onAdded={selectCard} />}
+      footer={<AddCardButton variant={hasUsableCard ? 'secondary' : 'primary'} onAdded={selectCard} />}
     >
-      <CardOptions selectedCardId={selectedCardId} onSelect={selectCard} />
+      <CardOptions selectedCardId={selectedCardId} declinedCardId={declinedCardId} onSelect={selectCard} />
       <CardPrivacyLine />
     </Sheet>
   );
 }
 
-function CardOptions({ selectedCardId, onSelect }: CardOptionsProps): ReactNode {
+function CardOptions({ selectedCardId, declinedCardId, onSelect }: CardOptionsProps): ReactNode {
   return (
     <QueryView query={useCardsQuery()} skeleton={<Skeleton height={75} />}>
       {({ items }) => (
@@ -59,7 +62,9 @@ function CardOptions({ selectedCardId, onSelect }: CardOptionsProps): ReactNode 
             <OptionCard
               key={card.id}
               title={formatCardLabel(card)}
-              aria-label={formatCardDescription(card)}
+              subtitle={card.id === declinedCardId ? 'Declined' : undefined}
+              subtitleColor="danger"
+              aria-label={`${formatCardDescription(card)}${card.id === declinedCardId ? ', declined' : ''}`}
               icon={CreditCard}
               isSelected={card.id === selectedCardId}
               onPress={() => onSelect(card)}

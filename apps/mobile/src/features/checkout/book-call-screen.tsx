@@ -6,14 +6,16 @@ import { callNoteSchema, SLOT_CONFLICT_MESSAGE } from '@reach/contracts/requests
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useCallback, type ReactNode } from 'react';
 
-import { hasErrorCode } from '../../api/errors';
+import { getErrorMessage, hasErrorCode } from '../../api/errors';
 import { useApiQuery } from '../../api/hooks';
 import { formatWeekdayDateTime } from '../../format/dates';
 import { useScreenParams, useStackNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/button';
 import { CompactHeader } from '../../ui/compact-header';
 import { EmptyState } from '../../ui/empty-state';
 import { InfoLine } from '../../ui/info-line';
 import { ListCard } from '../../ui/list-card';
+import { Notice } from '../../ui/notice';
 import { PersonRow } from '../../ui/person-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
@@ -67,15 +69,22 @@ function BookCallForm({ creator, draftStore }: CheckoutInput): ReactNode {
         <CheckoutFooter
           checkout={checkout}
           purchase={callStart && !noteError ? { type: 'call', callStart } : undefined}
+          fee={creator.callFee}
           payLabel={callStart ? `Pay ${price}${separator}${formatWeekdayDateTime(callStart)}` : 'Choose a time'}
           terms={callStart && <CallTerms creator={creator} />}
         />
       }
     >
       <PersonRow person={creator} subtitle="15-minute video call" trailing={<Text variant="heading">{price}</Text>} />
-      <QueryView query={slotsQuery} skeleton={<SlotPickerSkeleton />}>
-        {({ slots }) => <SlotPicker slots={slots} selectedSlot={callStart} onSelect={selectSlot} />}
-      </QueryView>
+      {slotsQuery.isError && !slotsQuery.data ? (
+        <Notice tone="danger" title="We couldn't load the open times" message={getErrorMessage(slotsQuery.error)}>
+          <Button label="Retry" variant="inverse" isCompact onPress={() => void slotsQuery.refetch()} />
+        </Notice>
+      ) : (
+        <QueryView query={slotsQuery} skeleton={<SlotPickerSkeleton />}>
+          {({ slots }) => <SlotPicker slots={slots} selectedSlot={callStart} onSelect={selectSlot} />}
+        </QueryView>
+      )}
       <MessageField
         checkout={checkout}
         recipientName={creator.displayName}
@@ -95,7 +104,7 @@ function BookCallForm({ creator, draftStore }: CheckoutInput): ReactNode {
 function CallTerms({ creator }: { creator: CreatorProfile }): ReactNode {
   return (
     <InfoLine>
-      {`${formatAmount(creator.callFee)} ${creator.currency} is held, then charged after the call. `}
+      {`We'll hold ${formatAmount(creator.callFee)} ${creator.currency} and charge it after the call. `}
       {"Cancel free until 24 hours before. Full refund if they don't join; if you miss it, you pay."}
     </InfoLine>
   );

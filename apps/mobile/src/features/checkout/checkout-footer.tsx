@@ -1,6 +1,8 @@
 import { ApiError, type ErrorCode } from '@reach/contracts/errors';
+import { formatPrice } from '@reach/contracts/money';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useState, type ReactNode } from 'react';
 
 import { useIsOffline } from '../../api/connection';
 import { getErrorMessage, hasErrorCode } from '../../api/errors';
@@ -10,6 +12,7 @@ import { useIsLargeText, useIsNarrowScreen, useIsSmallScreen } from '../../ui/sc
 import { SubmitError } from '../../ui/submit-error';
 import { Text } from '../../ui/text';
 import { AddCardButton } from '../cards/add-card-button';
+import { CheckoutCardPicker } from './checkout-card-picker';
 import type { Checkout, Purchase } from './use-checkout';
 
 const SAVED_DRAFT_MESSAGE = "You haven't been charged, and your draft is saved for later.";
@@ -30,6 +33,7 @@ interface CheckoutFooterProps {
   terms?: ReactNode;
   /** Undefined while the form is incomplete or invalid. */
   purchase: Purchase | undefined;
+  fee: number;
   payLabel: string;
   payIcon?: LucideIcon;
 }
@@ -39,6 +43,7 @@ export function CheckoutFooter({
   closedReason,
   terms,
   purchase,
+  fee,
   payLabel,
   payIcon,
 }: CheckoutFooterProps): ReactNode {
@@ -46,47 +51,70 @@ export function CheckoutFooter({
   const isNarrowScreen = useIsNarrowScreen();
   const isSmallScreen = useIsSmallScreen();
   const isLargeText = useIsLargeText();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { card, cardsQuery, draft, isPaying } = checkout;
   // An unconfirmed request can itself be what filled the inbox, so it can always be submitted again.
   const isClosed = closedReason !== undefined && !draft.isUnconfirmed;
   const needsCard = cardsQuery.data?.items.length === 0 && !isClosed;
   const notice = isPaying ? null : renderNotice(checkout, closedReason);
+  const isDeclined = hasErrorCode(checkout.error, 'payment_declined');
   // On a small phone a notice replaces the terms, which the Seeker saw before paying, unless their fee has changed.
   const hasSpaceForTerms = !notice || !isSmallScreen || isLargeText || hasErrorCode(checkout.error, 'fee_changed');
+
+  function renderButton(): ReactNode {
+    if (needsCard)
+      return <AddCardButton label="Add a card to pay" isCompact={isNarrowScreen} onAdded={checkout.selectCard} />;
+    if (isDeclined) {
+      return (
+        <Button
+          label="Use another card"
+          icon={CreditCard}
+          isCompact={isNarrowScreen}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      );
+    }
+    const idleLabel = isAwaitingConfirmation(checkout) ? `Confirm ${formatPrice(fee)} payment` : payLabel;
+    return (
+      <Button
+        label={isPaying ? 'Paying…' : idleLabel}
+        icon={payIcon}
+        hasHaptic
+        isCompact={isNarrowScreen}
+        isLoading={isPaying}
+        isDisabled={isOffline || isClosed || !purchase || !card}
+        onPress={() => purchase && checkout.submitPayment(purchase)}
+        style={{ paddingHorizontal: 12 }}
+      />
+    );
+  }
 
   return (
     <>
       {notice}
-      {!isOffline && !isClosed && hasSpaceForTerms && terms}
+      {!isOffline && !isClosed && !isDeclined && hasSpaceForTerms && terms}
       {isOffline && !notice && (
         <Text variant="caption" color="textSecondary" align="center">
           {"Your draft is saved. Pay when you're online."}
         </Text>
       )}
-      {needsCard ? (
-        <AddCardButton label="Add a card to pay" isCompact={isNarrowScreen} onAdded={checkout.selectCard} />
-      ) : (
-        <Button
-          label={isPaying ? 'Paying…' : payLabel}
-          icon={payIcon}
-          hasHaptic
-          isCompact={isNarrowScreen}
-          isLoading={isPaying}
-          isDisabled={isOffline || isClosed || !purchase || !card}
-          onPress={() => purchase && checkout.submitPayment(purchase)}
-          style={{ paddingHorizontal: 12 }}
-        />
-      )}
+      {renderButton()}
+      <CheckoutCardPicker checkout={checkout} isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
     </>
   );
 }
 
+/** Returns true when the last payment got no response, and no later error takes precedence. */
+function isAwaitingConfirmation({ draft, error }: Checkout): boolean {
+  return draft.isUnconfirmed && !hasErrorCode(error, 'idempotency_conflict', 'rate_limited', 'not_found');
+}
+
 /** Returns the notice that explains why the last payment failed, or why there can be none. */
-function renderNotice({ draft, error }: Checkout, closedReason: string | undefined): ReactNode {
-  if (draft.isUnconfirmed && !hasErrorCode(error, 'idempotency_conflict', 'rate_limited', 'not_found')) {
-    return (
-      <Notice title="We couldn't confirm your payment" message="Pay again to check. You won't be charged twice." />
-    );
+function renderNotice(checkout: Checkout, closedReason: string | undefined): ReactNode {
+  const { error } = checkout;
+  if (isAwaitingConfirmation(checkout)) {
+    const message = "Confirm it, and we'll check or try again. You won't be charged twice.";
+    return <Notice title="We couldn't confirm your payment" message={message} />;
   }
   if (closedReason) return <Notice title={closedReason} message={SAVED_DRAFT_MESSAGE} />;
   if (!error) return null;

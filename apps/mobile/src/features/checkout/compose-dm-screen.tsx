@@ -58,6 +58,7 @@ function ComposeDmForm({ creator, draftStore }: CheckoutInput): ReactNode {
           checkout={checkout}
           closedReason={getDmClosedReason(creator)}
           purchase={bodyError ? undefined : { type: 'dm' }}
+          fee={creator.dmFee}
           payLabel={`Pay ${formatPrice(creator.dmFee)} and send`}
           payIcon={Lock}
           terms={hasTermsInFooter && <BriefTerms creator={creator} expiryDate={expiryDate} />}
@@ -95,7 +96,7 @@ function FullTerms({ creator, expiryDate }: TermsProps): ReactNode {
   return (
     <>
       <InfoLine>
-        {`We hold ${formatAmount(creator.dmFee)} now and charge it only when you get a reply. `}
+        {`We'll hold ${formatAmount(creator.dmFee)} and charge it only when you get a reply. `}
         {`No reply by ${expiryDate}, and the hold is released in full.`}
       </InfoLine>
       <InfoLine
@@ -108,8 +109,8 @@ function FullTerms({ creator, expiryDate }: TermsProps): ReactNode {
 function BriefTerms({ creator, expiryDate }: TermsProps): ReactNode {
   return (
     <InfoLine>
-      {`${formatPrice(creator.dmFee)} ${creator.currency} is held, and charged only for a reply by ${expiryDate}. `}
-      {"Watch it here for 60 days. You can't save it; they may share it."}
+      {`We'll hold ${formatPrice(creator.dmFee)} ${creator.currency} and charge it only for a reply by ${expiryDate}. `}
+      {"Watch it here for 60 days. You can't save it; they may share it publicly."}
     </InfoLine>
   );
 }

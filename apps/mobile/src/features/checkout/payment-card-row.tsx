@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { formatCardDescription, formatCardLabel } from '../cards/card-label';
-import { CardPickerSheet } from '../cards/card-picker-sheet';
+import { CheckoutCardPicker } from './checkout-card-picker';
 import type { Checkout } from './use-checkout';
 
 function getRowLabels({ card, cardsQuery }: Checkout): { title: string; value?: string; 'aria-label'?: string } {
@@ -31,12 +31,7 @@ export function PaymentCardRow({ checkout }: { checkout: Checkout }): ReactNode 
         isDisabled={checkout.isPaying}
         onPress={() => setIsPickerOpen(true)}
       />
-      <CardPickerSheet
-        isOpen={isPickerOpen}
-        selectedCardId={checkout.card?.id}
-        onSelect={checkout.selectCard}
-        onClose={() => setIsPickerOpen(false)}
-      />
+      <CheckoutCardPicker checkout={checkout} isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
     </>
   );
 }

@@ -67,13 +67,20 @@ export const CreatorTile = memo(function CreatorTile({ creator }: { creator: Cre
   );
 });
 
+/** Turns "a day" into "1d", and "6 hours" into "6h". */
+function abbreviateReplyTime(replyTime: string): string {
+  const [count = '', unit = ''] = replyTime.split(' ');
+  return `${Number(count) || 1}${unit.charAt(0)}`;
+}
+
 function TileBadges({ creator }: { creator: CreatorSummary }): ReactNode {
   const { dmEnabled, callEnabled, typicalReplyMinutes } = creator;
   const isNarrowScreen = useIsNarrowScreen(FULL_BADGE_MIN_WIDTH);
   const hasTwoColumns = !useIsLargeText();
-  const replyTimePrefix = isNarrowScreen && hasTwoColumns ? 'In' : 'Replies in';
   if (dmEnabled && callEnabled && typicalReplyMinutes !== null) {
-    return <Badge label={`${replyTimePrefix} ${formatReplyTime(typicalReplyMinutes)}`} tone="media" icon={Zap} />;
+    const replyTime = formatReplyTime(typicalReplyMinutes);
+    const label = `Replies in ${isNarrowScreen && hasTwoColumns ? abbreviateReplyTime(replyTime) : replyTime}`;
+    return <Badge label={label} tone="media" icon={Zap} />;
   }
   return (
     <>

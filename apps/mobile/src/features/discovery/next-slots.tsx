@@ -7,6 +7,7 @@ import { useServerTime } from '../../api/server-time';
 import { formatDate, formatTime, formatWeekdayDateTime } from '../../format/dates';
 import { useStackNavigation } from '../../navigation/routes';
 import { Row } from '../../ui/row';
+import { useIsNarrowScreen } from '../../ui/screen-size';
 import { Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
@@ -31,9 +32,10 @@ export function NextSlots({ handle, slots, canBook }: NextSlotsProps): ReactNode
   const styles = useStyles();
   const navigation = useStackNavigation();
   const now = useServerTime();
+  const slotCount = useIsNarrowScreen() ? 2 : 3;
   return (
     <Row gap={0} isWrapping style={[styles.row, { columnGap: 6 }]}>
-      {slots.map((callStart) => (
+      {slots.slice(0, slotCount).map((callStart) => (
         <Touchable
           key={callStart}
           aria-label={`Book ${formatWeekdayDateTime(callStart)}`}
@@ -65,11 +67,11 @@ export function NextSlotsSkeleton(): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { minHeight: MIN_TOUCH_SIZE, marginTop: -4 },
-  target: { flexGrow: 1, justifyContent: 'center' },
+  target: { flexGrow: 1, justifyContent: 'center', paddingVertical: 4 },
   chip: {
     minHeight: CHIP_HEIGHT,
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    padding: 6,
     borderRadius: RADII.full,
     backgroundColor: colors.surfaceRaised,
   },

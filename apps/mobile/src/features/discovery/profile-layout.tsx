@@ -1,7 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { HeaderOpacityContext } from '../../ui/header-opacity-context';
 import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { Skeleton } from '../../ui/skeleton';
 import { createThemedStyles, useTheme } from '../../ui/theme';
@@ -11,9 +12,11 @@ import { RADII, SCREEN_MARGIN } from '../../ui/tokens';
 export function ProfileLayout({ portrait, children }: PropsWithChildren<{ portrait: ReactNode }>): ReactNode {
   const styles = useStyles();
   const { background } = useTheme().colors;
+  // Under an opaque header, only fragments of the portrait would show.
+  const isPortraitHidden = useContext(HeaderOpacityContext);
   return (
     <View>
-      <View style={styles.portraitViewport}>
+      <View style={[styles.portraitViewport, isPortraitHidden && styles.hidden]}>
         <View style={styles.portrait}>{portrait}</View>
         <LinearGradient colors={[`${background}4D`, `${background}00`]} style={styles.statusBarScrim} />
       </View>
@@ -37,6 +40,7 @@ export function ProfileSkeleton(): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   // The panel covers the bottom of the square photo, so that the face stays below the status bar.
   portraitViewport: { width: '100%', aspectRatio: 1.32 },
+  hidden: { opacity: 0 },
   portrait: { position: 'absolute', width: '100%', aspectRatio: 1 },
   statusBarScrim: { height: 90 },
   panel: {

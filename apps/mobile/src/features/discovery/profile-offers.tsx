@@ -19,6 +19,7 @@ import { NextSlots, NextSlotsSkeleton } from './next-slots';
 
 const DM_TITLE = 'Video reply';
 const CALL_TITLE = '15-minute call';
+const SLOTS_LABEL = 'Next open times';
 
 interface ProfileOffersProps {
   creator: CreatorProfile;
@@ -48,14 +49,21 @@ function DmOffer({ creator }: { creator: CreatorProfile }): ReactNode {
 
 function CallOffer({ creator, nextSlots, canBook }: ProfileOffersProps): ReactNode {
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   if (!creator.callEnabled) return <DisabledOffer title={CALL_TITLE} icon={VideoOff} badgeLabel="Calls off" />;
 
   const rowProps = { title: CALL_TITLE, icon: Video, trailing: <Price fee={creator.callFee} /> };
   if (nextSlots === undefined && isOffline) return <ListRow {...rowProps} subtitle="Go online to see open times" />;
-  if (nextSlots?.length === 0) return <ListRow {...rowProps} subtitle="No open times right now" />;
+  if (nextSlots?.length === 0) return <ListRow {...rowProps} subtitle="No open times right now" iconTone="neutral" />;
   return (
     <View style={{ paddingBottom: 10 }}>
-      <ListRow {...rowProps} subtitle="Next open times" />
+      <ListRow {...rowProps} subtitle={isLargeText ? undefined : SLOTS_LABEL} />
+      {/* With large text the price follows the subtitle, and would separate it from the times. */}
+      {isLargeText && (
+        <Text variant="caption" color="textSecondary" style={{ marginBottom: 8 }}>
+          {SLOTS_LABEL}
+        </Text>
+      )}
       {nextSlots ? <NextSlots handle={creator.handle} slots={nextSlots} canBook={canBook} /> : <NextSlotsSkeleton />}
     </View>
   );

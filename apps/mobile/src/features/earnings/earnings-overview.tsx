@@ -28,8 +28,8 @@ function describeAmounts({ net, gst, total }: MonthlyTotal, separator: string): 
 }
 
 function describePayouts({ payableAmount, paidOutAmount }: Earnings): string {
-  if (payableAmount > 0) return `${formatPrice(payableAmount)} goes to your bank next`;
-  if (payableAmount < 0) return `${formatPrice(-payableAmount)} comes off your next one`;
+  if (payableAmount > 0) return `${formatPrice(payableAmount)} in your next payout`;
+  if (payableAmount < 0) return `${formatPrice(-payableAmount)} comes off your next payout`;
   return paidOutAmount > 0 ? "You're all paid up" : 'Paid to your bank account';
 }
 

@@ -9,7 +9,7 @@ import { getServerTime } from '../../api/server-time';
 import { preventWrapping } from '../../format/wrapping';
 import { useStackNavigation } from '../../navigation/routes';
 import { ListRow } from '../../ui/list-row';
-import { useSeparator } from '../../ui/screen-size';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/screen-size';
 
 const SERVICE_LABELS = { dm: 'Video reply', call: 'Call' };
 
@@ -21,8 +21,11 @@ function formatIssueDate(issueDate: string): string {
 
 export const InvoiceRow = memo(function InvoiceRow({ invoice }: { invoice: Invoice }): ReactNode {
   const navigation = useStackNavigation();
-  const separator = useSeparator();
+  const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const isCredit = invoice.kind === 'credit';
+  const separator = isCredit || isLargeText ? '\n' : ' · ';
+  const icon = isCredit ? Undo2 : FileText;
   const description = invoice.originalInvoiceNumber
     ? `Credit for ${preventWrapping(invoice.originalInvoiceNumber)}`
     : SERVICE_LABELS[invoice.requestType];
@@ -30,7 +33,7 @@ export const InvoiceRow = memo(function InvoiceRow({ invoice }: { invoice: Invoi
     <ListRow
       title={invoice.number}
       subtitle={`${description}${separator}${formatIssueDate(invoice.issueDate)}`}
-      icon={isCredit ? Undo2 : FileText}
+      icon={isNarrowScreen ? undefined : icon}
       iconTone={isCredit ? 'danger' : 'neutral'}
       value={formatAmount(getSignedAmounts(invoice).total)}
       valueColor={isCredit ? 'danger' : 'text'}

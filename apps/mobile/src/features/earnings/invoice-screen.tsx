@@ -26,7 +26,7 @@ function ShareFooter({ file }: { file: LocalFile }): ReactNode {
   return (
     <>
       <Text variant="caption" color="textSecondary" align="center">
-        Your customer never sees this document.
+        The Seeker never sees this document.
       </Text>
       <Button label="Share" icon={Share} onPress={sharePdf} />
     </>
@@ -51,7 +51,7 @@ export function InvoiceScreen(): ReactNode {
   if (hasFailed && !pdfQuery.isPaused) {
     const message = hasErrorCode(pdfQuery.error, 'not_found') ? getErrorMessage(pdfQuery.error) : undefined;
     return (
-      <Screen header={header}>
+      <Screen isDataAgeHidden header={header}>
         <ErrorState
           title="We couldn't open this PDF"
           message={message}

@@ -15,6 +15,7 @@ import { ListRow } from '../../ui/list-row';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { useIsNarrowScreen } from '../../ui/screen-size';
+import { SectionHeading } from '../../ui/section-heading';
 
 function BalanceSummary({ earnings }: { earnings: Earnings }): ReactNode {
   const lastDigits = useOwnProfileQuery().data?.payoutLastDigits;
@@ -55,12 +56,18 @@ function PayoutRow({ payout: { amount, reference, paidAt } }: { payout: Payout }
 export function PayoutsScreen(): ReactNode {
   const earningsQuery = useApiQuery(getEarningsEndpoint, {});
   const payoutsQuery = useApiPagedQuery(listPayoutsEndpoint, { query: {} });
+  const hasPayouts = Boolean(payoutsQuery.data?.pages[0]?.items.length);
   return (
     <Screen layout="fixed" header={<CompactHeader title="Payouts" />}>
       <PagedList
         isGrouped
         query={{ ...payoutsQuery, refetch: () => Promise.all([earningsQuery.refetch(), payoutsQuery.refetch()]) }}
-        header={earningsQuery.data && <BalanceSummary earnings={earningsQuery.data} />}
+        header={
+          <>
+            {earningsQuery.data && <BalanceSummary earnings={earningsQuery.data} />}
+            {hasPayouts && <SectionHeading title="Past payouts" />}
+          </>
+        }
         renderItem={(payout) => <PayoutRow payout={payout} />}
         getKey={(payout) => payout.id}
         skeleton={<ListCardSkeleton />}
@@ -68,7 +75,7 @@ export function PayoutsScreen(): ReactNode {
           <EmptyState
             icon={Landmark}
             title="No payouts yet"
-            message="We pay what you're owed by bank transfer, and each one shows here. There's nothing you need to do."
+            message="We pay you by bank transfer, and each payout shows here. There's nothing you need to do."
           />
         }
       />

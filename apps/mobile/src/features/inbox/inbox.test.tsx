@@ -23,7 +23,7 @@ describe('Inbox', () => {
     await pressButton('Decline DM');
     await screen.findByText("You're all caught up");
     fireEvent.press(await screen.findByRole('tab', { name: 'Past' }));
-    fireEvent.press(await screen.findByText('Declined · $50 released'));
+    fireEvent.press(await screen.findByText('Declined · $50 not charged'));
 
     expect(await screen.findByRole('listitem', { name: /^Declined/ })).toBeOnTheScreen();
     expect(screen.getByRole('listitem', { name: /^Refunded \$50\.00/ })).toBeOnTheScreen();

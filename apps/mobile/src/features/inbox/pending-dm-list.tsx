@@ -5,6 +5,7 @@ import { PagedList } from '../../ui/paged-list';
 import { EmptyInbox } from './empty-inbox';
 import { DmsOffNotice, InboxFullNotice } from './inbox-notices';
 import { InboxRow } from './inbox-row';
+import { InboxSkeleton } from './inbox-skeleton';
 import { useInboxCapacity } from './use-inbox-capacity';
 import { usePendingDms } from './use-pending-dms';
 
@@ -25,6 +26,7 @@ export function PendingDmList(): ReactNode {
       header={renderNotice()}
       getKey={(request) => request.id}
       renderItem={(request) => <InboxRow request={request} isExpanded={request.id === nextDm?.id} />}
+      skeleton={<InboxSkeleton />}
       empty={<EmptyInbox areDmsOff={areDmsOff} />}
     />
   );

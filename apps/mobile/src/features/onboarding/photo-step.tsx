@@ -1,53 +1,82 @@
+import type { OwnCreatorProfile } from '@reach/contracts/creators';
 import { formatPrice } from '@reach/contracts/money';
-import { useIsMutating } from '@tanstack/react-query';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import Video from 'lucide-react-native/icons/video';
+import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 
 import { useOwnProfileQuery } from '../../api/own-profile-query';
+import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
-import { CardListSkeleton } from '../../ui/card-list-skeleton';
 import { FormHeading } from '../../ui/form-heading';
 import { InfoLine } from '../../ui/info-line';
 import { ListCard } from '../../ui/list-card';
+import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { useIsSmallScreen } from '../../ui/screen-size';
+import { SectionHeading } from '../../ui/section-heading';
 import { Stack } from '../../ui/stack';
-import { AVATAR_MUTATION_KEY, AvatarPicker } from './avatar-picker';
+import { ChoosePhotoButton } from './choose-photo-button';
 import { OnboardingHeader } from './onboarding-header';
+import { useReplaceAvatar } from './use-replace-avatar';
+
+function StartingFees({ profile }: { profile: OwnCreatorProfile }): ReactNode {
+  const { dmEnabled, callEnabled } = profile;
+  return (
+    <>
+      <SectionHeading title="Your starting fees" />
+      <ListCard>
+        <ListRow
+          icon={dmEnabled ? MessageCircle : MessageCircleOff}
+          iconTone={dmEnabled ? 'accent' : 'neutral'}
+          title="Direct messages"
+          subtitle={dmEnabled ? 'Open to new requests' : 'Off'}
+          value={formatPrice(profile.dmFee)}
+        />
+        <ListRow
+          icon={callEnabled ? Video : VideoOff}
+          iconTone={callEnabled ? 'accent' : 'neutral'}
+          title="Video calls"
+          subtitle={callEnabled ? 'Open to new bookings' : 'Off until you turn them on'}
+          value={formatPrice(profile.callFee)}
+        />
+      </ListCard>
+      <InfoLine>You earn your fee when you answer. Change fees and modes any time in Settings.</InfoLine>
+    </>
+  );
+}
 
 export function PhotoStep({ onFinish }: { onFinish: () => void }): ReactNode {
   const profileQuery = useOwnProfileQuery();
-  const isUploading = useIsMutating({ mutationKey: AVATAR_MUTATION_KEY }) > 0;
-  const finishLabel = profileQuery.data?.avatarUrl || isUploading ? 'Finish' : 'Finish without a photo';
+  const mutation = useReplaceAvatar();
+  const avatarSize = useIsSmallScreen() ? 72 : 144;
+  const hasPhoto = Boolean(profileQuery.data?.avatarUrl);
+
+  const footer = hasPhoto ? (
+    <>
+      <Button label="Finish" isDisabled={mutation.isPending} onPress={onFinish} />
+      <ChoosePhotoButton mutation={mutation} hasPhoto variant="text" isCompact />
+    </>
+  ) : (
+    <>
+      <ChoosePhotoButton mutation={mutation} hasPhoto={false} />
+      <Button label="Skip for now" variant="text" isCompact isDisabled={mutation.isPending} onPress={onFinish} />
+    </>
+  );
+
   return (
-    <Screen
-      header={<OnboardingHeader stepNumber={4} leading="none" />}
-      footer={<Button label={finishLabel} isDisabled={isUploading} onPress={onFinish} />}
-    >
-      <FormHeading title="Add your photo">{"It's the first thing people see on your profile."}</FormHeading>
-      <QueryView query={profileQuery} skeleton={<CardListSkeleton />}>
+    <Screen header={<OnboardingHeader stepNumber={4} leading="none" />} footer={footer}>
+      <FormHeading title="Add your photo">{"It's the first thing people see."}</FormHeading>
+      <QueryView query={profileQuery} skeleton={<ListCardSkeleton rowCount={2} />}>
         {(profile) => (
           <>
-            <Stack style={{ paddingVertical: 10 }}>
-              <AvatarPicker profile={profile} size={160} />
+            <Stack align="center" style={{ paddingBottom: 6 }}>
+              <Avatar name={profile.displayName} uri={profile.avatarUrl} size={avatarSize} />
             </Stack>
-            <ListCard>
-              <ListRow
-                icon={MessageCircle}
-                title="Direct messages"
-                subtitle={profile.dmEnabled ? 'Open to new requests' : 'Off'}
-                value={formatPrice(profile.dmFee)}
-              />
-              <ListRow
-                icon={Video}
-                title="Video calls"
-                subtitle={profile.callEnabled ? 'Open to new bookings' : 'Off until you turn them on'}
-                value={formatPrice(profile.callFee)}
-              />
-            </ListCard>
-            <InfoLine>You earn your fee when you answer. Change fees and modes any time in Settings.</InfoLine>
+            <StartingFees profile={profile} />
           </>
         )}
       </QueryView>

@@ -1,5 +1,11 @@
 import { findContactDetails, MASK_TEXT } from '@reach/contact-masking';
-import { CATEGORY_LABELS, categorySchema, checkHandleEndpoint, handleSchema } from '@reach/contracts/creators';
+import {
+  CATEGORY_LABELS,
+  categorySchema,
+  checkHandleEndpoint,
+  handleSchema,
+  normalizeHandle,
+} from '@reach/contracts/creators';
 import { MAX_BIO_LENGTH } from '@reach/contracts/limits';
 import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -24,12 +30,14 @@ const CATEGORY_OPTIONS = categorySchema.options.map((value) => ({ value, label: 
 
 interface ProfileFieldsProps {
   form: UseFormReturn<ProfileValues>;
+  /** The Creator's current handle, which is not marked as available. */
+  savedHandle?: string;
 }
 
-export function ProfileFields({ form }: ProfileFieldsProps): ReactNode {
+export function ProfileFields({ form, savedHandle }: ProfileFieldsProps): ReactNode {
   return (
     <Stack gap={18}>
-      <HandleField form={form} />
+      <HandleField form={form} savedHandle={savedHandle} />
       <CategoryField form={form} />
       <BioField form={form} />
     </Stack>
@@ -48,8 +56,9 @@ function useIsHandleAvailable(text: string): boolean | undefined {
   return query.data?.isAvailable;
 }
 
-function HandleField({ form: { control } }: ProfileFieldsProps): ReactNode {
-  const isAvailable = useIsHandleAvailable(useWatch({ control, name: 'handle' }));
+function HandleField({ form: { control }, savedHandle }: ProfileFieldsProps): ReactNode {
+  const text = useWatch({ control, name: 'handle' });
+  const isAvailable = useIsHandleAvailable(text);
   const isLargeText = useIsLargeText();
   return (
     <FormTextField
@@ -60,7 +69,8 @@ function HandleField({ form: { control } }: ProfileFieldsProps): ReactNode {
       hint="3 to 30 letters, digits or underscores"
       error={isAvailable === false ? HANDLE_TAKEN_MESSAGE : undefined}
       trailing={
-        isAvailable && (
+        isAvailable &&
+        normalizeHandle(text) !== savedHandle && (
           <View style={{ paddingHorizontal: 8 }}>
             {isLargeText ? (
               <View accessible role="img" aria-label="Available">

@@ -15,6 +15,7 @@ import { CompactHeader } from '../../ui/compact-header';
 import { QueryFallback } from '../../ui/query-fallback';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { useIsLargeText, useSeparator } from '../../ui/screen-size';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
@@ -61,6 +62,7 @@ export function BannerScreen(): ReactNode {
 
 function BannerPreview({ banner: { format, width, height, url } }: { banner: Banner }): ReactNode {
   const [bounds, setBounds] = useState({ width: 0, height: 0 });
+  const separator = useSeparator();
   const scale = Math.min(bounds.width / width, bounds.height / height);
   return (
     <>
@@ -70,7 +72,7 @@ function BannerPreview({ banner: { format, width, height, url } }: { banner: Ban
         </View>
       </View>
       <Text variant="caption" color="textSecondary" align="center">
-        {`${width} × ${height} · ${USAGE_HINTS[format]}`}
+        {`${width} × ${height}${separator}${USAGE_HINTS[format]}`}
       </Text>
     </>
   );
@@ -78,11 +80,12 @@ function BannerPreview({ banner: { format, width, height, url } }: { banner: Ban
 
 function BannerButtons({ url, fileName }: { url: string; fileName: string }): ReactNode {
   const buttons = useImageButtons({ url, fileName, label: 'banner' });
+  const isLargeText = useIsLargeText();
   return (
     <Row isWrapping>
       <Button {...buttons.copy} variant="secondary" style={styles.button} />
       <Button {...buttons.save} variant="secondary" style={styles.button} />
-      <Button {...buttons.share} style={styles.button} />
+      <Button {...buttons.share} style={[styles.button, isLargeText && styles.fullWidth]} />
     </Row>
   );
 }
@@ -90,5 +93,6 @@ function BannerButtons({ url, fileName }: { url: string; fileName: string }): Re
 const styles = StyleSheet.create({
   content: { flex: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12 },
   button: { flexGrow: 1, paddingHorizontal: 8 },
+  fullWidth: { width: '100%' },
   previewArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,8 +1,18 @@
-import { BANNER_FORMATS, bannerFormatSchema, type Banner, type BannerFormat } from '@reach/contracts/promotion';
-import type { ReactNode } from 'react';
+import {
+  BANNER_FORMATS,
+  bannerFormatSchema,
+  getPromotionEndpoint,
+  type Banner,
+  type BannerFormat,
+} from '@reach/contracts/promotion';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useApiQuery } from '../../api/hooks';
 import { useStackNavigation } from '../../navigation/routes';
+import { ListCard } from '../../ui/list-card';
+import { ListRow } from '../../ui/list-row';
 import { Row } from '../../ui/row';
 import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
@@ -15,6 +25,23 @@ const RELATIVE_WIDTHS: Record<BannerFormat, number> = { story: 7, post: 10, 'lin
 
 export function BannerThumbnails({ banners }: { banners: Banner[] }): ReactNode {
   const navigation = useStackNavigation();
+  const { dataUpdatedAt, refetch } = useApiQuery(getPromotionEndpoint, {}, { refetchOnMount: false });
+  const [failedDataUpdatedAt, setFailedDataUpdatedAt] = useState<number>();
+  if (failedDataUpdatedAt === dataUpdatedAt) {
+    return (
+      <ListCard>
+        <ListRow
+          title="Your banners didn't load"
+          icon={ImageOff}
+          iconTone="neutral"
+          value="Reload"
+          valueColor="accentText"
+          hasChevron={false}
+          onPress={() => void refetch()}
+        />
+      </ListCard>
+    );
+  }
   return (
     <Row gap={10} align="flex-end">
       {banners.map(({ format, width, height, url }) => (
@@ -25,7 +52,7 @@ export function BannerThumbnails({ banners }: { banners: Banner[] }): ReactNode 
           style={{ flex: RELATIVE_WIDTHS[format], gap: 4 }}
         >
           <View style={{ aspectRatio: width / height }}>
-            <PromotionImage url={url} label="" isThumbnail />
+            <PromotionImage url={url} label="" isThumbnail onError={() => setFailedDataUpdatedAt(dataUpdatedAt)} />
           </View>
           <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
             {BANNER_FORMATS[format].label}

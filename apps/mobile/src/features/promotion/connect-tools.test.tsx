@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { Image } from 'expo-image';
 
 import { network } from '../../../test/network';
 import { api, renderApp } from '../../../test/render-app';
@@ -135,6 +136,16 @@ describe('images', () => {
     await pressButton('Reload image');
 
     expect(await screen.findByLabelText('QR code of your profile link')).toBeVisible();
+  });
+
+  test('reloads banners that failed to load', async () => {
+    await openConnectTools();
+    const thumbnail = within(screen.getByRole('button', { name: 'Open Story banner' })).UNSAFE_getByType(Image);
+    fireEvent(thumbnail, 'error');
+
+    await pressButton(/Your banners didn't load/);
+
+    expect(await screen.findByRole('button', { name: 'Open Story banner' })).toBeVisible();
   });
 
   test('disables saving while offline', async () => {

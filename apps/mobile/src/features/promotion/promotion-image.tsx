@@ -16,12 +16,13 @@ const THUMBNAIL_RADIUS = 10;
 interface PromotionImageProps {
   url: string;
   label: string;
-  /** A thumbnail is inside a button, so it has no Retry button of its own. */
   isThumbnail?: boolean;
+  /** Replaces the image's own failure state. */
+  onError?: () => void;
 }
 
 /** Fills its parent. A failed image loads again whenever the promotion query is refreshed. */
-export function PromotionImage({ url, label, isThumbnail = false }: PromotionImageProps): ReactNode {
+export function PromotionImage({ url, label, isThumbnail = false, onError }: PromotionImageProps): ReactNode {
   const styles = useStyles();
   const { dataUpdatedAt, refetch } = useApiQuery(getPromotionEndpoint, {}, { refetchOnMount: false });
   const [isLoaded, setIsLoaded] = useState(false);
@@ -32,7 +33,7 @@ export function PromotionImage({ url, label, isThumbnail = false }: PromotionIma
     return (
       <View style={[styles.failure, { borderRadius }]}>
         <Icon icon={ImageOff} size={22} color="textSecondary" />
-        {!isThumbnail && <Button label="Reload image" variant="text" isCompact onPress={() => void refetch()} />}
+        <Button label="Reload image" variant="text" isCompact onPress={() => void refetch()} />
       </View>
     );
   }
@@ -44,7 +45,7 @@ export function PromotionImage({ url, label, isThumbnail = false }: PromotionIma
         accessible={!isThumbnail}
         accessibilityLabel={label}
         onLoad={() => setIsLoaded(true)}
-        onError={() => setFailedDataUpdatedAt(dataUpdatedAt)}
+        onError={onError ?? (() => setFailedDataUpdatedAt(dataUpdatedAt))}
         style={StyleSheet.absoluteFill}
       />
     </View>

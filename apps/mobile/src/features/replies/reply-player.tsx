@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTimeSelector } from '../../api/use-time-selector';
 import { getRemainingMs } from '../../format/durations';
 import { Card } from '../../ui/card';
+import { describeOutcome } from '../requests/request-outcome';
 import { StatusMessage } from './status-message';
 import { ProtectedPlayer, UnavailableReply } from './player/protected-player';
 
@@ -14,7 +15,7 @@ export function ReplyPlayer({ request }: { request: PaidRequest }): ReactNode {
   const isPastDeletion = useTimeSelector((now) => reply !== null && getRemainingMs(reply.deleteAt, now) === 0);
 
   if (reply === null) return null;
-  if (reply.availability === 'unavailable' || isPastDeletion) return <UnavailableReply />;
+  if (reply.availability === 'unavailable' || isPastDeletion) return <UnavailableReply isExpired={isPastDeletion} />;
   if (reply.availability === 'locked') {
     return (
       <Card>
@@ -22,7 +23,7 @@ export function ReplyPlayer({ request }: { request: PaidRequest }): ReactNode {
           icon={Lock}
           tone="warning"
           title="Your reply is waiting"
-          message="It unlocks as soon as your payment goes through."
+          message={describeOutcome(request).seeker.message}
         />
       </Card>
     );

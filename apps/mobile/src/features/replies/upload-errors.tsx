@@ -10,7 +10,9 @@ import { ButtonRow } from '../../ui/button-row';
 import { DISCARD_RECORDING_CONFIRMATION } from './use-recording-guard';
 import { useUploadManager } from './use-reply-upload';
 
-export function UploadFailure({ requestId, title }: { requestId: string; title: string }): ReactNode {
+export const UPLOAD_FAILURE_MESSAGE = 'Check your connection. Your recording is saved on this phone.';
+
+export function UploadFailureButtons({ requestId, isCompact }: { requestId: string; isCompact?: boolean }): ReactNode {
   const uploadManager = useUploadManager();
   const requestConfirmation = useConfirmation();
   const isOffline = useIsOffline();
@@ -20,18 +22,30 @@ export function UploadFailure({ requestId, title }: { requestId: string; title: 
   }
 
   return (
+    <ButtonRow>
+      <Button
+        label="Discard video"
+        variant="secondary"
+        isCompact={isCompact}
+        flex={1}
+        onPress={() => void confirmDiscard()}
+      />
+      <Button
+        label="Retry"
+        isCompact={isCompact}
+        flex={1}
+        isDisabled={isOffline}
+        onPress={() => uploadManager.sendDraft(requestId)}
+      />
+    </ButtonRow>
+  );
+}
+
+export function UploadFailure({ requestId, title }: { requestId: string; title: string }): ReactNode {
+  return (
     <Stack gap={12}>
-      <Notice tone="danger" title={title} message="Check your connection. Your recording is saved on this phone." />
-      <ButtonRow>
-        <Button label="Discard" variant="secondary" isCompact flex={1} onPress={() => void confirmDiscard()} />
-        <Button
-          label="Retry"
-          isCompact
-          flex={1.8}
-          isDisabled={isOffline}
-          onPress={() => uploadManager.sendDraft(requestId)}
-        />
-      </ButtonRow>
+      <Notice tone="danger" title={title} message={UPLOAD_FAILURE_MESSAGE} />
+      <UploadFailureButtons requestId={requestId} isCompact />
     </Stack>
   );
 }

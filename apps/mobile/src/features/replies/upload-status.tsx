@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import Save from 'lucide-react-native/icons/save';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../ui/icon-button';
 import { InfoLine } from '../../ui/info-line';
@@ -58,29 +58,33 @@ function UploadProgress({
 }): ReactNode {
   const uploadManager = useUploadManager();
   return (
-    <Row gap={4} style={styles.progress}>
-      <Stack flex={1} gap={10}>
-        <Row justify="space-between">
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {label}
-          </Text>
-          <Text variant="caption" color="textSecondary" isTabular style={styles.percentage}>{`${percentage}%`}</Text>
-        </Row>
-        <ProgressBar label="Reply upload" progress={percentage / 100} />
-      </Stack>
-      <IconButton
-        icon={X}
-        label="Stop sending"
-        variant="plain"
-        isDisabled={percentage === 100}
-        onPress={() => uploadManager.cancelUpload(requestId)}
-      />
-    </Row>
+    <Stack gap={4}>
+      <Row gap={4}>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.label}>
+          {label}
+        </Text>
+        <View style={styles.stopButton}>
+          <IconButton
+            icon={X}
+            label="Stop sending"
+            variant="plain"
+            isDisabled={percentage === 100}
+            onPress={() => uploadManager.cancelUpload(requestId)}
+          />
+        </View>
+      </Row>
+      <Row gap={10}>
+        <Stack flex={1}>
+          <ProgressBar label="Reply upload" progress={percentage / 100} />
+        </Stack>
+        <Text variant="caption" color="textSecondary" isTabular>{`${percentage}%`}</Text>
+      </Row>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  // Aligns the button's icon, rather than its touch target, with the parent's edge.
-  progress: { marginRight: -12 },
-  percentage: { flexShrink: 0 },
+  label: { flex: 1 },
+  // Aligns the button's icon, rather than its touch target, with the parent's edges.
+  stopButton: { marginVertical: -11, marginRight: -12 },
 });

@@ -189,6 +189,22 @@ describe('My Replies', () => {
     };
   }
 
+  test("a reply can also be downloaded from the Creator's Request Detail", async () => {
+    await renderApp({ account: request.creator, initialUrl: `/requests/${request.id}` });
+
+    await pressButton(/^Download/);
+
+    expect(await screen.findByText('Saved to your photos')).toBeOnTheScreen();
+  });
+
+  test("the Seeker's Request Detail has no Download", async () => {
+    await renderApp({ account: request.seeker, initialUrl: `/requests/${request.id}` });
+
+    await screen.findByRole('button', { name: 'Play' });
+
+    expect(screen.queryByRole('button', { name: /^Download/ })).toBeNull();
+  });
+
   async function shareReply() {
     const { files, sharing, downloadedFile } = await openMyReplies();
     await pressButton(/^Share, reply to/);

@@ -29,6 +29,7 @@ export function AnotherCardButton({ request }: { request: PaidRequest }): ReactN
           ? `We hold ${amount} now, and charge it after the call.`
           : `We charge ${amount} now.`,
       confirmLabel: `Pay ${formatPrice(request.fee)}`,
+      cancelLabel: 'Not now',
       isDestructive: false,
     });
     if (isConfirmed) mutation.mutate({ params: { id: request.id }, body: { paymentMethodId: card.id } });
@@ -45,6 +46,7 @@ export function AnotherCardButton({ request }: { request: PaidRequest }): ReactN
       />
       <CardPickerSheet
         isOpen={isPickerOpen}
+        declinedCardId={request.declinedPaymentMethodId}
         onSelect={(card) => void confirmPayment(card)}
         onClose={() => setIsPickerOpen(false)}
       />

@@ -9,6 +9,7 @@ import { useIsNarrowScreen } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { TimingBadge } from '../calls/timing-badge';
 import { ExpiryBadge } from './expiry-badge';
 import { describeOutcome } from './request-outcome';
 import { getOtherParty } from './request-party';
@@ -45,6 +46,7 @@ export function OutcomeSummary({ request, avatarSize = 88 }: { request: PaidRequ
       <Row justify="center" isWrapping>
         <StatusBadge status={request.status} />
         {request.status === 'pending' && request.expiresAt && <ExpiryBadge expiresAt={request.expiresAt} />}
+        {request.status === 'scheduled' && <TimingBadge request={request} />}
       </Row>
     </Stack>
   );

@@ -54,7 +54,7 @@ function Receipt({ request }: { request: PaidRequest }): ReactNode {
               variant="text"
               isCompact
               onPress={() => void copyText(request.id, 'Reference copied')}
-              style={{ marginVertical: -10 }}
+              style={{ justifyContent: 'flex-end', marginVertical: -10 }}
             />
           }
         />

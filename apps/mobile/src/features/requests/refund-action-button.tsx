@@ -9,6 +9,7 @@ import { useRequestMutationOptions } from './use-request-mutation-options';
 
 interface RefundActionButtonProps {
   action: RefundAction;
+  variant?: 'secondary' | 'text';
   isCompact?: boolean;
   flex?: number;
   onSuccess?: () => void;

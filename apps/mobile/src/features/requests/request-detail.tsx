@@ -74,7 +74,7 @@ export function RequestDetail({ request: cachedRequest, onRefresh }: RequestDeta
       onRefresh={onRefresh}
     >
       {isReplyShown ? <ReplySection request={request} /> : <OutcomeSummary request={request} />}
-      {isReplyShown && needsAnotherCard && <Notice {...describeOutcome(request)[role]} />}
+      {isReplyShown && needsAnotherCard && role === 'creator' && <Notice {...describeOutcome(request)[role]} />}
       {role === 'seeker' && isActiveStatus(status) && !needsAnotherCard && (
         <PushPermissionPrompt
           purpose={status === 'pending' ? 'Know when your reply arrives' : 'Get a reminder before your call'}
@@ -84,7 +84,7 @@ export function RequestDetail({ request: cachedRequest, onRefresh }: RequestDeta
       {hasCharge(request) && <PaymentCard request={request} />}
       <RequestTimeline request={request} />
       {status === 'scheduled' && callStart && <ScheduledCallActions request={request} callStart={callStart} />}
-      {isRefundable && <RefundActionButton action={createCreatorRefundAction(request)} isCompact />}
+      {isRefundable && <RefundActionButton action={createCreatorRefundAction(request)} variant="text" isCompact />}
       {isReplyShown && canSendAgain(request, role) && <SendAgainButton request={request} />}
     </Screen>
   );

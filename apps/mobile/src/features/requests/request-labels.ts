@@ -1,4 +1,5 @@
 import type { PaidRequest, RefundReason, RequestStatus, RequestType } from '@reach/contracts/requests';
+import type { Role } from '@reach/contracts/users';
 import type { LucideIcon } from 'lucide-react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
@@ -20,16 +21,23 @@ export const STATUS_APPEARANCES: Record<RequestStatus, { label: string; icon: Lu
   refunded: { label: 'Refunded', icon: Undo2, tone: 'neutral' },
 };
 
-export const REFUND_REASON_LABELS: Record<RefundReason, string> = {
+const REFUND_REASON_LABELS: Record<Exclude<RefundReason, 'creator_no_show'>, string> = {
   declined: 'Declined',
   expired: 'Expired',
   cancelled: 'Cancelled',
-  creator_no_show: 'Missed call',
   call_failed: 'Call failed',
   payment_failed: 'Card declined',
   creator_refund: 'Creator refund',
   operator_refund: 'Support refund',
 };
+
+export function getNoShowLabel(absentRole: Role, viewerRole: Role): string {
+  return absentRole === viewerRole ? "You didn't join" : "They didn't join";
+}
+
+export function getRefundReasonLabel(reason: RefundReason, viewerRole: Role): string {
+  return reason === 'creator_no_show' ? getNoShowLabel('creator', viewerRole) : REFUND_REASON_LABELS[reason];
+}
 
 export const TYPE_LABELS: Record<RequestType, string> = { dm: 'Video reply', call: '15-minute video call' };
 

@@ -107,7 +107,7 @@ function describeScheduledCall({ fee, creator }: PaidRequest, callStart: string)
   const title = formatWeekdayDateTime(callStart);
   return {
     seeker: { title, message: `We're holding ${amount}, and charge it only if ${creator.displayName} joins the call.` },
-    creator: { title, message: `You earn ${amount} for this call if you join within 10 minutes of the start.` },
+    creator: { title, message: `You earn ${amount} if you join within 10 minutes of the start and stay for the call.` },
   };
 }
 

@@ -15,7 +15,7 @@ import { useIsLargeText, useSeparator } from '../../ui/screen-size';
 import { Text } from '../../ui/text';
 import { arePropsEqual } from './are-props-equal';
 import { Countdown } from './countdown';
-import { CARD_PROBLEM_LABELS, getBodyPreview, REFUND_REASON_LABELS } from './request-labels';
+import { CARD_PROBLEM_LABELS, getBodyPreview, getRefundReasonLabel } from './request-labels';
 import { getOtherParty } from './request-party';
 import { StatusBadge } from './status-badge';
 import { useEffectiveRequest } from './use-effective-request';
@@ -26,8 +26,12 @@ function renderStatusDetail(request: PaidRequest, role: Role, separator: string)
   if (request.needsAnotherCard) return CARD_PROBLEM_LABELS[role];
   if (refundReason && status !== 'refunded') return `${price} refund on its way`;
   if (refundReason) {
-    const outcome = request.paymentStatus === 'refunded' ? 'refunded' : 'released';
-    return `${REFUND_REASON_LABELS[refundReason]}${separator}${price} ${outcome}`;
+    const releaseText = role === 'seeker' ? `${price} released` : `${price} not charged`;
+    const outcome = request.paymentStatus === 'refunded' ? `${price} refunded` : releaseText;
+    return `${getRefundReasonLabel(refundReason, role)}${separator}${outcome}`;
+  }
+  if (role === 'creator' && request.paymentStatus === 'captured') {
+    return callStart ? `${price} earned` : `${formatDate(request.createdAt)} · ${price} earned`;
   }
   if (reply) {
     const isNew = role === 'seeker' && reply.availability === 'available' && !reply.isPlayed;
@@ -44,7 +48,7 @@ function renderStatusDetail(request: PaidRequest, role: Role, separator: string)
     );
   }
   if (status === 'scheduled' && callStart) return formatWeekdayDateTime(callStart);
-  return formatDate(callStart ?? request.createdAt);
+  return request.paymentStatus === 'captured' ? `${price} charged` : formatDate(callStart ?? request.createdAt);
 }
 
 /** A DM or a call, as either role sees it in a list. Opens Request Detail. */
@@ -54,10 +58,13 @@ export const RequestRow = memo(function RequestRow(props: { request: PaidRequest
   const navigation = useStackNavigation();
   const isLargeText = useIsLargeText();
   const separator = useSeparator();
+  // A scheduled call has its time in the status detail.
+  const pastCallStart = request.status === 'scheduled' ? null : request.callStart;
+  const subtitle = pastCallStart ? formatWeekdayDateTime(pastCallStart) : getBodyPreview(request);
 
   return (
     <Card gap={10} onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}>
-      <PersonRow person={getOtherParty(request, role)} subtitle={getBodyPreview(request)} isExcerpt />
+      <PersonRow person={getOtherParty(request, role)} subtitle={subtitle} isExcerpt />
       <Row justify="space-between" isWrapping={isLargeText}>
         <StatusBadge status={request.status} />
         <Text

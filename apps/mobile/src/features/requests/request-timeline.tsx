@@ -2,6 +2,7 @@ import { formatAmount } from '@reach/contracts/money';
 import type { PaidRequest } from '@reach/contracts/requests';
 import type { Role } from '@reach/contracts/users';
 import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Video from 'lucide-react-native/icons/video';
@@ -12,7 +13,7 @@ import { formatDateTime, formatWeekdayDateTime } from '../../format/dates';
 import { Card } from '../../ui/card';
 import { Timeline, type TimelineStep } from '../../ui/timeline';
 import { getCallStart } from '../calls/call-phase';
-import { REFUND_REASON_LABELS, STATUS_APPEARANCES, TYPE_LABELS } from './request-labels';
+import { getNoShowLabel, getRefundReasonLabel, STATUS_APPEARANCES, TYPE_LABELS } from './request-labels';
 
 type HistoryEntry = PaidRequest['statusHistory'][number];
 
@@ -31,14 +32,17 @@ function createPastStep(request: PaidRequest, { status, changedAt }: HistoryEntr
         tone: 'success',
       };
     case 'answered':
+      return { title: 'Reply sent', subtitle, icon: Check, tone: 'success' };
     case 'completed':
-      return { title: status === 'answered' ? 'Reply sent' : 'Call ended', subtitle, icon: Check, tone: 'success' };
+      return request.call?.noShow === 'seeker'
+        ? { title: getNoShowLabel('seeker', role), subtitle, icon: Clock, tone: 'neutral' }
+        : { title: 'Call ended', subtitle, icon: Check, tone: 'success' };
     case 'declined':
     case 'expired':
     case 'cancelled':
       // The reason is more exact than the status: a missed call has the status `expired`.
       return {
-        title: request.refundReason ? REFUND_REASON_LABELS[request.refundReason] : label,
+        title: request.refundReason ? getRefundReasonLabel(request.refundReason, role) : label,
         subtitle,
         icon,
         tone: 'neutral',

@@ -139,6 +139,17 @@ describe('Request Detail', () => {
       await screen.findByText("We're holding $150.00, and charge it only if Mia Runs joins the call."),
     ).toBeOnTheScreen();
   });
+
+  test('the card picker marks the card whose renewal was declined', async () => {
+    const { seeker, request } = await createCall({ card: 'decline_after_first', callStart: '2027-01-31T00:00:00Z' });
+    await api.setClock('2027-01-29T01:00:00Z');
+    await api.runJobs();
+    await openRequestDetail(seeker, request);
+
+    await pressButton('Use another card · $150');
+
+    expect(await screen.findByRole('radio', { name: 'Amex ending in 0341, declined' })).toBeOnTheScreen();
+  });
 });
 
 describe('a request whose Creator has deleted their account', () => {

@@ -1,4 +1,5 @@
 import { createTextSchema } from '@reach/contracts/text';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -10,6 +11,7 @@ import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { SubmitError } from '../../ui/submit-error';
 import { Text } from '../../ui/text';
@@ -63,7 +65,11 @@ export function ReportSheet({ description, presetReasons, sendReport, ...sheetPr
 
   const footer = (
     <>
-      <SubmitError message={isOffline ? "You're offline. Reconnect to send your report." : errors.root?.message} />
+      {isOffline ? (
+        <Notice icon={WifiOff} message="You're offline. Reconnect to send your report." />
+      ) : (
+        <SubmitError message={errors.root?.message} />
+      )}
       <Button label="Send report" isDisabled={isOffline} isLoading={isSubmitting} onPress={() => void submitReport()} />
     </>
   );

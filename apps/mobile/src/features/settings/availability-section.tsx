@@ -10,11 +10,12 @@ import { formatTimeZoneCity } from '../../format/time-zones';
 import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/list-card';
+import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
+import { useIsLargeText } from '../../ui/screen-size';
 import { SectionHeading } from '../../ui/section-heading';
-import { Skeleton } from '../../ui/skeleton';
 import type { AvailabilityQuery } from './availability-queries';
 import { getUpcomingDates, summarizeDaysOff } from './days-off';
 import { WeeklyHoursEditor } from './weekly-hours-editor';
@@ -27,6 +28,7 @@ interface AvailabilitySectionProps {
 export function AvailabilitySection({ profile, query }: AvailabilitySectionProps): ReactNode {
   const navigation = useStackNavigation();
   const city = formatTimeZoneCity(profile.timeZone);
+  const isLargeText = useIsLargeText();
   return (
     <>
       {profile.callEnabled && query.data?.ranges.length === 0 && (
@@ -36,7 +38,7 @@ export function AvailabilitySection({ profile, query }: AvailabilitySectionProps
         title="Weekly availability"
         trailing={
           <Button
-            label={city}
+            label={isLargeText ? `${city} time` : city}
             aria-label={`Time zone, ${city}`}
             icon={Globe}
             variant="text"
@@ -46,7 +48,7 @@ export function AvailabilitySection({ profile, query }: AvailabilitySectionProps
           />
         }
       />
-      <QueryView query={query} skeleton={<Skeleton height={370} />}>
+      <QueryView query={query} skeleton={<ListCardSkeleton rowCount={5} />}>
         {(availability) => (
           <>
             <WeeklyHoursEditor availability={availability} />

@@ -10,15 +10,17 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { setFormErrors } from '../../api/form-errors';
 import { useSession } from '../../api/session';
+import { Avatar } from '../../ui/avatar';
 import { CompactHeader } from '../../ui/compact-header';
 import { createFormResolver } from '../../ui/form-resolver';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { DisplayNameField } from '../auth/display-name-field';
-import { AvatarPicker } from '../onboarding/avatar-picker';
+import { ChoosePhotoButton } from '../onboarding/choose-photo-button';
 import { ProfileFields } from '../onboarding/profile-fields';
 import { useProfileForm } from '../onboarding/profile-form';
+import { useReplaceAvatar } from '../onboarding/use-replace-avatar';
 import { OwnProfileLoader } from './own-profile-loader';
 import { SubmitFooter } from './submit-footer';
 import { useFinishEditing } from './use-finish-editing';
@@ -31,6 +33,7 @@ export function EditProfileScreen(): ReactNode {
 
 function EditProfileForm({ profile }: { profile: OwnCreatorProfile }): ReactNode {
   const { apiClient, queryClient, updateSession } = useSession();
+  const avatarMutation = useReplaceAvatar();
   const profileForm = useProfileForm(profile);
   const nameForm = useForm({
     resolver: createFormResolver(updateCurrentUserEndpoint.body),
@@ -84,7 +87,15 @@ function EditProfileForm({ profile }: { profile: OwnCreatorProfile }): ReactNode
       }
     >
       <Stack gap={18}>
-        <AvatarPicker profile={profile} size={96} />
+        <Stack gap={16} align="center">
+          <Avatar name={profile.displayName} uri={profile.avatarUrl} size={96} />
+          <ChoosePhotoButton
+            mutation={avatarMutation}
+            hasPhoto={profile.avatarUrl !== null}
+            variant="secondary"
+            isCompact
+          />
+        </Stack>
         <DisplayNameField
           control={nameForm.control}
           userRole="creator"
@@ -92,7 +103,7 @@ function EditProfileForm({ profile }: { profile: OwnCreatorProfile }): ReactNode
           submitBehavior="submit"
           onSubmitEditing={() => profileForm.setFocus('handle')}
         />
-        <ProfileFields form={profileForm} />
+        <ProfileFields form={profileForm} savedHandle={profile.handle} />
       </Stack>
     </Screen>
   );

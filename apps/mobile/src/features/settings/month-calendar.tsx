@@ -8,22 +8,18 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { formatLongWeekdayDate } from '../../format/dates';
 import { ChoiceTile } from '../../ui/choice-tile';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
-import { MIN_TOUCH_SIZE, REDUCED_MAX_FONT_SCALE, SCREEN_MARGIN } from '../../ui/tokens';
+import { REDUCED_MAX_FONT_SCALE } from '../../ui/tokens';
 import { formatIsoDate } from './days-off';
 import { WEEKDAYS } from './weekly-hours';
 
 const MAX_MONTH_OFFSET = 11;
 const CELL_PADDING = 2;
-/** On a narrower screen, seven touch targets fit only in a panel that also covers the screen margins. */
-const MIN_TILED_SCREEN_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * SCREEN_MARGIN;
 
 interface MonthCalendarProps {
   now: Date;
@@ -37,8 +33,6 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
   const monthStart = addMonths(startOfMonth(now), monthOffset);
   const dates = eachDayOfInterval({ start: monthStart, end: endOfMonth(monthStart) });
   const emptyCellCount = WEEKDAYS.findIndex(({ weekday }) => weekday === monthStart.getDay());
-  const { colors } = useTheme();
-  const isFullWidth = useSafeAreaFrame().width < MIN_TILED_SCREEN_WIDTH;
 
   return (
     <>
@@ -59,7 +53,7 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
           onPress={() => setMonthOffset(monthOffset + 1)}
         />
       </Row>
-      <Row gap={0} isWrapping style={isFullWidth ? [styles.panel, { backgroundColor: colors.surface }] : styles.grid}>
+      <Row gap={0} isWrapping style={styles.grid}>
         {WEEKDAYS.map(({ shortName }) => (
           <View key={shortName} aria-hidden style={styles.cell}>
             <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
@@ -82,7 +76,7 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
                 isSelected={isSelected}
                 isDisabled={isDisabled || date < startOfDay(now)}
                 onPress={() => onToggle(formatIsoDate(date))}
-                style={[styles.date, isFullWidth && !isSelected && styles.transparentDate]}
+                style={styles.date}
               />
             </View>
           );
@@ -94,9 +88,8 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
 
 const styles = StyleSheet.create({
   grid: { margin: -CELL_PADDING },
-  panel: { marginHorizontal: -SCREEN_MARGIN, paddingHorizontal: 5, paddingVertical: 10 },
   title: { flex: 1 },
   cell: { width: '14.28%', padding: CELL_PADDING },
+  // Seven columns on a 320-point screen leave about 40 points for each.
   date: { minWidth: 0 },
-  transparentDate: { borderColor: 'transparent', backgroundColor: 'transparent' },
 });

@@ -41,7 +41,8 @@ function PayoutCodeForm({ payout, onSaved }: PayoutCodeFormProps): ReactNode {
   return (
     <>
       <Text color="textSecondary">
-        Enter the 6-digit code we sent to <Text variant="bodyStrong">{formatWrappingAddress(email)}</Text>.
+        {'Enter the 6-digit code we sent to\n'}
+        <Text variant="bodyStrong">{formatWrappingAddress(email)}</Text>
       </Text>
       <CodeInput label="Confirmation code" {...codeEntry.inputProps} />
       <SubmitError message={codeEntry.submitError} />

@@ -268,6 +268,19 @@ describe('profile and business details', () => {
     expect(await screen.findByRole('alert')).toBeOnTheScreen();
   });
 
+  test('reopens the form to replace the link of a request in review', async () => {
+    await openSettings();
+    await pressButton(/^Verification/);
+    await fillField('2. Paste the link to that account', 'example.com/mia');
+    await pressButton('Ask for verification');
+    await screen.findByText('In review');
+    await pressButton(/^Verification/);
+
+    await pressButton('Send a different link');
+
+    expect(await screen.findByLabelText('2. Paste the link to that account')).toBeOnTheScreen();
+  });
+
   test('shows a verification request as in review', async () => {
     await openSettings();
     await pressButton(/^Verification/);

@@ -2,17 +2,18 @@ import { requestVerificationEndpoint, type OwnCreatorProfile } from '@reach/cont
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Link from 'lucide-react-native/icons/link';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { setFormErrors } from '../../api/form-errors';
 import { useApiClient } from '../../api/hooks';
+import { formatWrappingUrl } from '../../format/wrapping';
+import { Button } from '../../ui/button';
 import { CompactHeader } from '../../ui/compact-header';
 import { EmptyState } from '../../ui/empty-state';
 import { FormHeading } from '../../ui/form-heading';
 import { createFormResolver } from '../../ui/form-resolver';
 import { FormTextField } from '../../ui/form-text-field';
-import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { useIsLargeText } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
@@ -25,10 +26,37 @@ import { useFinishEditing } from './use-finish-editing';
 const HEADER = <CompactHeader title="Verification" />;
 
 export function VerificationScreen(): ReactNode {
+  const [isReplacingLink, setIsReplacingLink] = useState(false);
+
+  function renderState(profile: OwnCreatorProfile): ReactNode {
+    if (profile.isVerified) return <VerifiedState />;
+    if (profile.isVerificationPending && !isReplacingLink) {
+      return <PendingState profile={profile} onReplaceLink={() => setIsReplacingLink(true)} />;
+    }
+    return <VerificationForm profile={profile} />;
+  }
+
+  return <OwnProfileLoader header={HEADER}>{renderState}</OwnProfileLoader>;
+}
+
+function PendingState({
+  profile,
+  onReplaceLink,
+}: {
+  profile: OwnCreatorProfile;
+  onReplaceLink: () => void;
+}): ReactNode {
   return (
-    <OwnProfileLoader header={HEADER}>
-      {(profile) => (profile.isVerified ? <VerifiedState /> : <VerificationForm profile={profile} />)}
-    </OwnProfileLoader>
+    <Screen
+      header={HEADER}
+      footer={<Button label="Send a different link" variant="secondary" onPress={onReplaceLink} />}
+    >
+      <EmptyState
+        icon={Clock}
+        title="Your request is in review"
+        message={`Until the badge appears, keep your profile link on ${formatWrappingUrl(profile.verificationUrl ?? '')}`}
+      />
+    </Screen>
   );
 }
 
@@ -61,25 +89,11 @@ function VerificationForm({ profile }: { profile: OwnCreatorProfile }): ReactNod
   return (
     <Screen
       header={HEADER}
-      footer={
-        <SubmitFooter
-          label={profile.isVerificationPending ? 'Send a different link' : 'Ask for verification'}
-          formState={form.formState}
-          onSubmit={requestVerification}
-        />
-      }
+      footer={<SubmitFooter label="Ask for verification" formState={form.formState} onSubmit={requestVerification} />}
     >
       <FormHeading title="Show it's really you">
         The verified badge appears beside your name in Discover and on your profile.
       </FormHeading>
-      {profile.isVerificationPending && (
-        <Notice
-          tone="accent"
-          icon={Clock}
-          title="Your request is in review"
-          message={`Until the badge appears, keep your profile link on ${profile.verificationUrl}`}
-        />
-      )}
       <Stack gap={8}>
         <Text variant="control">1. Put your profile link on a public account</Text>
         <ProfileLinkRow profileUrl={profile.profileUrl} />

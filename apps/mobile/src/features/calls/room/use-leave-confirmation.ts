@@ -1,5 +1,4 @@
 import type { RoomState } from '@reach/contracts/calls';
-import { formatPrice } from '@reach/contracts/money';
 import type { PaidRequest } from '@reach/contracts/requests';
 import type { Role } from '@reach/contracts/users';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
@@ -9,16 +8,11 @@ import { useCurrentUser } from '../../../api/session';
 import { formatTime } from '../../../format/dates';
 import { useConfirmation } from '../../../ui/use-confirmation';
 import { getJoinDeadline } from '../call-phase';
-import { describeWait } from './wait-description';
+import { describeEarlyLeave, describeWait } from './wait-description';
 
 function describeLeaving(request: PaidRequest, role: Role, room: RoomState | null): string {
   if (room && !room.peerPresenceId) return describeWait(request, role, room, getServerTime());
-  const price = formatPrice(request.fee);
-  const consequence =
-    role === 'seeker'
-      ? `Leaving early doesn't change the ${price} fee.`
-      : `If you've talked for under 5 minutes, you may not be paid the ${price}.`;
-  return `You can rejoin until ${formatTime(room?.endsAt ?? getJoinDeadline(request))}. ${consequence}`;
+  return `You can rejoin until ${formatTime(room?.endsAt ?? getJoinDeadline(request))}. ${describeEarlyLeave(request, role)}`;
 }
 
 /** Asks before the Leave button, Back or a swipe closes the room. */

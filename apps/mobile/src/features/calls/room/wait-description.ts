@@ -29,3 +29,11 @@ export function describeWait(request: Pick<PaidRequest, 'fee'>, role: Role, room
     ? `You can leave, or wait in case they come back. The call counts as completed, so you pay ${price}.`
     : `You can leave now and still be paid ${price}.`;
 }
+
+/** Tells a party what happens to the money if they leave while the other is in the room. */
+export function describeEarlyLeave(request: Pick<PaidRequest, 'fee'>, role: Role): string {
+  const price = formatPrice(request.fee);
+  return role === 'seeker'
+    ? `Leaving early doesn't change the ${price} fee.`
+    : `If you've talked for under 5 minutes, you may not be paid the ${price}.`;
+}

@@ -35,14 +35,14 @@ import { Watermark } from './watermark';
 
 const CAPTURE_WARNING = "This device can't block screenshots. Please don't record this private reply.";
 
-export function UnavailableReply(): ReactNode {
+export function UnavailableReply({ isExpired = false }: { isExpired?: boolean }): ReactNode {
   return (
     <Card>
       <StatusMessage
         icon={VideoOff}
         tone="neutral"
         title={REPLY_UNAVAILABLE_MESSAGE}
-        message="A reply can be watched for 60 days, unless it's refunded or removed first."
+        message={isExpired ? 'Replies are deleted after 60 days.' : 'It was refunded or removed.'}
       />
     </Card>
   );

@@ -1,37 +1,42 @@
 import type { PaidRequest } from '@reach/contracts/requests';
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { useFontScale } from '../../../ui/font-scale';
+import { shortenName } from '../../../format/names';
+import { MediaGradient } from '../../../ui/media-gradient';
 import { MessageText } from '../../../ui/message-text';
-import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { createThemedStyles } from '../../../ui/theme';
-import { RADII, TEXT_STYLES } from '../../../ui/tokens';
+import { RADII } from '../../../ui/tokens';
 
 /** A longer message scrolls, so that the Creator's face stays visible. */
-const MAX_HEIGHT_FRACTION = 0.19;
+const MAX_HEIGHT_FRACTION = 0.28;
 
 /** The Seeker's message, near the front camera so that the Creator can read it while looking at the lens. */
 export function QuestionCard({ request }: { request: PaidRequest }): ReactNode {
   const styles = useStyles();
-  const lineHeight = TEXT_STYLES.bodyLarge.lineHeight * useFontScale();
-  const lineCount = Math.floor((useSafeAreaFrame().height * MAX_HEIGHT_FRACTION) / lineHeight);
-  // The clipped half line shows that the message scrolls.
-  const maxHeight = (lineCount + 0.5) * lineHeight;
-
+  const [contentHeight, setContentHeight] = useState(0);
+  const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_FRACTION;
   return (
-    <Stack gap={4} style={styles.card}>
-      <Text variant="caption" numberOfLines={2} style={styles.author}>{`${request.seeker.displayName} asked`}</Text>
-      <ScrollView indicatorStyle="white" persistentScrollbar style={{ maxHeight }}>
+    <View style={styles.card}>
+      <ScrollView
+        indicatorStyle="white"
+        persistentScrollbar
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        style={{ maxHeight }}
+        contentContainerStyle={styles.content}
+      >
+        <Text variant="caption" style={styles.author}>{`${shortenName(request.seeker.displayName)} asked`}</Text>
         <MessageText text={request.body ?? ''} variant="bodyLarge" />
       </ScrollView>
-    </Stack>
+      {contentHeight > maxHeight && <MediaGradient edge="bottom" height={28} />}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { padding: 16, borderRadius: RADII.card, backgroundColor: colors.mediaScrim },
+  card: { overflow: 'hidden', borderRadius: RADII.card, backgroundColor: colors.mediaScrim },
+  content: { gap: 4, padding: 16 },
   author: { opacity: 0.85 },
 }));

@@ -59,7 +59,7 @@ export function RecorderLayout({
   );
 
   return (
-    <Screen layout="fixed" isEdgeToEdge header={header}>
+    <Screen layout="fixed" isEdgeToEdge isDataAgeHidden header={header}>
       <View style={hasSeparateControls ? styles.mediaPanel : StyleSheet.absoluteFill}>
         {media}
         <MediaGradient edge="top" height={150} />

@@ -5,12 +5,14 @@ import Send from 'lucide-react-native/icons/send';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
+import { shortenName } from '../../../format/names';
 import { useStackNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
 import { ButtonRow } from '../../../ui/button-row';
 import { Card } from '../../../ui/card';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { StatusMessage } from '../status-message';
+import { UPLOAD_FAILURE_MESSAGE, UploadFailureButtons } from '../upload-errors';
 import { isInFlight, type UploadState } from '../upload-state';
 import { UploadStatus } from '../upload-status';
 import { useNextDm } from '../use-next-dm';
@@ -56,17 +58,35 @@ function SendingMessage({ request, uploadStatus }: SendingStepProps): ReactNode 
   );
 }
 
+function FailedStep({ request }: { request: PaidRequest }): ReactNode {
+  const navigation = useStackNavigation();
+  const title = `Your reply to ${shortenName(request.seeker.displayName)} wasn't\u00a0sent`;
+  useAnnouncement(title);
+  const footer = (
+    <>
+      <UploadFailureButtons requestId={request.id} />
+      <Button label="Send it later" variant="text" isCompact onPress={navigation.goBack} />
+    </>
+  );
+  return (
+    <RecorderFrame footer={footer}>
+      <StatusMessage icon={CloudOff} tone="danger" title={title} message={UPLOAD_FAILURE_MESSAGE} />
+    </RecorderFrame>
+  );
+}
+
 export function SendingStep({ request, uploadStatus }: SendingStepProps): ReactNode {
   const navigation = useStackNavigation();
   const nextDm = useNextDm(request.id);
   const hasFailed = uploadStatus !== undefined && !isInFlight(uploadStatus);
 
   useAnnouncement(uploadStatus === undefined ? SENT_TITLE : undefined);
+  if (uploadStatus === 'failed') return <FailedStep request={request} />;
 
   const footer = (
     <ButtonRow>
       <Button
-        label="Done"
+        label={hasFailed ? 'Later' : 'Done'}
         variant={nextDm || hasFailed ? 'secondary' : 'primary'}
         flex={1}
         onPress={navigation.goBack}

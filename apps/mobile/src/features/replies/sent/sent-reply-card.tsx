@@ -1,24 +1,18 @@
 import type { SentReply } from '@reach/contracts/replies';
 import { LinearGradient } from 'expo-linear-gradient';
-import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import Download from 'lucide-react-native/icons/download';
 import Play from 'lucide-react-native/icons/play';
-import Share from 'lucide-react-native/icons/share';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsOffline } from '../../../api/connection';
 import { useTimeSelector } from '../../../api/use-time-selector';
 import { formatCount } from '../../../format/counts';
 import { formatCountdown, formatTimer, getRemainingDayCount, getRemainingMs } from '../../../format/durations';
 import { useStackNavigation } from '../../../navigation/routes';
 import { Badge } from '../../../ui/badge';
-import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
-import { Row } from '../../../ui/row';
 import { useIsLargeText } from '../../../ui/screen-size';
 import { Skeleton } from '../../../ui/skeleton';
 import { Stack } from '../../../ui/stack';
@@ -27,6 +21,7 @@ import { ACCENT_GRADIENT } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { DELETED_BODY_MESSAGE } from '../../requests/request-labels';
 import { ReplyPoster } from '../player/reply-poster';
+import { ExportButtons } from './export-buttons';
 import type { ReplyExport } from './use-reply-export';
 
 const POSTER = { width: 96, height: 140, radius: 14 };
@@ -83,42 +78,6 @@ function DeletionBadge({ deleteAt }: { deleteAt: string }): ReactNode {
   );
 }
 
-function ExportButtons({
-  reply: { requestId, seekerName },
-  transfer,
-  savedRequestIds,
-  exportReply,
-}: ReplyExport & { reply: SentReply }): ReactNode {
-  const isOffline = useIsOffline();
-  const isSaved = savedRequestIds.includes(requestId);
-  const buttons = [
-    { action: 'download', label: isSaved ? 'Saved' : 'Download', icon: isSaved ? Check : Download },
-    { action: 'share', label: 'Share', icon: Share },
-  ] as const;
-
-  return (
-    <Row isWrapping>
-      {buttons.map(({ action, label, icon }) => {
-        const isActive = transfer?.requestId === requestId && transfer.action === action;
-        return (
-          <Button
-            key={action}
-            label={isActive ? `${transfer.percentage}%` : label}
-            aria-label={isActive ? `Downloading, ${transfer.percentage}%` : `${label}, reply to ${seekerName}`}
-            icon={icon}
-            variant="secondary"
-            isCompact
-            isLoading={isActive}
-            isDisabled={isOffline || transfer !== undefined}
-            onPress={() => void exportReply(requestId, action)}
-            style={[styles.button, styles[action]]}
-          />
-        );
-      })}
-    </Row>
-  );
-}
-
 export function SentReplySkeleton(): ReactNode {
   const isLargeText = useIsLargeText();
   return (
@@ -150,8 +109,4 @@ const styles = StyleSheet.create({
   widePoster: { width: '100%', aspectRatio: 4 / 3 },
   posterPlaceholder: { alignItems: 'center', justifyContent: 'center' },
   message: { marginBottom: 8 },
-  // The minimum widths keep the row still while a label shows the percentage.
-  button: { flexGrow: 1, gap: 6, paddingHorizontal: 6 },
-  download: { minWidth: 108 },
-  share: { minWidth: 80 },
 });
