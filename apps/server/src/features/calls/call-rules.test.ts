@@ -117,6 +117,7 @@ describe('a server outage', () => {
   // prettier-ignore
   test.each([
     ['is ignored when both parties have connected media', [[0, 4, INTERRUPTED]], [[0, 4.05, INTERRUPTED]], COMPLETED],
+    ['counts when one party hung up seconds before it', [[0, 1]], [[0, 1.1, INTERRUPTED]], CALL_FAILED],
     ['counts when one party had left the connected call', [[0, 1]], [[0, 2, INTERRUPTED]], CALL_FAILED],
   ])('%s', (_title, creator, seeker, expectedOutcome) => {
     expect(decideOutcome(buildCall({ creator, seeker, hasMediaConnected: true }))).toEqual(expectedOutcome);

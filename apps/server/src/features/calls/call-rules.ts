@@ -1,4 +1,4 @@
-import { getRoomCloseTime } from '@reach/contracts/calls';
+import { getRoomCloseTime, SEEKER_WAIT_WINDOW_MS } from '@reach/contracts/calls';
 import { addDuration, MINUTE_MS, SECOND_MS } from '@reach/contracts/durations';
 import { CALL_DURATION_MS } from '@reach/contracts/limits';
 import type { Role } from '@reach/contracts/users';
@@ -6,7 +6,6 @@ import { findAccumulationTime, intersectIntervals, invertIntervals, type Interva
 
 const MIN_SHARED_DURATION_MS = 5 * MINUTE_MS;
 const SEEKER_WAIT_DURATION_MS = 2 * MINUTE_MS;
-const SEEKER_WAIT_WINDOW_MS = 10 * MINUTE_MS;
 const MIN_OUTAGE_DURATION_MS = 2 * MINUTE_MS;
 /** One outage ends each presence at its own last heartbeat, so the two end times differ by up to this duration. */
 const MAX_INTERRUPTION_SKEW_MS = 10 * SECOND_MS;
@@ -87,10 +86,13 @@ function findSeekerWaitEnd(call: CallRecord, startedAt: Date): Date | null {
 
 /** Connected media does not pass through the server, so it continues when an outage drops both parties. */
 function isMediaActiveAt(call: CallRecord, timeMs: number): boolean {
-  const wereTogether = getSharedIntervals(call).some(
-    ({ endMs }) => endMs <= timeMs && timeMs - endMs <= MAX_INTERRUPTION_SKEW_MS,
-  );
-  return call.hasMediaConnected && wereTogether;
+  const droppedRoles = call.presences
+    .filter(({ isInterrupted, leftAt }) => {
+      const skewMs = timeMs - (leftAt?.getTime() ?? Infinity);
+      return isInterrupted && skewMs >= 0 && skewMs <= MAX_INTERRUPTION_SKEW_MS;
+    })
+    .map(({ role }) => role);
+  return call.hasMediaConnected && droppedRoles.includes('creator') && droppedRoles.includes('seeker');
 }
 
 /** Returns the intervals in which the parties could not talk because the server had dropped the room's last party. */
