@@ -150,6 +150,6 @@ test('Account of a Creator with the longest name', async ({ api, openApp }) => {
   await captureScreen(page, 'account-creator');
 
   await pressButton(page, 'Delete account');
-  await expect(page.getByText('Invoices are kept')).toBeVisible();
+  await expect(page.getByText('Download your invoices first')).toBeVisible();
   await captureScreen(page, 'account-delete');
 });

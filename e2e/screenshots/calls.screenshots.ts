@@ -72,7 +72,7 @@ test('a completed call', async ({ api, context, openApp }) => {
   await api.setCallMinute(request, -4);
   const page = await openApp({ account: seeker, path: '/calls' });
   await pressButton(page, /^Join,/);
-  await captureWhenVisible(page, 'Camera and microphone on', 'call-device-check');
+  await captureWhenVisible(page, 'Camera and mic on', 'call-device-check');
   await captureOffline(page, 'call-device-check');
 
   await pressButton(page, 'Join call');
@@ -118,7 +118,7 @@ test('a call that the Creator misses, with the longest values', async ({ api, op
   const { seeker, request } = await bookCall(api, longestValues);
   await api.setCallMinute(request, -30);
   const page = await openApp({ account: seeker, path: `/requests/${request.id}/call` });
-  await captureWhenVisible(page, 'Camera and microphone on', 'call-before-join-window');
+  await captureWhenVisible(page, 'Camera and mic on', 'call-before-join-window');
 
   await api.setCallMinute(request, 0);
   await page.reload();

@@ -162,6 +162,7 @@ test('a reply that needs another card', async ({ api, context, openApp }) => {
     ...request,
     paymentStatus: 'failed',
     needsAnotherCard: true,
+    paymentDeadline: request.expiresAt,
     reply: { ...request.reply, availability: 'locked' },
   };
   await context.route(`**/v1/requests/${request.id}`, async (route) =>

@@ -15,6 +15,7 @@ export function buildRequest(overrides: Partial<PaidRequest> = {}): PaidRequest 
     callStart: null,
     paymentStatus: 'held',
     needsAnotherCard: false,
+    paymentDeadline: null,
     declinedPaymentMethodId: null,
     refundReason: null,
     refundAmount: null,

@@ -15,13 +15,22 @@ const creatorProfileSchema = creatorSummarySchema.extend({
 });
 export type CreatorProfile = z.output<typeof creatorProfileSchema>;
 
+/** A longer reply time is given in days. */
+const MAX_REPLY_HOUR_COUNT = 12;
+
 /** Completes "Usually replies in …", rounding up: "an hour", "5 hours", "a day", "3 days". */
 export function formatReplyTime(typicalReplyMinutes: number): string {
   const hours = Math.ceil(typicalReplyMinutes / 60);
   if (hours <= 1) return 'an hour';
-  if (hours <= 12) return `${hours} hours`;
+  if (hours <= MAX_REPLY_HOUR_COUNT) return `${hours} hours`;
   if (hours <= 24) return 'a day';
   return `${Math.ceil(hours / 24)} days`;
+}
+
+/** The short form of `formatReplyTime`: "1h", "5h", "1d", "3d". */
+export function formatShortReplyTime(typicalReplyMinutes: number): string {
+  const hours = Math.max(1, Math.ceil(typicalReplyMinutes / 60));
+  return hours <= MAX_REPLY_HOUR_COUNT ? `${hours}h` : `${Math.ceil(hours / 24)}d`;
 }
 
 export const searchCreatorsEndpoint = defineEndpoint({

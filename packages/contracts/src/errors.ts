@@ -63,6 +63,3 @@ export class ApiError extends Error {
 export function createFieldError(fieldPath: string, message: string, code: ErrorCode = 'validation_failed'): ApiError {
   return new ApiError(code, message, { fields: { [fieldPath]: message } });
 }
-
-/** Shown when a request gets no response from the server. */
-export const UNREACHABLE_MESSAGE = 'Try again later';

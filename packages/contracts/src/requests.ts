@@ -60,6 +60,8 @@ const paidRequestSchema = z.object({
   paymentStatus: paymentStatusSchema,
   /** True while a declined renewal or charge waits for the Seeker to pay with another card. */
   needsAnotherCard: z.boolean(),
+  /** When the request closes unpaid, while `needsAnotherCard` is true. */
+  paymentDeadline: timestampSchema.nullable(),
   /** The card that was declined, while `needsAnotherCard` is true. Always null for the Creator. */
   declinedPaymentMethodId: z.string().nullable(),
   /** Set as soon as a refund is due. The status becomes `refunded` when the processor confirms it. */

@@ -1,11 +1,11 @@
-import { ApiError, errorResponseSchema, UNREACHABLE_MESSAGE, type ErrorCode } from '@reach/contracts/errors';
+import { ApiError, errorResponseSchema, type ErrorCode } from '@reach/contracts/errors';
 
 /** No answer arrived from the server, so a write may or may not have been applied. */
 export class NetworkError extends Error {
   readonly code = 'network_error';
 
   constructor(cause: unknown) {
-    super(UNREACHABLE_MESSAGE, { cause });
+    super('Try again later', { cause });
     this.name = 'NetworkError';
   }
 }

@@ -1,11 +1,16 @@
 /** ICU still identifies these zones by the city's former name. */
 const CURRENT_CITY_NAMES: Record<string, string> = {
+  Asmera: 'Asmara',
   Calcutta: 'Kolkata',
+  Enderbury: 'Kanton',
+  Faeroe: 'Faroe',
   Godthab: 'Nuuk',
   Katmandu: 'Kathmandu',
   Kiev: 'Kyiv',
+  Ponape: 'Pohnpei',
   Rangoon: 'Yangon',
   Saigon: 'Ho Chi Minh City',
+  Truk: 'Chuuk',
 };
 
 export function getDeviceTimeZone(): string {

@@ -36,6 +36,15 @@ describe('a photo that failed offline', () => {
     expect(screen.getByText('M', { includeHiddenElements: true })).toBeTruthy();
   });
 
+  test('stays visible offline once it has loaded', () => {
+    screen.rerender(renderAvatar(false));
+    act(() => screen.UNSAFE_getByType(Image).props.onLoad());
+
+    screen.rerender(renderAvatar(true));
+
+    expect(screen.queryByText('M', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('is requested again on reconnection', () => {
     screen.rerender(renderAvatar(false));
 

@@ -50,6 +50,7 @@ export function Avatar({ name, uri, variant = 'circle', size = 48 }: AvatarProps
           recyclingKey={uri}
           contentFit="cover"
           accessibilityLabel=""
+          onLoad={() => failures.length > 0 && setFailures(failures.filter((failure) => failure.uri !== sourceUri))}
           onError={() => setFailures([...failures, { uri: sourceUri, wasOffline: isOffline }])}
           style={styles.fill}
         />

@@ -10,7 +10,7 @@ import { useTheme } from './theme';
 import { RADII, type ColorName, type ColorPair } from './tokens';
 import { Touchable } from './touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'inverse' | 'text';
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'inverse' | 'text' | 'dangerText';
 
 const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
   primary: { foreground: 'onAccent', background: 'accent' },
@@ -18,6 +18,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?
   danger: { foreground: 'danger', background: 'dangerTint' },
   inverse: { foreground: 'onInverse', background: 'inverse' },
   text: { foreground: 'accentText' },
+  dangerText: { foreground: 'danger' },
 };
 
 /** Opaque, so that a disabled button stays readable over a video. */
@@ -53,7 +54,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const hasDisabledFill = variant !== 'text' && isDisabled && !isLoading;
+  const hasDisabledFill = VARIANT_COLORS[variant].background !== undefined && isDisabled && !isLoading;
   const { foreground, background } = hasDisabledFill ? DISABLED_COLORS : VARIANT_COLORS[variant];
 
   function handlePress(): void {

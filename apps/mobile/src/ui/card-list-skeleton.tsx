@@ -12,7 +12,7 @@ export function CardListSkeleton({ cardCount = 4 }: { cardCount?: number }): Rea
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index}>
           <Row gap={12}>
-            <Skeleton width={48} height={48} radius={RADII.full} />
+            <Skeleton width={44} height={44} radius={RADII.full} />
             <Stack flex={1} gap={8}>
               <Skeleton width="45%" />
               <Skeleton width="85%" />

@@ -11,22 +11,24 @@ interface CheckboxProps {
   value: boolean;
   onChange: (value: boolean) => void;
   error?: string;
+  /** Links that belong to the label. */
+  children?: ReactNode;
 }
 
-export function Checkbox({ label, value, onChange, error }: CheckboxProps): ReactNode {
+export function Checkbox({ label, value, onChange, error, children }: CheckboxProps): ReactNode {
   return (
-    <Stack gap={4}>
+    <Stack>
       <Touchable
         role="checkbox"
         aria-label={label}
         aria-checked={value}
-
         onPress={() => onChange(!value)}
         style={styles.row}
       >
-        <SelectionIndicator shape="square" isSelected={value} />
+        <SelectionIndicator shape="square" isSelected={value} isInvalid={Boolean(error)} />
         <Text>{label}</Text>
       </Touchable>
+      {children}
       <FieldError message={error} />
     </Stack>
   );

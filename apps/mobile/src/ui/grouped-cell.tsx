@@ -13,8 +13,8 @@ interface GroupedCellProps {
 export function GroupedCell({ isFirst, isLast, children }: GroupedCellProps): ReactNode {
   return (
     <Card gap={0} style={[styles.cell, !isFirst && styles.joinedTop, !isLast && styles.joinedBottom]}>
-      {!isFirst && <Divider />}
       {children}
+      {!isLast && <Divider />}
     </Card>
   );
 }
@@ -22,7 +22,7 @@ export function GroupedCell({ isFirst, isLast, children }: GroupedCellProps): Re
 const styles = StyleSheet.create({
   cell: { paddingVertical: 0 },
   joinedTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  // The list rounds each cell's position, so a cell extends under the next one to leave no gap.
+  // The list rounds each cell's position, so a cell overlaps the next one's padding to leave no gap.
   joinedBottom: {
     marginBottom: -2,
     paddingBottom: 2,

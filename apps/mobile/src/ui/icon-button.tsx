@@ -7,11 +7,12 @@ import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, RADII, type ColorName } from './tokens';
 import { Touchable } from './touchable';
 
-type IconButtonVariant = 'surface' | 'media' | 'plain' | 'accent' | 'inverse' | 'danger';
+type IconButtonVariant = 'surface' | 'media' | 'translucent' | 'plain' | 'accent' | 'inverse' | 'danger';
 
 const VARIANT_COLORS: Record<IconButtonVariant, { foreground: ColorName; background?: ColorName }> = {
   surface: { foreground: 'text', background: 'surfaceRaised' },
   media: { foreground: 'onMedia', background: 'mediaScrim' },
+  translucent: { foreground: 'onMedia', background: 'mediaControl' },
   plain: { foreground: 'textSecondary' },
   accent: { foreground: 'onAccent', background: 'accent' },
   inverse: { foreground: 'onInverse', background: 'inverse' },

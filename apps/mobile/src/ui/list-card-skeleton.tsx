@@ -4,8 +4,14 @@ import { Row } from './row';
 import { Skeleton } from './skeleton';
 import { Stack } from './stack';
 
-/** The skeleton of a `ListCard` whose rows have an icon, two lines of text and a value. */
-export function ListCardSkeleton({ rowCount = 3 }: { rowCount?: number }): ReactNode {
+interface ListCardSkeletonProps {
+  /** The number of rows with an icon, two lines of text and a value. */
+  rowCount?: number;
+  /** The number of following rows with only a title and a value. */
+  plainRowCount?: number;
+}
+
+export function ListCardSkeleton({ rowCount = 3, plainRowCount = 0 }: ListCardSkeletonProps): ReactNode {
   return (
     <ListCard>
       {Array.from({ length: rowCount }, (_, index) => (
@@ -15,6 +21,12 @@ export function ListCardSkeleton({ rowCount = 3 }: { rowCount?: number }): React
             <Skeleton width="55%" />
             <Skeleton width="80%" height={10} />
           </Stack>
+          <Skeleton width={56} />
+        </Row>
+      ))}
+      {Array.from({ length: plainRowCount }, (_, index) => (
+        <Row key={index} justify="space-between" style={{ height: 52 }}>
+          <Skeleton width="40%" />
           <Skeleton width={56} />
         </Row>
       ))}

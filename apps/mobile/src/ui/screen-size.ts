@@ -3,7 +3,7 @@ import { useFontScale } from './font-scale';
 
 const DEFAULT_MIN_WIDTH = 360;
 /** Less than the width of any phone, so only enlarged text falls below it. */
-const MIN_MULTI_COLUMN_WIDTH = 300;
+export const MIN_MULTI_COLUMN_WIDTH = 300;
 const MIN_REGULAR_SIZE = { width: 375, height: 700 };
 
 /** Returns true when a line holds less text than `minWidth` points do at the default text size. */
@@ -23,6 +23,6 @@ export function useIsSmallScreen(): boolean {
 }
 
 /** Returns the text between two facts: a dot, or a line break on a narrow screen. */
-export function useSeparator(): string {
-  return useIsNarrowScreen() ? '\n' : ' · ';
+export function useSeparator(minWidth = DEFAULT_MIN_WIDTH): string {
+  return useIsNarrowScreen(minWidth) ? '\n' : ' · ';
 }

@@ -7,7 +7,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { HeaderOpacityContext } from './header-opacity-context';
+import { IsHeaderOpaqueContext } from './is-header-opaque-context';
 import { OfflineBar } from './offline-bar';
 import { OfflineContext } from './offline-context';
 import { useIsLargeText } from './screen-size';
@@ -111,7 +111,7 @@ export function Screen({
             ]}
           >
             <TabScrollReset scrollRef={scrollRef} />
-            <HeaderOpacityContext value={isHeaderOpaque}>{children}</HeaderOpacityContext>
+            <IsHeaderOpaqueContext value={isHeaderOpaque}>{children}</IsHeaderOpaqueContext>
             {hasInlineFooter && (
               <View style={[styles.inlineFooter, isEdgeToEdge && styles.paddedFooter]}>{footer}</View>
             )}

@@ -8,12 +8,13 @@ import { RADII } from './tokens';
 interface SelectionIndicatorProps {
   shape: 'circle' | 'square';
   isSelected: boolean;
+  isInvalid?: boolean;
 }
 
-export function SelectionIndicator({ shape, isSelected }: SelectionIndicatorProps): ReactNode {
+export function SelectionIndicator({ shape, isSelected, isInvalid }: SelectionIndicatorProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.indicator, styles[shape], isSelected && styles.selected]}>
+    <View style={[styles.indicator, styles[shape], isInvalid && styles.invalid, isSelected && styles.selected]}>
       {isSelected && <Icon icon={Check} size={16} color="onAccent" />}
     </View>
   );
@@ -30,5 +31,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   circle: { borderRadius: RADII.full },
   square: { borderRadius: 8 },
+  invalid: { borderColor: colors.danger },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

@@ -48,7 +48,7 @@ export function TabBarItem({ options, isSelected, onPress }: TabBarItemProps): R
 
 const useStyles = createThemedStyles(({ colors }) => ({
   item: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 10 },
-  badgeAnchor: { position: 'absolute', top: -7, left: 14, width: 44, alignItems: 'flex-start' },
+  badgeAnchor: { position: 'absolute', top: -9, left: 18, width: 44, alignItems: 'flex-start' },
   badge: {
     minWidth: 20,
     height: 20,

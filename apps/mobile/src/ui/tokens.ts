@@ -7,6 +7,7 @@ const FIXED_COLORS = {
   inverse: '#FFFFFF',
   onInverse: LIGHT_PALETTE.text,
   mediaScrim: 'rgba(13, 11, 18, 0.74)',
+  mediaControl: 'rgba(255, 255, 255, 0.16)',
   onMedia: '#FFFFFF',
   backdrop: 'rgba(5, 4, 8, 0.62)',
 };

@@ -40,11 +40,7 @@ const CONSEQUENCES: Record<Role, { icon: LucideIcon; title: string; subtitle: st
       title: 'Your data is erased',
       subtitle: "You lose your profile and video replies. Your handle can't be used again.",
     },
-    {
-      icon: Undo2,
-      title: 'Open requests are refunded',
-      subtitle: 'So are replies that nobody has watched, and you lose those fees.',
-    },
+    { icon: Undo2, title: 'Open requests and unwatched replies are refunded', subtitle: 'You lose those fees.' },
     {
       icon: Wallet,
       title: "You're still paid",
@@ -52,8 +48,8 @@ const CONSEQUENCES: Record<Role, { icon: LucideIcon; title: string; subtitle: st
     },
     {
       icon: FileText,
-      title: 'Invoices are kept',
-      subtitle: "You won't be able to open them, so download your reports first.",
+      title: 'Download your invoices first',
+      subtitle: "We keep them, but you won't be able to open them.",
     },
   ],
 };

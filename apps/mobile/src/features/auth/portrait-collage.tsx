@@ -22,6 +22,6 @@ export function PortraitCollage(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  collage: { flexGrow: 1, minHeight: 160 },
+  collage: { flexGrow: 1, minHeight: 120 },
   bottomFade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: '36%' },
 });

@@ -102,18 +102,17 @@ export function SignUpScreen(): ReactNode {
         <FieldError message={errors.role?.message} />
       </Stack>
       <DisplayNameField control={form.control} userRole={roleField.value} />
-      <Stack>
-        <Checkbox
-          label="I'm 18 or older and accept the terms and the privacy policy"
-          value={termsField.value}
-          onChange={termsField.onChange}
-          error={errors.hasAcceptedTerms?.message}
-        />
+      <Checkbox
+        label="I'm 18 or older and accept the terms and the privacy policy"
+        value={termsField.value}
+        onChange={termsField.onChange}
+        error={errors.hasAcceptedTerms?.message}
+      >
         <Row gap={20} isWrapping style={{ paddingLeft: isLargeText ? 0 : 36, rowGap: 0 }}>
           <Button label="Terms" variant="text" isCompact onPress={() => openWebPage('/terms')} />
           <Button label="Privacy policy" variant="text" isCompact onPress={() => openWebPage('/privacy')} />
         </Row>
-      </Stack>
+      </Checkbox>
     </Screen>
   );
 }

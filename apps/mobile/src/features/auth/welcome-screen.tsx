@@ -54,7 +54,7 @@ export function WelcomeScreen(): ReactNode {
               {'Ask the people\nyou look up to.'}
             </Text>
             <Text variant="bodyLarge" color="textSecondary">
-              Get a 15-minute call or a personal video reply. No answer, no charge.
+              {'Get a video reply or a 15-minute call.\nNo answer, no charge.'}
             </Text>
           </Stack>
           <FormTextField
@@ -71,7 +71,7 @@ export function WelcomeScreen(): ReactNode {
             enterKeyHint="send"
             onSubmitEditing={() => void sendCode()}
           />
-          <SubmitError message={errors.root?.message} />
+          <SubmitError title="We couldn't send your code" message={errors.root?.message} />
           <Button label="Email me a code" isLoading={isSubmitting} onPress={() => void sendCode()} />
           <Text variant="caption" color="textSecondary" align="center">
             Your email is never shown to anyone.

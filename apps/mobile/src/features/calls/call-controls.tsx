@@ -25,20 +25,21 @@ export function CallControls({ localMedia, children }: PropsWithChildren<{ local
       <CallControl
         icon={isMicrophoneEnabled ? Mic : MicOff}
         label={isMicrophoneEnabled ? 'Mute' : 'Unmute'}
-        variant={isMicrophoneEnabled ? 'surface' : 'inverse'}
+        variant={isMicrophoneEnabled ? 'translucent' : 'inverse'}
         isDisabled={!stream}
         onPress={localMedia.toggleMicrophone}
       />
       <CallControl
         icon={isCameraEnabled ? Video : VideoOff}
         label={isCameraEnabled ? 'Turn camera off' : 'Turn camera on'}
-        variant={isCameraEnabled ? 'surface' : 'inverse'}
+        variant={isCameraEnabled ? 'translucent' : 'inverse'}
         isDisabled={!stream}
         onPress={localMedia.toggleCamera}
       />
       <CallControl
         icon={SwitchCamera}
         label="Flip camera"
+        variant="translucent"
         isDisabled={!stream || !isCameraEnabled}
         onPress={localMedia.flipCamera}
       />

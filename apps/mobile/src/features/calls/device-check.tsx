@@ -24,7 +24,7 @@ import { Notice } from '../../ui/notice';
 import { PersonRow } from '../../ui/person-row';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { useIsLargeText, useIsSmallScreen } from '../../ui/screen-size';
+import { useIsLargeText, useIsNarrowScreen, useIsSmallScreen } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { JOIN_WINDOW_MESSAGE } from '../requests/request-labels';
@@ -44,7 +44,8 @@ interface DeviceCheckProps {
 function CameraPreview({ localMedia }: { localMedia: LocalMedia }): ReactNode {
   const { stream, isCameraEnabled, isMicrophoneEnabled } = localMedia;
   const isLargeText = useIsLargeText();
-  const enabledLabel = isCameraEnabled && !isLargeText ? 'Camera and microphone on' : 'Mic on';
+  const isNarrowScreen = useIsNarrowScreen();
+  const enabledLabel = isCameraEnabled && !isNarrowScreen ? 'Camera and mic on' : 'Mic on';
   const minHeight = useIsSmallScreen() && !isLargeText ? 200 : 260;
   return (
     <>
@@ -133,5 +134,5 @@ export function DeviceCheck(props: DeviceCheckProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  preview: { flexGrow: 1, justifyContent: 'flex-end', padding: 12 },
+  preview: { flexGrow: 1, padding: 12 },
 });

@@ -30,8 +30,8 @@ export function DisconnectedCall({ request, reason, onRejoin }: DisconnectedCall
   const price = formatPrice(request.fee);
   const failureConsequence =
     useCurrentUser().role === 'seeker'
-      ? `If you both joined and the video never connected, you pay nothing. If you miss the call, you pay ${price}.`
-      : `If the call doesn't go ahead, you may not be paid the ${price}.`;
+      ? `If you don't, you may still pay ${price}.`
+      : `If you don't, you may not be paid the ${price}.`;
   const contentByReason: Record<DisconnectReason, ComponentProps<typeof EmptyState>> = {
     failed: {
       icon: WifiOff,

@@ -14,8 +14,8 @@ import { useCardsQuery } from './card-queries';
 
 interface CardOptionsProps {
   selectedCardId?: string;
-  /** Marked as declined. It can still be selected, because the cause may have been resolved. */
-  declinedCardId?: string | null;
+  /** Marked as declined. They can still be selected, because the cause may have been resolved. */
+  declinedCardIds?: string[];
   /** Called with the card that the user taps or adds. */
   onSelect: (card: PaymentMethod) => void;
 }
@@ -29,11 +29,11 @@ interface CardPickerSheetProps extends CardOptionsProps {
 export function CardPickerSheet({
   isOpen,
   selectedCardId,
-  declinedCardId,
+  declinedCardIds = [],
   onSelect,
   onClose,
 }: CardPickerSheetProps): ReactNode {
-  const hasUsableCard = useCardsQuery().data?.items.some(({ id }) => id !== declinedCardId);
+  const hasUsableCard = useCardsQuery().data?.items.some(({ id }) => !declinedCardIds.includes(id));
 
   function selectCard(card: PaymentMethod): void {
     onClose();
@@ -47,13 +47,13 @@ export function CardPickerSheet({
       onClose={onClose}
       footer={<AddCardButton variant={hasUsableCard ? 'secondary' : 'primary'} onAdded={selectCard} />}
     >
-      <CardOptions selectedCardId={selectedCardId} declinedCardId={declinedCardId} onSelect={selectCard} />
+      <CardOptions selectedCardId={selectedCardId} declinedCardIds={declinedCardIds} onSelect={selectCard} />
       <CardPrivacyLine />
     </Sheet>
   );
 }
 
-function CardOptions({ selectedCardId, declinedCardId, onSelect }: CardOptionsProps): ReactNode {
+function CardOptions({ selectedCardId, declinedCardIds = [], onSelect }: CardOptionsProps): ReactNode {
   return (
     <QueryView query={useCardsQuery()} skeleton={<Skeleton height={75} />}>
       {({ items }) => (
@@ -62,9 +62,9 @@ function CardOptions({ selectedCardId, declinedCardId, onSelect }: CardOptionsPr
             <OptionCard
               key={card.id}
               title={formatCardLabel(card)}
-              subtitle={card.id === declinedCardId ? 'Declined' : undefined}
+              subtitle={declinedCardIds.includes(card.id) ? 'Declined' : undefined}
               subtitleColor="danger"
-              aria-label={`${formatCardDescription(card)}${card.id === declinedCardId ? ', declined' : ''}`}
+              aria-label={`${formatCardDescription(card)}${declinedCardIds.includes(card.id) ? ', declined' : ''}`}
               icon={CreditCard}
               isSelected={card.id === selectedCardId}
               onPress={() => onSelect(card)}

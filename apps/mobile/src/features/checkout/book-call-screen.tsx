@@ -2,7 +2,7 @@ import { listSlotsEndpoint } from '@reach/contracts/availability';
 import type { CreatorProfile } from '@reach/contracts/discovery';
 import { timestampSchema } from '@reach/contracts/endpoint';
 import { formatAmount, formatPrice } from '@reach/contracts/money';
-import { callNoteSchema, SLOT_CONFLICT_MESSAGE } from '@reach/contracts/requests';
+import { callNoteSchema, getCancellationDeadline, SLOT_CONFLICT_MESSAGE } from '@reach/contracts/requests';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useCallback, type ReactNode } from 'react';
 
@@ -19,7 +19,7 @@ import { Notice } from '../../ui/notice';
 import { PersonRow } from '../../ui/person-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
-import { useIsLargeText } from '../../ui/screen-size';
+import { MIN_MULTI_COLUMN_WIDTH, useSeparator } from '../../ui/screen-size';
 import { Text } from '../../ui/text';
 import { getCallClosedReason, getDmClosedReason } from '../discovery/closed-mode-reasons';
 import type { CheckoutDraft } from './checkout-draft';
@@ -57,7 +57,8 @@ function BookCallForm({ creator, draftStore }: CheckoutInput): ReactNode {
   const closedReason = getCallClosedReason(creator, slotsQuery.data?.slots);
   const noteError = callNoteSchema.safeParse(draft.body).error?.issues[0]?.message;
   const price = formatPrice(creator.callFee);
-  const separator = useIsLargeText() ? '\n' : ' · ';
+  const separator = useSeparator(MIN_MULTI_COLUMN_WIDTH);
+  const priceAndTime = callStart ? `${price}${separator}${formatWeekdayDateTime(callStart)}` : price;
 
   if (closedReason && !draft.isUnconfirmed) {
     return <BookingClosedScreen creator={creator} reason={closedReason} error={checkout.error} />;
@@ -69,9 +70,10 @@ function BookCallForm({ creator, draftStore }: CheckoutInput): ReactNode {
         <CheckoutFooter
           checkout={checkout}
           purchase={callStart && !noteError ? { type: 'call', callStart } : undefined}
-          fee={creator.callFee}
-          payLabel={callStart ? `Pay ${price}${separator}${formatWeekdayDateTime(callStart)}` : 'Choose a time'}
-          terms={callStart && <CallTerms creator={creator} />}
+          payLabel={callStart ? `Pay ${priceAndTime}` : 'Choose a time'}
+          retryLabel={`Retry ${priceAndTime}`}
+          offlineMessage="Reconnect to book. No time is held until you pay."
+          terms={callStart && <CallTerms creator={creator} callStart={callStart} />}
         />
       }
     >
@@ -101,11 +103,12 @@ function BookCallForm({ creator, draftStore }: CheckoutInput): ReactNode {
 }
 
 /** Rendered in the footer, because a day with many times pushes the end of the form off the screen. */
-function CallTerms({ creator }: { creator: CreatorProfile }): ReactNode {
+function CallTerms({ creator, callStart }: { creator: CreatorProfile; callStart: string }): ReactNode {
+  const cancellationDeadline = formatWeekdayDateTime(getCancellationDeadline(new Date(callStart)));
   return (
     <InfoLine>
       {`We'll hold ${formatAmount(creator.callFee)} ${creator.currency} and charge it after the call. `}
-      {"Cancel free until 24 hours before. Full refund if they don't join; if you miss it, you pay."}
+      {`Cancel free until ${cancellationDeadline}. Full refund if they don't join; if you miss it, you pay.`}
     </InfoLine>
   );
 }

@@ -17,7 +17,7 @@ export function CheckoutCardPicker({ checkout, ...sheetProps }: CheckoutCardPick
     <CardPickerSheet
       {...sheetProps}
       selectedCardId={isDeclined ? undefined : cardId}
-      declinedCardId={isDeclined ? cardId : undefined}
+      declinedCardIds={isDeclined && cardId ? [cardId] : []}
       onSelect={checkout.selectCard}
     />
   );

@@ -1,5 +1,4 @@
 import { ApiError, type ErrorCode } from '@reach/contracts/errors';
-import { formatPrice } from '@reach/contracts/money';
 import type { LucideIcon } from 'lucide-react-native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState, type ReactNode } from 'react';
@@ -33,8 +32,10 @@ interface CheckoutFooterProps {
   terms?: ReactNode;
   /** Undefined while the form is incomplete or invalid. */
   purchase: Purchase | undefined;
-  fee: number;
   payLabel: string;
+  /** Replaces `payLabel` after a payment that got no response. */
+  retryLabel: string;
+  offlineMessage: string;
   payIcon?: LucideIcon;
 }
 
@@ -43,8 +44,9 @@ export function CheckoutFooter({
   closedReason,
   terms,
   purchase,
-  fee,
   payLabel,
+  retryLabel,
+  offlineMessage,
   payIcon,
 }: CheckoutFooterProps): ReactNode {
   const isOffline = useIsOffline();
@@ -74,7 +76,7 @@ export function CheckoutFooter({
         />
       );
     }
-    const idleLabel = isAwaitingConfirmation(checkout) ? `Confirm ${formatPrice(fee)} payment` : payLabel;
+    const idleLabel = isAwaitingConfirmation(checkout) ? retryLabel : payLabel;
     return (
       <Button
         label={isPaying ? 'Paying…' : idleLabel}
@@ -95,7 +97,7 @@ export function CheckoutFooter({
       {!isOffline && !isClosed && !isDeclined && hasSpaceForTerms && terms}
       {isOffline && !notice && (
         <Text variant="caption" color="textSecondary" align="center">
-          {"Your draft is saved. Pay when you're online."}
+          {offlineMessage}
         </Text>
       )}
       {renderButton()}
@@ -113,12 +115,14 @@ function isAwaitingConfirmation({ draft, error }: Checkout): boolean {
 function renderNotice(checkout: Checkout, closedReason: string | undefined): ReactNode {
   const { error } = checkout;
   if (isAwaitingConfirmation(checkout)) {
-    const message = "Confirm it, and we'll check or try again. You won't be charged twice.";
-    return <Notice title="We couldn't confirm your payment" message={message} />;
+    return <Notice title="We couldn't confirm your payment" message="Try again. You won't be charged twice." />;
   }
   if (closedReason) return <Notice title={closedReason} message={SAVED_DRAFT_MESSAGE} />;
   if (!error) return null;
-  if (hasErrorCode(error, 'fee_changed')) return <Notice message={getErrorMessage(error)} />;
+  if (hasErrorCode(error, 'fee_changed')) return <Notice title="Check the new fee" message={error.message} />;
+  if (hasErrorCode(error, 'payment_timeout')) {
+    return <Notice tone="danger" title="We couldn't reach your bank" message="You haven't been charged. Try again." />;
+  }
   const nextStep = error instanceof ApiError ? NEXT_STEPS[error.code] : undefined;
   if (nextStep) return <Notice tone="danger" title={error.message.replace(/\.$/, '')} message={nextStep} />;
   return <SubmitError message={getErrorMessage(error)} />;

@@ -64,14 +64,14 @@ function CheckoutSkeleton(): ReactNode {
   return (
     <>
       <Row gap={12}>
-        <Skeleton width={48} height={48} radius={RADII.full} />
+        <Skeleton width={44} height={44} radius={RADII.full} />
         <Stack flex={1} gap={8}>
           <Skeleton width="40%" />
           <Skeleton width="60%" />
         </Stack>
       </Row>
       <TextCardSkeleton minHeight={194} />
-      <ListCardSkeleton rowCount={2} />
+      <ListCardSkeleton rowCount={0} plainRowCount={2} />
     </>
   );
 }

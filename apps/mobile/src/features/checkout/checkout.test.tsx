@@ -198,7 +198,7 @@ describe('a lost payment response', () => {
     await payWithLostResponse();
 
     await restartApp();
-    await pressButton('Confirm $50 payment');
+    await pressButton('Retry $50 payment');
 
     await screen.findByText('DM sent');
     expect(await listHolds(seeker)).toHaveLength(1);
@@ -209,7 +209,7 @@ describe('a lost payment response', () => {
     await payWithLostResponse();
 
     await fillField('Message', 'Which shoes do you race in?');
-    await pressButton('Confirm $50 payment');
+    await pressButton('Retry $50 payment');
 
     expect(await screen.findByText(MESSAGE)).toBeOnTheScreen();
     expect(await listHolds(seeker)).toHaveLength(1);
@@ -219,7 +219,7 @@ describe('a lost payment response', () => {
     const { restartApp } = await composeDm();
     await payWithLostResponse();
     await fillField('Message', 'Which shoes do you race in?');
-    await pressButton('Confirm $50 payment');
+    await pressButton('Retry $50 payment');
     await screen.findByText(/Your first try went through/);
 
     await restartApp();
@@ -234,7 +234,7 @@ describe('a lost payment response', () => {
 
     await restartApp();
     await screen.findByText('Visa ···· 4242');
-    await pressButton('Confirm $50 payment');
+    await pressButton('Retry $50 payment');
 
     await screen.findByText('DM sent');
     expect(await listRequests(seeker)).toHaveLength(1);
@@ -245,7 +245,7 @@ describe('a lost payment response', () => {
     await payWithLostResponse(/^Pay/);
     await waitFor(() => expect(screen.queryAllByText('6:15 pm').length).toBe(0));
 
-    await pressButton('Confirm $150 payment');
+    await pressButton(/^Retry \$150 · .*6:15.pm$/);
 
     await screen.findByText('Call booked');
     expect(await listHolds(seeker)).toHaveLength(1);

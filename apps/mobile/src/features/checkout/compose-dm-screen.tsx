@@ -58,8 +58,9 @@ function ComposeDmForm({ creator, draftStore }: CheckoutInput): ReactNode {
           checkout={checkout}
           closedReason={getDmClosedReason(creator)}
           purchase={bodyError ? undefined : { type: 'dm' }}
-          fee={creator.dmFee}
           payLabel={`Pay ${formatPrice(creator.dmFee)} and send`}
+          retryLabel={`Retry ${formatPrice(creator.dmFee)} payment`}
+          offlineMessage="Your draft is saved. Pay when you're online."
           payIcon={Lock}
           terms={hasTermsInFooter && <BriefTerms creator={creator} expiryDate={expiryDate} />}
         />
@@ -109,8 +110,8 @@ function FullTerms({ creator, expiryDate }: TermsProps): ReactNode {
 function BriefTerms({ creator, expiryDate }: TermsProps): ReactNode {
   return (
     <InfoLine>
-      {`We'll hold ${formatPrice(creator.dmFee)} ${creator.currency} and charge it only for a reply by ${expiryDate}. `}
-      {"Watch it here for 60 days. You can't save it; they may share it publicly."}
+      {`We'll hold ${formatAmount(creator.dmFee)} ${creator.currency}, and release it if there's no reply by ${expiryDate}. `}
+      {"Watch the reply for 60 days. You can't save it; they may share it publicly."}
     </InfoLine>
   );
 }

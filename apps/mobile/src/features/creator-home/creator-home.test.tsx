@@ -41,3 +41,12 @@ test('switches DMs off', async () => {
     expect(await api.callRoute(creator, 'GET /v1/me/creator-profile')).toMatchObject({ dmEnabled: false }),
   );
 });
+
+test('shows DMs as full when the inbox has reached its limit', async () => {
+  const creator = await api.createCreator({ dmActiveLimit: 1 });
+  await api.sendDm(await api.createSeeker(), creator);
+
+  await renderApp({ account: creator });
+
+  expect(await screen.findByText('Full · $50')).toBeOnTheScreen();
+});

@@ -9,24 +9,27 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
+import { useInboxCapacity } from '../inbox/use-inbox-capacity';
 import { useUpdateProfileMutation } from '../settings/use-update-profile';
 
 interface ModeSwitchProps {
   title: string;
   fee: number;
   isEnabled: boolean;
+  isFull?: boolean;
   onChange: (isEnabled: boolean) => void;
 }
 
-function ModeSwitch({ title, fee, isEnabled, onChange }: ModeSwitchProps): ReactNode {
+function ModeSwitch({ title, fee, isEnabled, isFull, onChange }: ModeSwitchProps): ReactNode {
   const isOffline = useIsOffline();
+  const enabledLabel = isFull ? 'Full' : 'Open';
   return (
     <Card style={styles.card}>
       <Row gap={2} justify="space-between">
         <Stack style={styles.description}>
           <Text variant="label">{title}</Text>
-          <Text variant="caption" color="textSecondary">
-            {isEnabled ? 'Open' : 'Off'} · {formatPrice(fee)}
+          <Text variant="caption" color={isEnabled && isFull ? 'warning' : 'textSecondary'}>
+            {isEnabled ? enabledLabel : 'Off'} · {formatPrice(fee)}
           </Text>
         </Stack>
         <Switch label={title} value={isEnabled} isDisabled={isOffline} onChange={onChange} />
@@ -37,12 +40,14 @@ function ModeSwitch({ title, fee, isEnabled, onChange }: ModeSwitchProps): React
 
 export function ModeSwitches({ profile }: { profile: OwnCreatorProfile }): ReactNode {
   const profileMutation = useUpdateProfileMutation();
+  const capacity = useInboxCapacity();
   return (
     <Row gap={12} align="stretch" isWrapping>
       <ModeSwitch
         title="DMs"
         fee={profile.dmFee}
         isEnabled={profile.dmEnabled}
+        isFull={capacity?.isFull}
         onChange={(dmEnabled) => profileMutation.mutate({ dmEnabled })}
       />
       <ModeSwitch

@@ -4,6 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
+import { useOwnProfileQuery } from '../../api/own-profile-query';
 import { formatCount } from '../../format/counts';
 import { useOpenTab, useStackNavigation } from '../../navigation/routes';
 import { AccentCard } from '../../ui/accent-card';
@@ -17,6 +18,7 @@ export function PendingDmsCard({ summary }: { summary: RequestSummary }): ReactN
   const navigation = useStackNavigation();
   const openTab = useOpenTab();
   const { query, nextDm } = usePendingDms();
+  const areDmsOff = useOwnProfileQuery().data?.dmEnabled === false;
 
   function startReplying(): void {
     // With the Inbox below the recorder, sending a reply leads to the next DM.
@@ -31,7 +33,11 @@ export function PendingDmsCard({ summary }: { summary: RequestSummary }): ReactN
           <Text variant="headline" color="onAccent">
             No DMs waiting
           </Text>
-          <Text color="onAccent">Share your link so people know where to find you.</Text>
+          <Text color="onAccent">
+            {areDmsOff
+              ? 'DMs are off. Turn them on below to get new ones.'
+              : 'Share your link so people know where to find you.'}
+          </Text>
         </Stack>
         <Button
           label="Share my profile"

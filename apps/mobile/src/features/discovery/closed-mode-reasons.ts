@@ -19,5 +19,5 @@ export function describeClosedModes(creator: CreatorProfile, slots: string[] | u
   const dmReason = getDmClosedReason(creator);
   const callReason = getCallClosedReason(creator, slots);
   if (dmReason === undefined || callReason === undefined) return dmReason ?? callReason;
-  return `${callReason} ${dmReason === INBOX_FULL_MESSAGE ? `${dmReason}.` : dmReason}`;
+  return `${callReason}\n${dmReason === INBOX_FULL_MESSAGE ? `${dmReason}.` : dmReason}`;
 }

@@ -1,5 +1,5 @@
 import { CATEGORY_LABELS, type CreatorSummary } from '@reach/contracts/creators';
-import { formatReplyTime } from '@reach/contracts/discovery';
+import { formatReplyTime, formatShortReplyTime } from '@reach/contracts/discovery';
 import { formatPrice } from '@reach/contracts/money';
 import type { LucideIcon } from 'lucide-react-native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -67,20 +67,13 @@ export const CreatorTile = memo(function CreatorTile({ creator }: { creator: Cre
   );
 });
 
-/** Turns "a day" into "1d", and "6 hours" into "6h". */
-function abbreviateReplyTime(replyTime: string): string {
-  const [count = '', unit = ''] = replyTime.split(' ');
-  return `${Number(count) || 1}${unit.charAt(0)}`;
-}
-
 function TileBadges({ creator }: { creator: CreatorSummary }): ReactNode {
   const { dmEnabled, callEnabled, typicalReplyMinutes } = creator;
   const isNarrowScreen = useIsNarrowScreen(FULL_BADGE_MIN_WIDTH);
   const hasTwoColumns = !useIsLargeText();
   if (dmEnabled && callEnabled && typicalReplyMinutes !== null) {
-    const replyTime = formatReplyTime(typicalReplyMinutes);
-    const label = `Replies in ${isNarrowScreen && hasTwoColumns ? abbreviateReplyTime(replyTime) : replyTime}`;
-    return <Badge label={label} tone="media" icon={Zap} />;
+    const formatTime = isNarrowScreen && hasTwoColumns ? formatShortReplyTime : formatReplyTime;
+    return <Badge label={`Replies in ${formatTime(typicalReplyMinutes)}`} tone="media" icon={Zap} />;
   }
   return (
     <>

@@ -17,7 +17,7 @@ interface ProfileActionsProps {
   nextSlots: string[] | undefined;
 }
 
-/** On a narrow screen, a fee from $1,000 does not fit beside its label. In minor units. */
+/** A fee from $1,000 does not fit beside its label. In minor units. */
 const MIN_TWO_LINE_FEE = 100_000;
 
 export function ProfileActions({ creator, nextSlots }: ProfileActionsProps): ReactNode {
@@ -25,8 +25,7 @@ export function ProfileActions({ creator, nextSlots }: ProfileActionsProps): Rea
   const isNarrowScreen = useIsNarrowScreen();
   const { handle } = creator;
   const isSharingLine = !useIsLargeText();
-  const hasTwoLineLabels =
-    isNarrowScreen && isSharingLine && Math.max(creator.dmFee, creator.callFee) >= MIN_TWO_LINE_FEE;
+  const hasTwoLineLabels = isSharingLine && Math.max(creator.dmFee, creator.callFee) >= MIN_TWO_LINE_FEE;
   const separator = hasTwoLineLabels ? '\n' : ' · ';
   const isDmOpen = getDmClosedReason(creator) === undefined;
   const isCallOpen = getCallClosedReason(creator, nextSlots) === undefined;

@@ -10,16 +10,19 @@ import { preventWrapping } from '../../format/wrapping';
 import { Badge } from '../../ui/badge';
 import { MessageText } from '../../ui/message-text';
 import { Row } from '../../ui/row';
-import { useIsNarrowScreen } from '../../ui/screen-size';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { VerifiedBadge } from '../../ui/verified-badge';
 
 const MAX_TITLE_LENGTH = 24;
+/** The longest handle that shares a line with the category on a small phone. */
+const MAX_INLINE_HANDLE_LENGTH = 15;
 
 export function ProfileIntroduction({ creator }: { creator: CreatorSummary }): ReactNode {
   const { typicalReplyMinutes, responseRatePercent } = creator;
   const longNameVariant = useIsNarrowScreen() ? 'heading' : 'headline';
+  const separator = useIsLargeText() || creator.handle.length > MAX_INLINE_HANDLE_LENGTH ? '\n' : ' · ';
   const isNew = typicalReplyMinutes === null && responseRatePercent === null;
   return (
     <>
@@ -30,7 +33,7 @@ export function ProfileIntroduction({ creator }: { creator: CreatorSummary }): R
           </Text>
           {creator.isVerified && <VerifiedBadge size={24} />}
         </Row>
-        <Text color="textSecondary">{`@${creator.handle} · ${preventWrapping(CATEGORY_LABELS[creator.category].singular)}`}</Text>
+        <Text color="textSecondary">{`@${creator.handle}${separator}${preventWrapping(CATEGORY_LABELS[creator.category].singular)}`}</Text>
       </Stack>
       {creator.bio !== '' && <MessageText text={creator.bio} />}
       <Row isWrapping>

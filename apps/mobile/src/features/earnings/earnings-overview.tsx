@@ -11,7 +11,7 @@ import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
-import { useIsLargeText, useSeparator } from '../../ui/screen-size';
+import { useIsLargeText, useIsNarrowScreen, useSeparator } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { FigureRow, LargeAmount } from './amount-figures';
 import { MonthlyChart } from './monthly-chart';
@@ -42,7 +42,9 @@ export function EarningsOverview({ earnings }: { earnings: Earnings }): ReactNod
   const separator = useSeparator();
   const monthPhrase =
     selectedMonth === earnings.currentMonth && !isLargeText ? `so far in ${monthName}` : `in ${monthName}`;
-  const chartMonths = CHART_MONTH_OFFSETS.map((offset) => addMonths(earnings.currentMonth, offset));
+  // Six touch targets do not fit on a narrow screen.
+  const monthOffsets = CHART_MONTH_OFFSETS.slice(useIsNarrowScreen() ? 1 : 0);
+  const chartMonths = monthOffsets.map((offset) => addMonths(earnings.currentMonth, offset));
   return (
     <>
       <Card gap={14} style={{ padding: 19 }}>

@@ -7,6 +7,7 @@ import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
 
 const BAR_HEIGHTS = [30, 44, 38, 58, 72, 28];
+const A4_ASPECT_RATIO = 210 / 297;
 
 export function SummarySkeleton({ hasChart }: { hasChart?: boolean }): ReactNode {
   return (
@@ -32,5 +33,31 @@ export function SummarySkeleton({ hasChart }: { hasChart?: boolean }): ReactNode
       </Card>
       <ListCardSkeleton />
     </>
+  );
+}
+
+export function InvoiceSkeleton(): ReactNode {
+  return (
+    <Card gap={24} style={{ aspectRatio: A4_ASPECT_RATIO, padding: 24 }}>
+      <Row justify="space-between">
+        <Skeleton width="25%" height={20} />
+        <Skeleton width="40%" height={20} />
+      </Row>
+      <Row gap={32}>
+        {[0, 1].map((index) => (
+          <Stack key={index} flex={1} gap={8}>
+            <Skeleton width="80%" height={10} />
+            <Skeleton width="60%" height={10} />
+          </Stack>
+        ))}
+      </Row>
+      <Skeleton height={44} radius={8} />
+      <Stack gap={10} align="flex-end">
+        <Skeleton height={10} />
+        <Skeleton height={10} />
+        <Skeleton width="40%" height={10} />
+        <Skeleton width="40%" height={16} />
+      </Stack>
+    </Card>
   );
 }

@@ -13,18 +13,14 @@ import { useIsLargeText, useIsNarrowScreen } from '../../ui/screen-size';
 
 const SERVICE_LABELS = { dm: 'Video reply', call: 'Call' };
 
-/** Omits the current year. */
-function formatIssueDate(issueDate: string): string {
-  const isCurrentYear = issueDate.startsWith(String(getServerTime().getFullYear()));
-  return preventWrapping(isCurrentYear ? formatDayAndMonth(issueDate) : formatCalendarDate(issueDate));
-}
-
 export const InvoiceRow = memo(function InvoiceRow({ invoice }: { invoice: Invoice }): ReactNode {
   const navigation = useStackNavigation();
   const isNarrowScreen = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
   const isCredit = invoice.kind === 'credit';
-  const separator = isCredit || isLargeText ? '\n' : ' · ';
+  const isCurrentYear = invoice.issueDate.startsWith(String(getServerTime().getFullYear()));
+  const issueDate = isCurrentYear ? formatDayAndMonth(invoice.issueDate) : formatCalendarDate(invoice.issueDate);
+  const hasSeparateDateLine = isLargeText || (isCredit && (isNarrowScreen || !isCurrentYear));
   const icon = isCredit ? Undo2 : FileText;
   const description = invoice.originalInvoiceNumber
     ? `Credit for ${preventWrapping(invoice.originalInvoiceNumber)}`
@@ -32,7 +28,7 @@ export const InvoiceRow = memo(function InvoiceRow({ invoice }: { invoice: Invoi
   return (
     <ListRow
       title={invoice.number}
-      subtitle={`${description}${separator}${formatIssueDate(invoice.issueDate)}`}
+      subtitle={description + preventWrapping(hasSeparateDateLine ? `\n${issueDate}` : ` · ${issueDate}`)}
       icon={isNarrowScreen ? undefined : icon}
       iconTone={isCredit ? 'danger' : 'neutral'}
       value={formatAmount(getSignedAmounts(invoice).total)}

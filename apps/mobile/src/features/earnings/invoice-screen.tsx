@@ -10,13 +10,11 @@ import { CompactHeader } from '../../ui/compact-header';
 import { ErrorState } from '../../ui/error-state';
 import { QueryFallback } from '../../ui/query-fallback';
 import { Screen } from '../../ui/screen';
-import { Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { InvoiceSkeleton } from './earnings-skeletons';
 import { useInvoicePdfQuery } from './use-invoice-pdf-query';
-
-const A4_ASPECT_RATIO = 210 / 297;
 
 function ShareFooter({ file }: { file: LocalFile }): ReactNode {
   const { sharing } = useDeviceServices();
@@ -63,13 +61,13 @@ export function InvoiceScreen(): ReactNode {
   }
   if (!file || hasFailed) {
     return (
-      <Screen header={header}>
-        <QueryFallback query={pdfQuery} skeleton={<Skeleton aspectRatio={A4_ASPECT_RATIO} radius={12} />} />
+      <Screen isDataAgeHidden header={header}>
+        <QueryFallback query={pdfQuery} skeleton={<InvoiceSkeleton />} />
       </Screen>
     );
   }
   return (
-    <Screen layout="fixed" header={header} footer={<ShareFooter file={file} />}>
+    <Screen layout="fixed" isDataAgeHidden header={header} footer={<ShareFooter file={file} />}>
       <PdfView uri={file.uri} onError={() => setHasRenderFailed(true)} style={styles.pdf} />
     </Screen>
   );

@@ -3,7 +3,6 @@ import { formatPrice } from '@reach/contracts/money';
 import { formatMonth, getShortMonthName } from '@reach/contracts/report-periods';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
@@ -13,8 +12,7 @@ import { Touchable } from '../../ui/touchable';
 
 const MAX_BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 4;
-/** The narrowest screen on which six touch targets fit in the card's content. */
-const MIN_REGULAR_WIDTH = 340;
+const BAR_MARGIN = 5;
 
 interface MonthlyChartProps {
   monthlyTotals: MonthlyTotal[];
@@ -28,17 +26,9 @@ function getBarHeight(total: number, highestTotal: number): number {
 
 export function MonthlyChart({ monthlyTotals, selectedMonth, onSelectMonth }: MonthlyChartProps): ReactNode {
   const styles = useStyles();
-  // On a narrow screen the targets overlap the card's padding, and wider margins keep the bars inside it.
-  const barMargin = useSafeAreaFrame().width < MIN_REGULAR_WIDTH ? 12 : 5;
   const highestTotal = Math.max(...monthlyTotals.map(({ total }) => total));
   return (
-    <Row
-      role="radiogroup"
-      aria-label="Earnings by month"
-      gap={0}
-      align="stretch"
-      style={{ marginHorizontal: -barMargin }}
-    >
+    <Row role="radiogroup" aria-label="Earnings by month" gap={0} align="stretch" style={styles.chart}>
       {monthlyTotals.map(({ month, total }) => {
         const isSelected = month === selectedMonth;
         return (
@@ -51,11 +41,7 @@ export function MonthlyChart({ monthlyTotals, selectedMonth, onSelectMonth }: Mo
             style={styles.column}
           >
             <View
-              style={[
-                styles.bar,
-                isSelected && styles.selectedBar,
-                { marginHorizontal: barMargin, height: getBarHeight(total, highestTotal) },
-              ]}
+              style={[styles.bar, isSelected && styles.selectedBar, { height: getBarHeight(total, highestTotal) }]}
             />
             <Text
               variant={isSelected ? 'captionStrong' : 'caption'}
@@ -73,7 +59,8 @@ export function MonthlyChart({ monthlyTotals, selectedMonth, onSelectMonth }: Mo
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  chart: { marginHorizontal: -BAR_MARGIN },
   column: { flex: 1, justifyContent: 'flex-end', gap: 6 },
-  bar: { borderRadius: 10, backgroundColor: colors.border },
+  bar: { marginHorizontal: BAR_MARGIN, borderRadius: 10, backgroundColor: colors.border },
   selectedBar: { backgroundColor: colors.accent },
 }));

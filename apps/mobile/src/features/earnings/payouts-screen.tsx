@@ -34,7 +34,9 @@ function BalanceSummary({ earnings }: { earnings: Earnings }): ReactNode {
         <ListRow title="Paid out" subtitle="Already sent to your bank" value={formatAmount(paidOutAmount)} />
       </ListCard>
       {lastDigits ? (
-        <InfoLine icon={Landmark}>Payouts go to your account ending&nbsp;in&nbsp;{lastDigits}.</InfoLine>
+        <InfoLine icon={Landmark}>
+          Our team sends each payout to your account ending&nbsp;in&nbsp;{lastDigits}. There is no fixed payout date.
+        </InfoLine>
       ) : null}
     </>
   );

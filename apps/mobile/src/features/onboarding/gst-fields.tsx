@@ -14,7 +14,7 @@ export function GstFields({ form }: { form: GstForm }): ReactNode {
       <Stack role="radiogroup" aria-label="GST registration" gap={10}>
         <OptionCard
           title="Not registered"
-          subtitle='Invoices say "No GST charged"'
+          subtitle="Invoices say “No GST charged”"
           isSelected={!field.value}
           onPress={() => field.onChange(false)}
         />

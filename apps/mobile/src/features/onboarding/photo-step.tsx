@@ -7,7 +7,6 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 
 import { useOwnProfileQuery } from '../../api/own-profile-query';
-import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { FormHeading } from '../../ui/form-heading';
 import { InfoLine } from '../../ui/info-line';
@@ -21,6 +20,7 @@ import { SectionHeading } from '../../ui/section-heading';
 import { Stack } from '../../ui/stack';
 import { ChoosePhotoButton } from './choose-photo-button';
 import { OnboardingHeader } from './onboarding-header';
+import { UploadingAvatar } from './uploading-avatar';
 import { useReplaceAvatar } from './use-replace-avatar';
 
 function StartingFees({ profile }: { profile: OwnCreatorProfile }): ReactNode {
@@ -55,15 +55,16 @@ export function PhotoStep({ onFinish }: { onFinish: () => void }): ReactNode {
   const avatarSize = useIsSmallScreen() ? 72 : 144;
   const hasPhoto = Boolean(profileQuery.data?.avatarUrl);
 
+  // Finishing stays possible during an upload, which continues and can wait a long time for a connection.
   const footer = hasPhoto ? (
     <>
-      <Button label="Finish" isDisabled={mutation.isPending} onPress={onFinish} />
+      <Button label="Finish" onPress={onFinish} />
       <ChoosePhotoButton mutation={mutation} hasPhoto variant="text" isCompact />
     </>
   ) : (
     <>
       <ChoosePhotoButton mutation={mutation} hasPhoto={false} />
-      <Button label="Skip for now" variant="text" isCompact isDisabled={mutation.isPending} onPress={onFinish} />
+      <Button label="Skip for now" variant="text" isCompact onPress={onFinish} />
     </>
   );
 
@@ -74,7 +75,7 @@ export function PhotoStep({ onFinish }: { onFinish: () => void }): ReactNode {
         {(profile) => (
           <>
             <Stack align="center" style={{ paddingBottom: 6 }}>
-              <Avatar name={profile.displayName} uri={profile.avatarUrl} size={avatarSize} />
+              <UploadingAvatar profile={profile} size={avatarSize} isUploading={mutation.isPending} />
             </Stack>
             <StartingFees profile={profile} />
           </>

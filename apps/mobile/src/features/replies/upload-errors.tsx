@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { useIsOffline } from '../../api/connection';
 import { Button } from '../../ui/button';
@@ -12,7 +12,8 @@ import { useUploadManager } from './use-reply-upload';
 
 export const UPLOAD_FAILURE_MESSAGE = 'Check your connection. Your recording is saved on this phone.';
 
-export function UploadFailureButtons({ requestId, isCompact }: { requestId: string; isCompact?: boolean }): ReactNode {
+/** Returns the props of the two buttons that end a failed upload. */
+export function useUploadFailureButtons(requestId: string): Record<'discard' | 'retry', ComponentProps<typeof Button>> {
   const uploadManager = useUploadManager();
   const requestConfirmation = useConfirmation();
   const isOffline = useIsOffline();
@@ -21,31 +22,26 @@ export function UploadFailureButtons({ requestId, isCompact }: { requestId: stri
     if (await requestConfirmation(DISCARD_RECORDING_CONFIRMATION)) await uploadManager.discardDraft(requestId);
   }
 
-  return (
-    <ButtonRow>
-      <Button
-        label="Discard video"
-        variant="secondary"
-        isCompact={isCompact}
-        flex={1}
-        onPress={() => void confirmDiscard()}
-      />
-      <Button
-        label="Retry"
-        isCompact={isCompact}
-        flex={1}
-        isDisabled={isOffline}
-        onPress={() => uploadManager.sendDraft(requestId)}
-      />
-    </ButtonRow>
-  );
+  return {
+    discard: {
+      label: 'Discard recording',
+      variant: 'dangerText',
+      isCompact: true,
+      onPress: () => void confirmDiscard(),
+    },
+    retry: { label: 'Retry', isDisabled: isOffline, onPress: () => uploadManager.sendDraft(requestId) },
+  };
 }
 
 export function UploadFailure({ requestId, title }: { requestId: string; title: string }): ReactNode {
+  const buttons = useUploadFailureButtons(requestId);
   return (
     <Stack gap={12}>
       <Notice tone="danger" title={title} message={UPLOAD_FAILURE_MESSAGE} />
-      <UploadFailureButtons requestId={requestId} isCompact />
+      <ButtonRow>
+        <Button {...buttons.discard} flex={1.5} />
+        <Button {...buttons.retry} isCompact flex={1} />
+      </ButtonRow>
     </Stack>
   );
 }

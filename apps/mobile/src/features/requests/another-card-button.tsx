@@ -5,9 +5,10 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState, type ReactNode } from 'react';
 
 import { useIsOffline } from '../../api/connection';
+import { hasErrorCode } from '../../api/errors';
 import { useApiMutation } from '../../api/hooks';
 import { Button } from '../../ui/button';
-import { useIsLargeText } from '../../ui/screen-size';
+import { MIN_MULTI_COLUMN_WIDTH, useSeparator } from '../../ui/screen-size';
 import { useConfirmation } from '../../ui/use-confirmation';
 import { formatCardDescription } from '../cards/card-label';
 import { CardPickerSheet } from '../cards/card-picker-sheet';
@@ -15,10 +16,13 @@ import { useRequestMutationOptions } from './use-request-mutation-options';
 
 export function AnotherCardButton({ request }: { request: PaidRequest }): ReactNode {
   const isOffline = useIsOffline();
-  const separator = useIsLargeText() ? '\n' : ' · ';
+  const separator = useSeparator(MIN_MULTI_COLUMN_WIDTH);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const mutation = useApiMutation(replaceRequestCardEndpoint, useRequestMutationOptions('Your card was accepted'));
   const requestConfirmation = useConfirmation();
+  const lastDeclinedCardId =
+    hasErrorCode(mutation.error, 'payment_declined') && mutation.variables?.body.paymentMethodId;
+  const declinedCardIds = [request.declinedPaymentMethodId, lastDeclinedCardId].filter((id) => typeof id === 'string');
 
   async function confirmPayment(card: PaymentMethod): Promise<void> {
     const amount = `${formatAmount(request.fee)} ${request.currency}`;
@@ -46,7 +50,7 @@ export function AnotherCardButton({ request }: { request: PaidRequest }): ReactN
       />
       <CardPickerSheet
         isOpen={isPickerOpen}
-        declinedCardId={request.declinedPaymentMethodId}
+        declinedCardIds={declinedCardIds}
         onSelect={(card) => void confirmPayment(card)}
         onClose={() => setIsPickerOpen(false)}
       />

@@ -21,6 +21,7 @@ export function OutcomeSummary({ request, avatarSize = 88 }: { request: PaidRequ
   const isNarrowScreen = useIsNarrowScreen();
   const { displayName, avatarUrl } = getOtherParty(request, role);
   const { title, message } = describeOutcome(request)[role];
+  const deadline = request.status === 'pending' ? request.expiresAt : request.paymentDeadline;
   const avatar = <Avatar name={displayName} uri={avatarUrl} size={avatarSize} />;
 
   return (
@@ -45,8 +46,8 @@ export function OutcomeSummary({ request, avatarSize = 88 }: { request: PaidRequ
       </Stack>
       <Row justify="center" isWrapping>
         <StatusBadge status={request.status} />
-        {request.status === 'pending' && request.expiresAt && <ExpiryBadge expiresAt={request.expiresAt} />}
-        {request.status === 'scheduled' && <TimingBadge request={request} />}
+        {deadline && <ExpiryBadge expiresAt={deadline} />}
+        {!deadline && request.status === 'scheduled' && <TimingBadge request={request} />}
       </Row>
     </Stack>
   );

@@ -3,10 +3,12 @@ import type { Role } from '@reach/contracts/users';
 import type { ReactNode } from 'react';
 
 import { useCurrentUser } from '../../api/session';
+import { useTimeSelector } from '../../api/use-time-selector';
 import { useStackNavigation } from '../../navigation/routes';
 import { CompactHeader } from '../../ui/compact-header';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { getCallPhase, isJoinable } from '../calls/call-phase';
 import { PushPermissionPrompt } from '../notifications/push-permission-prompt';
 import { UploadStatus } from '../replies/upload-status';
 import { useSubmittedRequestIds } from '../replies/use-reply-upload';
@@ -59,7 +61,8 @@ export function RequestDetail({ request: cachedRequest, onRefresh }: RequestDeta
   const request = useEffectiveRequest(cachedRequest);
   const { role } = useCurrentUser();
   const { status, refundReason, needsAnotherCard, callStart } = request;
-  const isReplyShown = status === 'answered' && !refundReason;
+  const isReplyShown = status === 'answered' && !refundReason && request.reply?.availability !== 'locked';
+  const isRoomOpen = useTimeSelector((now) => status === 'scheduled' && isJoinable(getCallPhase(request, now)));
   const isRefundable = role === 'creator' && isDeliveredStatus(status) && !refundReason && !needsAnotherCard;
 
   return (
@@ -71,10 +74,11 @@ export function RequestDetail({ request: cachedRequest, onRefresh }: RequestDeta
         />
       }
       footer={renderPrimaryAction(request, role)}
+      isFooterAlwaysPinned={isRoomOpen}
       onRefresh={onRefresh}
     >
       {isReplyShown ? <ReplySection request={request} /> : <OutcomeSummary request={request} />}
-      {isReplyShown && needsAnotherCard && role === 'creator' && <Notice {...describeOutcome(request)[role]} />}
+      {isReplyShown && needsAnotherCard && <Notice {...describeOutcome(request)[role]} />}
       {role === 'seeker' && isActiveStatus(status) && !needsAnotherCard && (
         <PushPermissionPrompt
           purpose={status === 'pending' ? 'Know when your reply arrives' : 'Get a reminder before your call'}

@@ -1,5 +1,5 @@
 import { formatAmount, formatPrice } from '@reach/contracts/money';
-import { getCancellationDeadline, type PaidRequest, type RefundReason } from '@reach/contracts/requests';
+import type { PaidRequest, RefundReason } from '@reach/contracts/requests';
 import type { Role } from '@reach/contracts/users';
 
 import { formatWeekdayDateTime } from '../../format/dates';
@@ -12,7 +12,7 @@ interface Outcome {
 
 type OutcomesByRole = Record<Role, Outcome>;
 
-function describeRefundCause({ creator, seeker, type }: PaidRequest, reason: RefundReason): Record<Role, string> {
+function describeRefundCause({ creator, type }: PaidRequest, reason: RefundReason): Record<Role, string> {
   const noun = type === 'dm' ? 'DM' : 'call';
   const causes: Record<RefundReason, Record<Role, string>> = {
     declined: { seeker: `${creator.displayName} couldn't take this ${noun}`, creator: `You declined this ${noun}` },
@@ -23,7 +23,7 @@ function describeRefundCause({ creator, seeker, type }: PaidRequest, reason: Ref
       creator: "You didn't join within 10 minutes",
     },
     call_failed: { seeker: "The call didn't work", creator: "The call didn't work" },
-    payment_failed: { seeker: 'Your card was declined', creator: `${seeker.displayName}'s card was declined` },
+    payment_failed: { seeker: 'Your card was declined', creator: 'The card was declined' },
     creator_refund: {
       seeker: `${creator.displayName} chose not to keep the fee`,
       creator: 'You chose not to keep the fee',
@@ -55,14 +55,17 @@ function describeRefund(request: PaidRequest, reason: RefundReason): OutcomesByR
   const amount = formatAmount(request.fee);
   return {
     seeker: { title: titles.seeker, message: `${seekerCause} ${action} your ${amount} in full.` },
-    creator: { title: titles.creator, message: `${causes.creator}, so ${action} their ${amount} in full.` },
+    creator: {
+      title: titles.creator,
+      message: `${causes.creator}, so ${action} ${request.seeker.displayName}'s ${amount} in full.`,
+    },
   };
 }
 
-function describeDeclinedCard({ status, callStart, fee, seeker }: PaidRequest): OutcomesByRole {
+function describeDeclinedCard({ status, fee, seeker }: PaidRequest, paymentDeadline: string): OutcomesByRole {
   const amount = formatAmount(fee);
-  if (status === 'scheduled' && callStart) {
-    const deadline = formatWeekdayDateTime(getCancellationDeadline(new Date(callStart)));
+  const deadline = formatWeekdayDateTime(paymentDeadline);
+  if (status === 'scheduled') {
     return {
       seeker: {
         title: 'Another card is needed',
@@ -74,15 +77,15 @@ function describeDeclinedCard({ status, callStart, fee, seeker }: PaidRequest): 
       },
     };
   }
-  const purpose = status === 'answered' ? 'to unlock your reply' : 'for your call';
+  const purpose = status === 'answered' ? 'To watch your reply' : 'For your call';
   return {
     seeker: {
-      title: 'Another card is needed',
-      message: `Your card was declined. Pay ${amount} with another card ${purpose}.`,
+      title: status === 'answered' ? 'Your reply is waiting' : 'Another card is needed',
+      message: `Your card was declined. ${purpose}, pay ${amount} with another card by ${deadline}.`,
     },
     creator: {
       title: 'Waiting for payment',
-      message: `The charge was declined. You earn ${amount} if ${seeker.displayName} pays with another card within 7 days.`,
+      message: `The charge was declined. You earn ${amount} if ${seeker.displayName} pays with another card by ${deadline}.`,
     },
   };
 }
@@ -134,7 +137,7 @@ function describeDelivery({ fee, call, creator, seeker }: PaidRequest): Outcomes
 
 export function describeOutcome(request: PaidRequest): OutcomesByRole {
   if (request.refundReason) return describeRefund(request, request.refundReason);
-  if (request.needsAnotherCard) return describeDeclinedCard(request);
+  if (request.paymentDeadline) return describeDeclinedCard(request, request.paymentDeadline);
   if (request.status === 'pending' && request.expiresAt) return describePendingDm(request, request.expiresAt);
   if (request.status === 'scheduled' && request.callStart) return describeScheduledCall(request, request.callStart);
   return describeDelivery(request);

@@ -22,7 +22,12 @@ function createPastStep(request: PaidRequest, { status, changedAt }: HistoryEntr
   const subtitle = formatDateTime(changedAt);
   switch (status) {
     case 'pending':
-      return { title: `Sent, ${formatAmount(request.fee)} held`, subtitle, icon: Check, tone: 'success' };
+      return {
+        title: `${role === 'seeker' ? 'Sent' : 'Received'}, ${formatAmount(request.fee)} held`,
+        subtitle,
+        icon: Check,
+        tone: 'success',
+      };
     case 'scheduled':
       return {
         title: `Booked, ${formatAmount(request.fee)} held`,
@@ -32,7 +37,7 @@ function createPastStep(request: PaidRequest, { status, changedAt }: HistoryEntr
         tone: 'success',
       };
     case 'answered':
-      return { title: 'Reply sent', subtitle, icon: Check, tone: 'success' };
+      return { title: role === 'seeker' ? 'Reply received' : 'Reply sent', subtitle, icon: Check, tone: 'success' };
     case 'completed':
       return request.call?.noShow === 'seeker'
         ? { title: getNoShowLabel('seeker', role), subtitle, icon: Clock, tone: 'neutral' }

@@ -101,7 +101,9 @@ describe('Request Detail', () => {
     await pressButton('Decline');
     await pressButton('Decline call');
 
-    expect(await screen.findByText('You declined this call, so we released their $150.00 in full.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText("You declined this call, so we released trailkid's $150.00 in full."),
+    ).toBeOnTheScreen();
   });
 
   test('the Seeker cancels a call', async () => {
@@ -138,6 +140,22 @@ describe('Request Detail', () => {
     expect(
       await screen.findByText("We're holding $150.00, and charge it only if Mia Runs joins the call."),
     ).toBeOnTheScreen();
+  });
+
+  test('the card picker marks a replacement card that was declined', async () => {
+    const { seeker, request } = await createCall({ card: 'decline_after_first', callStart: '2027-01-31T00:00:00Z' });
+    await api.setClock('2027-01-29T01:00:00Z');
+    await api.runJobs();
+    await api.addCard(seeker, 'decline');
+    await openRequestDetail(seeker, request);
+    await pressButton('Use another card · $150');
+    fireEvent.press(await screen.findByText(/0002/));
+    await pressButton('Pay $150');
+    await screen.findByText('Your card was declined.');
+
+    await pressButton('Use another card · $150');
+
+    expect(await screen.findByRole('radio', { name: 'Visa ending in 0002, declined' })).toBeOnTheScreen();
   });
 
   test('the card picker marks the card whose renewal was declined', async () => {

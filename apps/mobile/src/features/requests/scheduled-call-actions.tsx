@@ -24,7 +24,11 @@ export function ScheduledCallActions({ request, callStart }: { request: PaidRequ
   }
   return (
     <>
-      <InfoLine>Cancel free until {formatWeekdayDateTime(deadline)}. If you miss the call, you pay.</InfoLine>
+      <InfoLine>
+        {request.needsAnotherCard
+          ? 'Without another card, the call is cancelled and you pay nothing.'
+          : `Cancel free until ${formatWeekdayDateTime(deadline)}. If you miss the call, you pay.`}
+      </InfoLine>
       <RefundActionButton action={createCancelAction(request)} isCompact />
     </>
   );

@@ -48,7 +48,7 @@ export function AvailabilitySection({ profile, query }: AvailabilitySectionProps
           />
         }
       />
-      <QueryView query={query} skeleton={<ListCardSkeleton rowCount={5} />}>
+      <QueryView query={query} skeleton={<ListCardSkeleton rowCount={0} plainRowCount={7} />}>
         {(availability) => (
           <>
             <WeeklyHoursEditor availability={availability} />

@@ -10,7 +10,6 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { setFormErrors } from '../../api/form-errors';
 import { useSession } from '../../api/session';
-import { Avatar } from '../../ui/avatar';
 import { CompactHeader } from '../../ui/compact-header';
 import { createFormResolver } from '../../ui/form-resolver';
 import { Notice } from '../../ui/notice';
@@ -20,6 +19,7 @@ import { DisplayNameField } from '../auth/display-name-field';
 import { ChoosePhotoButton } from '../onboarding/choose-photo-button';
 import { ProfileFields } from '../onboarding/profile-fields';
 import { useProfileForm } from '../onboarding/profile-form';
+import { UploadingAvatar } from '../onboarding/uploading-avatar';
 import { useReplaceAvatar } from '../onboarding/use-replace-avatar';
 import { OwnProfileLoader } from './own-profile-loader';
 import { SubmitFooter } from './submit-footer';
@@ -88,7 +88,7 @@ function EditProfileForm({ profile }: { profile: OwnCreatorProfile }): ReactNode
     >
       <Stack gap={18}>
         <Stack gap={16} align="center">
-          <Avatar name={profile.displayName} uri={profile.avatarUrl} size={96} />
+          <UploadingAvatar profile={profile} size={96} isUploading={avatarMutation.isPending} />
           <ChoosePhotoButton
             mutation={avatarMutation}
             hasPhoto={profile.avatarUrl !== null}

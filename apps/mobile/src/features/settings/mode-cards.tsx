@@ -14,6 +14,7 @@ import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Switch } from '../../ui/switch';
 import { useIsNarrowScreen } from '../../ui/screen-size';
+import { useInboxCapacity } from '../inbox/use-inbox-capacity';
 import { NumberSettingRow } from './number-setting-row';
 import { useUpdateProfileMutation } from './use-update-profile';
 
@@ -25,12 +26,13 @@ interface ModeCardProps {
 
 export function DmModeCard({ profile }: ModeCardProps): ReactNode {
   const { dmEnabled, dmActiveLimit } = profile;
+  const enabledSubtitle = useInboxCapacity()?.isFull ? 'On, but your inbox is full' : 'Open to new requests';
   return (
     <ListCard>
       <ModeRow
         field="dmEnabled"
         title="Direct messages"
-        subtitle={dmEnabled ? 'Open to new requests' : 'Off. Pending DMs stay open'}
+        subtitle={dmEnabled ? enabledSubtitle : 'Off. Pending DMs stay open'}
         icon={dmEnabled ? MessageCircle : MessageCircleOff}
         isEnabled={dmEnabled}
       />

@@ -8,13 +8,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { formatLongWeekdayDate } from '../../format/dates';
 import { ChoiceTile } from '../../ui/choice-tile';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
-import { REDUCED_MAX_FONT_SCALE } from '../../ui/tokens';
+import { MIN_TOUCH_SIZE, REDUCED_MAX_FONT_SCALE, SCREEN_MARGIN } from '../../ui/tokens';
 import { formatIsoDate } from './days-off';
 import { WEEKDAYS } from './weekly-hours';
 
@@ -33,6 +34,9 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
   const monthStart = addMonths(startOfMonth(now), monthOffset);
   const dates = eachDayOfInterval({ start: monthStart, end: endOfMonth(monthStart) });
   const emptyCellCount = WEEKDAYS.findIndex(({ weekday }) => weekday === monthStart.getDay());
+  // On the narrowest phones, seven touch targets need part of the screen margins.
+  const missingWidth = 7 * MIN_TOUCH_SIZE - (useSafeAreaFrame().width - 2 * SCREEN_MARGIN);
+  const gridOverhang = Math.max(CELL_PADDING, missingWidth / 2);
 
   return (
     <>
@@ -53,7 +57,7 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
           onPress={() => setMonthOffset(monthOffset + 1)}
         />
       </Row>
-      <Row gap={0} isWrapping style={styles.grid}>
+      <Row gap={0} isWrapping style={{ marginHorizontal: -gridOverhang }}>
         {WEEKDAYS.map(({ shortName }) => (
           <View key={shortName} aria-hidden style={styles.cell}>
             <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
@@ -87,9 +91,7 @@ export function MonthCalendar({ now, selectedDates, isDisabled, onToggle }: Mont
 }
 
 const styles = StyleSheet.create({
-  grid: { margin: -CELL_PADDING },
   title: { flex: 1 },
   cell: { width: '14.28%', padding: CELL_PADDING },
-  // Seven columns on a 320-point screen leave about 40 points for each.
   date: { minWidth: 0 },
 });

@@ -37,10 +37,10 @@ export function SettingsScreen(): ReactNode {
 function SettingsSkeleton(): ReactNode {
   return (
     <>
-      <ListCardSkeleton />
-      <ListCardSkeleton rowCount={2} />
+      <ListCardSkeleton rowCount={1} plainRowCount={2} />
+      <ListCardSkeleton rowCount={1} plainRowCount={1} />
       <Skeleton width="50%" height={24} />
-      <ListCardSkeleton rowCount={5} />
+      <ListCardSkeleton rowCount={0} plainRowCount={7} />
     </>
   );
 }

@@ -54,7 +54,7 @@ function PendingState({
       <EmptyState
         icon={Clock}
         title="Your request is in review"
-        message={`Until the badge appears, keep your profile link on ${formatWrappingUrl(profile.verificationUrl ?? '')}`}
+        message={`We'll show the result here. Until then, keep your profile link on ${formatWrappingUrl(profile.verificationUrl ?? '')}`}
       />
     </Screen>
   );

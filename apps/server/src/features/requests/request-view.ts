@@ -1,7 +1,7 @@
 import { addDuration } from '@reach/contracts/durations';
 import { ApiError } from '@reach/contracts/errors';
-import { CALL_DURATION_MS } from '@reach/contracts/limits';
-import type { PaidRequest } from '@reach/contracts/requests';
+import { CALL_DURATION_MS, FAILED_PAYMENT_GRACE_PERIOD_MS } from '@reach/contracts/limits';
+import { getCancellationDeadline, type PaidRequest } from '@reach/contracts/requests';
 import type { Role, User } from '@reach/contracts/users';
 import { and, eq, sql, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -103,6 +103,12 @@ function toCallView({ startedAt, noShow }: RequestViewRow): PaidRequest['call'] 
   };
 }
 
+function getPaymentDeadline({ cardDeclinedAt, status, callStart }: RequestViewRow): Date | null {
+  if (cardDeclinedAt === null) return null;
+  if (status === 'scheduled' && callStart) return getCancellationDeadline(callStart);
+  return addDuration(cardDeclinedAt, FAILED_PAYMENT_GRACE_PERIOD_MS);
+}
+
 export function toPaidRequest(row: RequestViewRow, viewer: Viewer, now: Date): PaidRequest {
   const status = getEffectiveStatus(row, now);
   const expiresAt = row.expiresAt && row.expiresAt.toISOString();
@@ -121,6 +127,7 @@ export function toPaidRequest(row: RequestViewRow, viewer: Viewer, now: Date): P
     callStart: row.callStart && row.callStart.toISOString(),
     paymentStatus: row.paymentStatus,
     needsAnotherCard: row.cardDeclinedAt !== null,
+    paymentDeadline: getPaymentDeadline(row)?.toISOString() ?? null,
     declinedPaymentMethodId: row.cardDeclinedAt && viewer.user.role === 'seeker' ? row.paymentMethodId : null,
     refundReason: isAwaitingExpiryJob ? 'expired' : row.refundReason,
     refundAmount: status === 'refunded' ? row.fee : null,

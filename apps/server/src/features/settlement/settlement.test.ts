@@ -133,6 +133,14 @@ describe('a failed payment', () => {
     });
   });
 
+  test('has a deadline 7 days after the decline', async () => {
+    const request = await createFailedPayment();
+
+    const { paymentDeadline } = await reloadRequest(context, request);
+
+    expect(Date.parse(paymentDeadline) - context.clock.getNow().getTime()).toBe(7 * 24 * 60 * 60 * 1000);
+  });
+
   test('identifies the declined card to the Seeker', async () => {
     const request = await createFailedPayment();
 
@@ -206,7 +214,11 @@ describe('hold renewal', () => {
   test('asks for another card when the renewal is declined', async () => {
     const call = await createCallAfterRenewal('decline_after_first');
 
-    expect(await reloadRequest(context, call)).toMatchObject({ status: 'scheduled', needsAnotherCard: true });
+    expect(await reloadRequest(context, call)).toMatchObject({
+      status: 'scheduled',
+      needsAnotherCard: true,
+      paymentDeadline: '2027-02-09T00:00:00.000Z',
+    });
   });
 
   test('cancels the call 24 hours before its start without another card', async () => {

@@ -1,15 +1,17 @@
+import { SEEKER_WAIT_WINDOW_MS } from '@reach/contracts/calls';
+import { addDuration } from '@reach/contracts/durations';
 import type { PaidRequest } from '@reach/contracts/requests';
-import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useCurrentUser } from '../../../api/session';
 import { useTimeSelector } from '../../../api/use-time-selector';
 import { formatTime } from '../../../format/dates';
 import { Button } from '../../../ui/button';
-import { ButtonRow } from '../../../ui/button-row';
-import { Chip } from '../../../ui/chip';
-import { Notice } from '../../../ui/notice';
-import { useIsLargeText, useIsNarrowScreen } from '../../../ui/screen-size';
+import { Row } from '../../../ui/row';
+import { Stack } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+import { DARK_COLORS, RADII, REDUCED_MAX_FONT_SCALE } from '../../../ui/tokens';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { getCallStart, getJoinDeadline } from '../call-phase';
 import { useNextCall } from '../use-next-call';
@@ -19,49 +21,46 @@ const TITLE = 'Your next call is waiting';
 
 interface NextCallNoticeProps {
   currentCall: PaidRequest;
+  /** While the other party is absent, the room itself says what leaving does to the fee. */
+  isPeerPresent: boolean;
   onJoin: (requestId: string) => void;
 }
 
+function canLeavingChangeOutcome({ call }: PaidRequest, now: Date): boolean {
+  return !call?.startedAt || now < addDuration(new Date(call.startedAt), SEEKER_WAIT_WINDOW_MS);
+}
+
 /** Appears when the current call overruns into the booked time of another. */
-export function NextCallNotice({ currentCall, onJoin }: NextCallNoticeProps): ReactNode {
+export function NextCallNotice({ currentCall, isPeerPresent, onJoin }: NextCallNoticeProps): ReactNode {
   const { role } = useCurrentUser();
-  const isLargeText = useIsLargeText();
-  // On a narrow screen the notice would cover the other party's face, so it is collapsed by default.
-  const isNarrowScreen = useIsNarrowScreen();
-  const [isCollapsed = isNarrowScreen, setIsCollapsed] = useState<boolean>();
   const nextCall = useNextCall(currentCall);
   const isWaiting = useTimeSelector((now) => nextCall !== undefined && now >= getCallStart(nextCall));
+  const isOutcomeOpen = useTimeSelector((now) => canLeavingChangeOutcome(currentCall, now));
   useAnnouncement(isWaiting ? TITLE : undefined);
   if (!nextCall || !isWaiting) return null;
 
-  const deadline = formatTime(getJoinDeadline(nextCall));
-  if (isCollapsed) {
-    return (
-      <Chip
-        label={isLargeText ? 'Next call waiting' : `Next call: join by ${deadline}`}
-        tone="accent"
-        icon={PhoneIncoming}
-        onPress={() => setIsCollapsed(false)}
-      />
-    );
-  }
   return (
-    <Notice
-      tone="accent"
-      icon={PhoneIncoming}
-      title={TITLE}
-      message={`Join by ${deadline}, which leaves this call. ${describeEarlyLeave(currentCall, role)}`}
-    >
-      <ButtonRow>
-        <Button label="Later" variant="secondary" isCompact flex={1} onPress={() => setIsCollapsed(true)} />
-        <Button
-          label={isLargeText ? 'Join' : 'Join next call'}
-          aria-label="Join next call"
-          isCompact
-          flex={2}
-          onPress={() => onJoin(nextCall.id)}
-        />
-      </ButtonRow>
-    </Notice>
+    <Stack gap={6} style={styles.notice}>
+      <Row gap={12}>
+        <Stack flex={1}>
+          <Text variant="control" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
+            {TITLE}
+          </Text>
+          <Text variant="caption" color="accentText" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
+            {`Switch to it by ${formatTime(getJoinDeadline(nextCall))}`}
+          </Text>
+        </Stack>
+        <Button label="Join" aria-label="Join next call" isCompact onPress={() => onJoin(nextCall.id)} />
+      </Row>
+      {isPeerPresent && isOutcomeOpen && (
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
+          {describeEarlyLeave(currentCall, role)}
+        </Text>
+      )}
+    </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { padding: 12, paddingLeft: 16, borderRadius: RADII.card, backgroundColor: DARK_COLORS.accentTint },
+});

@@ -61,5 +61,12 @@ export function PeerPlaceholder({ request, callState }: { request: PaidRequest; 
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', gap: 12, paddingHorizontal: 8 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingBottom: 24,
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 8,
+  },
 });

@@ -24,7 +24,7 @@ export function RoomControls({ localMedia }: { localMedia: LocalMedia }): ReactN
       <CallControl
         icon={isLoudspeakerEnabled ? Volume2 : Volume1}
         label={isLoudspeakerEnabled ? 'Turn speaker off' : 'Turn speaker on'}
-        variant={isLoudspeakerEnabled ? 'surface' : 'inverse'}
+        variant={isLoudspeakerEnabled ? 'translucent' : 'inverse'}
         onPress={toggleLoudspeaker}
       />
       <CallControl icon={PhoneOff} label="Leave call" variant="danger" onPress={() => navigation.goBack()} />

@@ -35,5 +35,5 @@ export function describeEarlyLeave(request: Pick<PaidRequest, 'fee'>, role: Role
   const price = formatPrice(request.fee);
   return role === 'seeker'
     ? `Leaving early doesn't change the ${price} fee.`
-    : `If you've talked for under 5 minutes, you may not be paid the ${price}.`;
+    : `If you've talked for under 5 minutes, you may not be paid this call's ${price}.`;
 }

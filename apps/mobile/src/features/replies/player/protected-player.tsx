@@ -1,17 +1,19 @@
-import { createReplyPosterUrlEndpoint, REPLY_UNAVAILABLE_MESSAGE } from '@reach/contracts/replies';
+import { createReplyPosterUrlEndpoint } from '@reach/contracts/replies';
 import type { PaidRequest } from '@reach/contracts/requests';
 import { useIsFocused } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOffline } from '../../../api/connection';
-import { hasErrorCode } from '../../../api/errors';
+import { getErrorMessage, hasErrorCode } from '../../../api/errors';
 import { useApiQuery } from '../../../api/hooks';
+import { refetchRequestQueries } from '../../../api/request-cache';
 import { useCurrentUser } from '../../../api/session';
 import { useDeviceServices } from '../../../device/device-services';
 import type { VideoHandle } from '../../../device/player';
@@ -20,6 +22,7 @@ import { Avatar } from '../../../ui/avatar';
 import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { EmptyState } from '../../../ui/empty-state';
 import { MediaGradient } from '../../../ui/media-gradient';
 import { Notice } from '../../../ui/notice';
 import { useIsLargeText } from '../../../ui/screen-size';
@@ -28,22 +31,16 @@ import { createThemedStyles } from '../../../ui/theme';
 import { RADII } from '../../../ui/tokens';
 import { PlaybackOverlay } from './playback-overlay';
 import { PlayerControls } from './player-controls';
-import { StatusMessage } from '../status-message';
 import { ReplyPoster } from './reply-poster';
 import { useReplyPlayback } from './use-reply-playback';
 import { Watermark } from './watermark';
 
 const CAPTURE_WARNING = "This device can't block screenshots. Please don't record this private reply.";
 
-export function UnavailableReply({ isExpired = false }: { isExpired?: boolean }): ReactNode {
+export function UnavailableReply({ title, message }: { title: string; message?: string }): ReactNode {
   return (
     <Card>
-      <StatusMessage
-        icon={VideoOff}
-        tone="neutral"
-        title={REPLY_UNAVAILABLE_MESSAGE}
-        message={isExpired ? 'Replies are deleted after 60 days.' : 'It was refunded or removed.'}
-      />
+      <EmptyState isCompact icon={VideoOff} tone="neutral" title={title} message={message} />
     </Card>
   );
 }
@@ -59,6 +56,7 @@ function PlayerBackdrop({ request }: { request: PaidRequest }): ReactNode {
 export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest; durationSec: number }): ReactNode {
   const styles = useStyles();
   const { VideoView } = useDeviceServices().player;
+  const queryClient = useQueryClient();
   const isLargeText = useIsLargeText();
   const isSeeker = useCurrentUser().role === 'seeker';
   const protectionStatus = useCaptureProtection(useIsFocused());
@@ -66,18 +64,25 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
   const { videoProps, error, retryPlayback, ...playback } = useReplyPlayback(videoRef, request.id, durationSec);
   const needsConnection = useIsOffline() && !videoProps;
 
-  if (hasErrorCode(error, 'reply_unavailable')) return <UnavailableReply />;
+  const isRefused = hasErrorCode(error, 'reply_unavailable');
+  // The cached request was out of date. The current one gives the cause and the next step.
+  useEffect(() => {
+    if (isRefused) refetchRequestQueries(queryClient);
+  }, [isRefused, queryClient]);
+
+  if (isRefused) return <UnavailableReply title={getErrorMessage(error)} />;
   if (error) {
     return (
       <Card style={!isLargeText && styles.frame}>
-        <StatusMessage
+        <EmptyState
+          isCompact
           icon={CircleAlert}
           tone="danger"
           title="This reply didn't load"
           message="Check your connection and try again."
         >
           <Button label="Retry" isCompact onPress={retryPlayback} />
-        </StatusMessage>
+        </EmptyState>
       </Card>
     );
   }

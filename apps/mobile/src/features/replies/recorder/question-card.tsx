@@ -12,17 +12,21 @@ import { RADII } from '../../../ui/tokens';
 
 /** A longer message scrolls, so that the Creator's face stays visible. */
 const MAX_HEIGHT_FRACTION = 0.28;
+const FADE_HEIGHT = 28;
 
 /** The Seeker's message, near the front camera so that the Creator can read it while looking at the lens. */
 export function QuestionCard({ request }: { request: PaidRequest }): ReactNode {
   const styles = useStyles();
   const [contentHeight, setContentHeight] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
   const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_FRACTION;
   return (
     <View style={styles.card}>
       <ScrollView
         indicatorStyle="white"
         persistentScrollbar
+        scrollEventThrottle={50}
+        onScroll={(event) => setScrollOffset(event.nativeEvent.contentOffset.y)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         style={{ maxHeight }}
         contentContainerStyle={styles.content}
@@ -30,7 +34,8 @@ export function QuestionCard({ request }: { request: PaidRequest }): ReactNode {
         <Text variant="caption" style={styles.author}>{`${shortenName(request.seeker.displayName)} asked`}</Text>
         <MessageText text={request.body ?? ''} variant="bodyLarge" />
       </ScrollView>
-      {contentHeight > maxHeight && <MediaGradient edge="bottom" height={28} />}
+      {scrollOffset > 0 && <MediaGradient edge="top" height={FADE_HEIGHT} />}
+      {contentHeight - scrollOffset > maxHeight + 1 && <MediaGradient edge="bottom" height={FADE_HEIGHT} />}
     </View>
   );
 }

@@ -10,9 +10,9 @@ import { useStackNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
 import { ButtonRow } from '../../../ui/button-row';
 import { Card } from '../../../ui/card';
+import { EmptyState } from '../../../ui/empty-state';
 import { useAnnouncement } from '../../../ui/use-announcement';
-import { StatusMessage } from '../status-message';
-import { UPLOAD_FAILURE_MESSAGE, UploadFailureButtons } from '../upload-errors';
+import { UPLOAD_FAILURE_MESSAGE, useUploadFailureButtons } from '../upload-errors';
 import { isInFlight, type UploadState } from '../upload-state';
 import { UploadStatus } from '../upload-status';
 import { useNextDm } from '../use-next-dm';
@@ -30,7 +30,8 @@ interface SendingStepProps {
 function SendingMessage({ request, uploadStatus }: SendingStepProps): ReactNode {
   if (uploadStatus === undefined) {
     return (
-      <StatusMessage
+      <EmptyState
+        isCompact
         icon={Check}
         tone="success"
         title={SENT_TITLE}
@@ -40,16 +41,18 @@ function SendingMessage({ request, uploadStatus }: SendingStepProps): ReactNode 
   }
   if (isInFlight(uploadStatus)) {
     return (
-      <StatusMessage
+      <EmptyState
+        isCompact
         icon={Send}
         tone="accent"
         title="Your reply is on its way"
-        message="It keeps sending while you use the app."
+        message="You can keep using the app."
       />
     );
   }
   return (
-    <StatusMessage
+    <EmptyState
+      isCompact
       icon={CloudOff}
       tone="danger"
       title="Not sent yet"
@@ -61,16 +64,20 @@ function SendingMessage({ request, uploadStatus }: SendingStepProps): ReactNode 
 function FailedStep({ request }: { request: PaidRequest }): ReactNode {
   const navigation = useStackNavigation();
   const title = `Your reply to ${shortenName(request.seeker.displayName)} wasn't\u00a0sent`;
+  const buttons = useUploadFailureButtons(request.id);
   useAnnouncement(title);
   const footer = (
     <>
-      <UploadFailureButtons requestId={request.id} />
-      <Button label="Send it later" variant="text" isCompact onPress={navigation.goBack} />
+      <ButtonRow>
+        <Button label="Send later" variant="secondary" flex={1} onPress={navigation.goBack} />
+        <Button {...buttons.retry} flex={1} />
+      </ButtonRow>
+      <Button {...buttons.discard} />
     </>
   );
   return (
     <RecorderFrame footer={footer}>
-      <StatusMessage icon={CloudOff} tone="danger" title={title} message={UPLOAD_FAILURE_MESSAGE} />
+      <EmptyState isCompact icon={CloudOff} tone="danger" title={title} message={UPLOAD_FAILURE_MESSAGE} />
     </RecorderFrame>
   );
 }

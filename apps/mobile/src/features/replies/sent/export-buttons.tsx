@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { useIsOffline } from '../../../api/connection';
 import { Button } from '../../../ui/button';
+import { useFontScale } from '../../../ui/font-scale';
 import { Row } from '../../../ui/row';
 import type { ReplyExport } from './use-reply-export';
 
@@ -18,14 +19,16 @@ export function ExportButtons({
 }: ReplyExport & { reply: Pick<SentReply, 'requestId' | 'seekerName'> }): ReactNode {
   const isOffline = useIsOffline();
   const isSaved = savedRequestIds.includes(requestId);
+  const widthScale = Math.min(useFontScale(), 1.45);
+  // Fixed widths keep the row still while a label changes.
   const buttons = [
-    { action: 'download', label: isSaved ? 'Saved' : 'Download', icon: isSaved ? Check : Download },
-    { action: 'share', label: 'Share', icon: Share },
+    { action: 'download', label: isSaved ? 'Saved' : 'Download', icon: isSaved ? Check : Download, width: 110 },
+    { action: 'share', label: 'Share', icon: Share, width: 82 },
   ] as const;
 
   return (
     <Row isWrapping>
-      {buttons.map(({ action, label, icon }) => {
+      {buttons.map(({ action, label, icon, width }) => {
         const isActive = transfer?.requestId === requestId && transfer.action === action;
         return (
           <Button
@@ -38,7 +41,7 @@ export function ExportButtons({
             isLoading={isActive}
             isDisabled={isOffline || transfer !== undefined}
             onPress={() => void exportReply(requestId, action)}
-            style={[styles.button, styles[action]]}
+            style={[styles.button, { flexBasis: width * widthScale }]}
           />
         );
       })}
@@ -47,8 +50,5 @@ export function ExportButtons({
 }
 
 const styles = StyleSheet.create({
-  // The minimum widths keep the row still while a label shows the percentage.
   button: { flexGrow: 1, gap: 6, paddingHorizontal: 6 },
-  download: { minWidth: 108 },
-  share: { minWidth: 80 },
 });
