@@ -74,7 +74,7 @@ test('Record Reply', async ({ api, openApp }) => {
   await pressButton(page, 'Stop sending');
   await page.unrouteAll();
   await pressButton(page, 'Send reply');
-  await captureWhenVisible(page, 'can watch it for 60 days', 'record-sent');
+  await captureWhenVisible(page, 'to your earnings', 'record-sent');
 });
 
 test('a failed upload', async ({ api, openApp }) => {

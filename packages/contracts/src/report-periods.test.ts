@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { addMonths, formatPeriod, getPeriod } from './report-periods';
+import { addMonths, formatPeriod, formatShortPeriod, getPeriod } from './report-periods';
 
 test.each([
   ['month', '2027-02', '2027-02', '2027-02'],
@@ -24,4 +24,12 @@ test.each([
   ['2026-07', '2027-06', 'July 2026 – June 2027'],
 ])('%s to %s is written "%s"', (startMonth, endMonth, expectedText) => {
   expect(formatPeriod({ startMonth, endMonth })).toBe(expectedText);
+});
+
+test.each([
+  ['2027-01', '2027-01', 'January 2027'],
+  ['2026-10', '2026-12', 'Oct – Dec\u00a02026'],
+  ['2026-07', '2027-06', 'Jul\u00a02026 – Jun\u00a02027'],
+])('abbreviates the period from %s to %s as "%s"', (startMonth, endMonth, expectedText) => {
+  expect(formatShortPeriod({ startMonth, endMonth })).toBe(expectedText);
 });

@@ -72,6 +72,15 @@ export function formatPeriod({ startMonth, endMonth }: ReportPeriod): string {
   return `${isSameYear ? getMonthName(startMonth) : formatMonth(startMonth)} – ${formatMonth(endMonth)}`;
 }
 
+/** Like `formatPeriod`, with short month names for a range: "Oct – Dec 2026". It wraps only at the dash. */
+export function formatShortPeriod({ startMonth, endMonth }: ReportPeriod): string {
+  if (startMonth === endMonth) return formatMonth(startMonth);
+  const [startYear, endYear] = [startMonth.slice(0, 4), endMonth.slice(0, 4)];
+  const start =
+    startYear === endYear ? getShortMonthName(startMonth) : `${getShortMonthName(startMonth)}\u00a0${startYear}`;
+  return `${start} – ${getShortMonthName(endMonth)}\u00a0${endYear}`;
+}
+
 /** `2027-01-09` gives "9 Jan". */
 export function formatDayAndMonth(date: string): string {
   return `${Number(date.slice(8))} ${getShortMonthName(date)}`;

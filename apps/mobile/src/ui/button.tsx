@@ -7,7 +7,7 @@ import { useIsLargeText } from './screen-size';
 import { Spinner } from './spinner';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { RADII, type ColorName, type ColorPair } from './tokens';
+import { MAX_FONT_SCALE, RADII, type ColorName, type ColorPair } from './tokens';
 import { Touchable } from './touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'inverse' | 'text' | 'dangerText';
@@ -35,6 +35,7 @@ interface ButtonProps {
   hasHaptic?: boolean;
   /** The share of a parent `ButtonRow` that the button fills. */
   flex?: number;
+  maxFontScale?: number;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -49,6 +50,7 @@ export function Button({
   isDisabled,
   hasHaptic,
   flex,
+  maxFontScale = MAX_FONT_SCALE,
   'aria-label': accessibleName = label,
   style,
 }: ButtonProps): ReactNode {
@@ -80,7 +82,12 @@ export function Button({
     >
       {isLoading && <Spinner color={foreground} />}
       {!isLoading && !isLargeText && icon && <InlineIcon icon={icon} color={foreground} />}
-      <Text variant={isCompact ? 'control' : 'label'} color={foreground} align="center">
+      <Text
+        variant={isCompact ? 'control' : 'label'}
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {label}
       </Text>
     </Touchable>

@@ -33,6 +33,8 @@ interface PagedListProps<Item> {
   rowGap?: number;
   /** Draws the items as rows of one card. */
   isGrouped?: boolean;
+  /** A footer below the list already covers the bottom safe area. */
+  isAboveFooter?: boolean;
 }
 
 /** A virtualized list with its own margins. Mount it in `<Screen layout="fixed">`; a new `key` resets the scroll. */
@@ -46,6 +48,7 @@ export function PagedList<Item>({
   numColumns,
   rowGap = 12,
   isGrouped,
+  isAboveFooter,
 }: PagedListProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
   // React Navigation calls `scrollToTop` without options, and FlashList then does not animate.
@@ -90,7 +93,7 @@ export function PagedList<Item>({
         contentContainerStyle={{
           flexGrow: 1,
           paddingHorizontal: SCREEN_MARGIN - CELL_PADDING,
-          paddingBottom: Math.max(bottomInset, keyboardHeight) + 12,
+          paddingBottom: Math.max(isAboveFooter ? 0 : bottomInset, keyboardHeight) + 12,
         }}
         ListHeaderComponent={
           header ? (

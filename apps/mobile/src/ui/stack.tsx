@@ -9,5 +9,10 @@ export interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 0, align, justify, flex, style, ...viewProps }: StackProps): ReactNode {
-  return <View style={[{ gap, alignItems: align, justifyContent: justify, flex }, style]} {...viewProps} />;
+  return (
+    <View
+      style={[{ rowGap: gap, columnGap: gap, alignItems: align, justifyContent: justify, flex }, style]}
+      {...viewProps}
+    />
+  );
 }

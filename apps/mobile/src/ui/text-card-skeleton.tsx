@@ -1,14 +1,15 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Card } from './card';
 import { Skeleton } from './skeleton';
 
-/** The skeleton of a card that holds a paragraph. */
-export function TextCardSkeleton({ minHeight }: { minHeight?: number }): ReactNode {
+/** The skeleton of a card that holds a paragraph, and then `children`. */
+export function TextCardSkeleton({ minHeight, children }: PropsWithChildren<{ minHeight?: number }>): ReactNode {
   return (
     <Card style={{ minHeight }}>
       <Skeleton />
       <Skeleton width="90%" />
       <Skeleton width="55%" />
+      {children}
     </Card>
   );
 }

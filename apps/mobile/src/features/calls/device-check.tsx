@@ -122,10 +122,10 @@ export function DeviceCheck(props: DeviceCheckProps): ReactNode {
   return (
     <Screen header={header} isDataAgeHidden isFooterAlwaysPinned footer={<DeviceCheckFooter {...props} />}>
       <CameraPreview localMedia={localMedia} />
+      <BookingCard request={request} />
       {captureStatus === 'unsupported' && (
         <Notice icon={ShieldAlert} message="This device can't block screenshots. Please don't record the call." />
       )}
-      <BookingCard request={request} />
       {captureStatus === 'blocked' && (
         <InfoLine icon={Lock}>Calls aren&apos;t recorded, and screenshots are blocked on this phone.</InfoLine>
       )}

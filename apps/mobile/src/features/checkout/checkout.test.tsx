@@ -135,7 +135,7 @@ describe('Compose DM', () => {
 
     await pressButton(PAY_LABEL);
 
-    expect(await screen.findByText("The fee has changed to $80. You haven't been charged.")).toBeOnTheScreen();
+    expect(await screen.findByText("The fee has changed from $50 to $80. You haven't been charged.")).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Pay $80 and send' })).toBeEnabled();
   });
 

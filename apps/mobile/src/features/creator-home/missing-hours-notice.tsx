@@ -4,13 +4,12 @@ import type { ReactNode } from 'react';
 import { useOpenTab } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-import { useAvailabilityQuery } from '../settings/availability-queries';
+import { useHasNoHours } from '../settings/availability-queries';
 
 /** Renders only while the Creator has no weekly hours. */
 export function MissingHoursNotice(): ReactNode {
   const openTab = useOpenTab();
-  const { data: availability } = useAvailabilityQuery();
-  if (availability?.ranges.length !== 0) return null;
+  if (!useHasNoHours()) return null;
   return (
     <Notice icon={CalendarClock} message="Nobody can book a call until you say when you're free.">
       <Button label="Set my hours" variant="inverse" isCompact onPress={() => openTab('Settings')} />

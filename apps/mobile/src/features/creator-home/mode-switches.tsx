@@ -10,26 +10,27 @@ import { Stack } from '../../ui/stack';
 import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
 import { useInboxCapacity } from '../inbox/use-inbox-capacity';
+import { useHasNoHours } from '../settings/availability-queries';
 import { useUpdateProfileMutation } from '../settings/use-update-profile';
 
 interface ModeSwitchProps {
   title: string;
   fee: number;
   isEnabled: boolean;
-  isFull?: boolean;
+  /** Why the mode accepts nothing although it is on. */
+  closedReason?: string;
   onChange: (isEnabled: boolean) => void;
 }
 
-function ModeSwitch({ title, fee, isEnabled, isFull, onChange }: ModeSwitchProps): ReactNode {
+function ModeSwitch({ title, fee, isEnabled, closedReason, onChange }: ModeSwitchProps): ReactNode {
   const isOffline = useIsOffline();
-  const enabledLabel = isFull ? 'Full' : 'Open';
   return (
     <Card style={styles.card}>
       <Row gap={2} justify="space-between">
         <Stack style={styles.description}>
           <Text variant="label">{title}</Text>
-          <Text variant="caption" color={isEnabled && isFull ? 'warning' : 'textSecondary'}>
-            {isEnabled ? enabledLabel : 'Off'} · {formatPrice(fee)}
+          <Text variant="caption" color={isEnabled && closedReason ? 'warning' : 'textSecondary'}>
+            {isEnabled ? (closedReason ?? 'Open') : 'Off'} · {formatPrice(fee)}
           </Text>
         </Stack>
         <Switch label={title} value={isEnabled} isDisabled={isOffline} onChange={onChange} />
@@ -41,19 +42,21 @@ function ModeSwitch({ title, fee, isEnabled, isFull, onChange }: ModeSwitchProps
 export function ModeSwitches({ profile }: { profile: OwnCreatorProfile }): ReactNode {
   const profileMutation = useUpdateProfileMutation();
   const capacity = useInboxCapacity();
+  const hasNoHours = useHasNoHours();
   return (
     <Row gap={12} align="stretch" isWrapping>
       <ModeSwitch
         title="DMs"
         fee={profile.dmFee}
         isEnabled={profile.dmEnabled}
-        isFull={capacity?.isFull}
+        closedReason={capacity?.isFull ? 'Full' : undefined}
         onChange={(dmEnabled) => profileMutation.mutate({ dmEnabled })}
       />
       <ModeSwitch
         title="Calls"
         fee={profile.callFee}
         isEnabled={profile.callEnabled}
+        closedReason={hasNoHours ? 'No hours' : undefined}
         onChange={(callEnabled) => profileMutation.mutate({ callEnabled })}
       />
     </Row>

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,32 +7,36 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOffline } from '../../api/connection';
 import { IsHeaderOpaqueContext } from '../../ui/is-header-opaque-context';
 import { ListCardSkeleton } from '../../ui/list-card-skeleton';
+import { MediaGradient } from '../../ui/media-gradient';
 import { Skeleton } from '../../ui/skeleton';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SCREEN_MARGIN } from '../../ui/tokens';
 
-/** Keeps the dark status bar text legible on any photo. */
-const STATUS_BAR_SCRIM_COLORS = ['#FFFFFF8C', '#FFFFFF80', '#FFFFFF59', '#FFFFFF00'] as const;
+const STATUS_BAR_FADE_HEIGHT = 70;
+
+interface ProfileLayoutProps extends PropsWithChildren {
+  portrait: ReactNode;
+  /** The status bar's text over the portrait. Light text gets a gradient behind it. Defaults to the theme's. */
+  statusBarStyle?: 'light' | 'dark';
+}
 
 /** A full-width portrait under a rounded panel. */
-export function ProfileLayout({
-  portrait,
-  isSkeleton,
-  children,
-}: PropsWithChildren<{ portrait: ReactNode; isSkeleton?: boolean }>): ReactNode {
+export function ProfileLayout({ portrait, statusBarStyle, children }: ProfileLayoutProps): ReactNode {
   const styles = useStyles();
   // Under an opaque header, only fragments of the portrait would show.
   const isPortraitHidden = useContext(IsHeaderOpaqueContext);
   const isOffline = useIsOffline();
   const topInset = useSafeAreaInsets().top;
   const isFocused = useIsFocused();
-  const hasPhotoAtTop = !isSkeleton && !isOffline && !isPortraitHidden;
+  const isPortraitAtTop = !isOffline && !isPortraitHidden;
   return (
     <View>
-      {hasPhotoAtTop && isFocused && <StatusBar style="dark" />}
+      {isPortraitAtTop && isFocused && statusBarStyle && <StatusBar style={statusBarStyle} />}
       <View style={[styles.portraitViewport, isPortraitHidden && styles.hidden]}>
         <View style={styles.portrait}>{portrait}</View>
-        {hasPhotoAtTop && <LinearGradient colors={STATUS_BAR_SCRIM_COLORS} style={{ height: topInset + 12 }} />}
+        {isPortraitAtTop && statusBarStyle === 'light' && (
+          <MediaGradient edge="top" height={topInset + STATUS_BAR_FADE_HEIGHT} />
+        )}
       </View>
       <View style={styles.panel}>{children}</View>
     </View>
@@ -42,7 +45,7 @@ export function ProfileLayout({
 
 export function ProfileSkeleton(): ReactNode {
   return (
-    <ProfileLayout isSkeleton portrait={<Skeleton aspectRatio={1} radius={0} />}>
+    <ProfileLayout portrait={<Skeleton aspectRatio={1} radius={0} />}>
       <Skeleton width="55%" height={32} />
       <Skeleton width="40%" />
       <Skeleton />

@@ -53,7 +53,10 @@ export function ProfileScreen(): ReactNode {
       footer={isSeeker ? <ProfileActions creator={creator} nextSlots={nextSlots} /> : <ProfilePreviewNotice />}
       onRefresh={query.refetch}
     >
-      <ProfileLayout portrait={<Avatar name={creator.displayName} uri={creator.avatarUrl} variant="fill" />}>
+      <ProfileLayout
+        statusBarStyle={creator.avatarUrl ? 'light' : 'dark'}
+        portrait={<Avatar name={creator.displayName} uri={creator.avatarUrl} variant="fill" />}
+      >
         <ProfileIntroduction creator={creator} />
         <ProfileOffers creator={creator} nextSlots={nextSlots} canBook={isSeeker} />
         <InfoLine>Your contact details are never shared.</InfoLine>

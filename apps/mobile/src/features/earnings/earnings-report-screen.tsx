@@ -55,6 +55,7 @@ export function EarningsReportScreen(): ReactNode {
     >
       <PagedList
         isGrouped
+        isAboveFooter
         query={reportQuery}
         header={
           <>

@@ -1,4 +1,10 @@
-import { addMonths, formatPeriod, type PeriodUnit, type ReportPeriod } from '@reach/contracts/report-periods';
+import {
+  addMonths,
+  formatPeriod,
+  formatShortPeriod,
+  type PeriodUnit,
+  type ReportPeriod,
+} from '@reach/contracts/report-periods';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -6,7 +12,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '../../ui/icon-button';
 import type { Option } from '../../ui/option';
 import { Row } from '../../ui/row';
-import { useIsLargeText } from '../../ui/screen-size';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/screen-size';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
@@ -28,6 +34,7 @@ export function PeriodPicker({
   onChangeUnit,
   onChangeMonth,
 }: PeriodPickerProps): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
   const unitOptions: Option<PeriodUnit>[] = [
     { value: 'month', label: 'Month' },
     { value: 'quarter', label: 'Quarter' },
@@ -45,7 +52,7 @@ export function PeriodPicker({
           onPress={() => onChangeMonth(addMonths(period.startMonth, -1))}
         />
         <Text role="heading" variant="label" align="center">
-          {formatPeriod(period)}
+          {isNarrowScreen ? formatShortPeriod(period) : formatPeriod(period)}
         </Text>
         <IconButton
           icon={ChevronRight}

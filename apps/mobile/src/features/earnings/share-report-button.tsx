@@ -8,8 +8,8 @@ import { useSession } from '../../api/session';
 import { useDeviceServices } from '../../device/device-services';
 import { useTemporaryDownload } from '../../device/use-temporary-download';
 import { Button } from '../../ui/button';
-import { useIsLargeText } from '../../ui/screen-size';
 import { showToast } from '../../ui/toast';
+import { REDUCED_MAX_FONT_SCALE } from '../../ui/tokens';
 
 interface ShareReportButtonProps {
   period: ReportPeriod;
@@ -21,7 +21,6 @@ export function ShareReportButton({ period, format }: ShareReportButtonProps): R
   const { sharing } = useDeviceServices();
   const downloadFile = useTemporaryDownload();
   const isOffline = useIsOffline();
-  const isLargeText = useIsLargeText();
   const formatName = format.toUpperCase();
 
   async function shareReport(): Promise<void> {
@@ -41,8 +40,9 @@ export function ShareReportButton({ period, format }: ShareReportButtonProps): R
   return (
     <Button
       flex={1}
-      label={isLargeText ? formatName : `Share ${formatName}`}
-      aria-label={`Share ${formatName}`}
+      label={`Share ${formatName}`}
+      // Both buttons stay on one line, because the footer covers the list.
+      maxFontScale={REDUCED_MAX_FONT_SCALE}
       variant={format === 'pdf' ? 'primary' : 'secondary'}
       isLoading={shareMutation.isPending}
       isDisabled={isOffline}

@@ -17,7 +17,7 @@ export function PastDmList({ onShowPending }: { onShowPending: () => void }): Re
         <EmptyState
           icon={Archive}
           title="No past DMs"
-          message="A DM moves here once you answer it, decline it or it expires."
+          message="Answered, declined and expired DMs appear here."
           action={{ label: 'See pending DMs', onPress: onShowPending }}
         />
       }

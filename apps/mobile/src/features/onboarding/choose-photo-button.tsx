@@ -3,24 +3,25 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { useIsOffline } from '../../api/connection';
 import { Button } from '../../ui/button';
-import type { AvatarMutation } from './use-replace-avatar';
+import type { AvatarUpload } from './use-replace-avatar';
 
 interface ChoosePhotoButtonProps extends Pick<ComponentProps<typeof Button>, 'variant' | 'isCompact'> {
-  mutation: AvatarMutation;
+  upload: AvatarUpload;
   hasPhoto: boolean;
 }
 
-export function ChoosePhotoButton({ mutation, hasPhoto, ...buttonProps }: ChoosePhotoButtonProps): ReactNode {
+export function ChoosePhotoButton({ upload, hasPhoto, ...buttonProps }: ChoosePhotoButtonProps): ReactNode {
   const isOffline = useIsOffline();
+  const isUploading = upload.uploadingUri !== undefined;
   const idleLabel = hasPhoto ? 'Change photo' : 'Choose a photo';
   return (
     <Button
       {...buttonProps}
-      label={mutation.isPending ? 'Uploading…' : idleLabel}
+      label={isUploading ? 'Uploading…' : idleLabel}
       icon={Camera}
       isDisabled={isOffline}
-      isLoading={mutation.isPending}
-      onPress={() => mutation.mutate()}
+      isLoading={isUploading}
+      onPress={upload.choosePhoto}
     />
   );
 }

@@ -51,7 +51,7 @@ function StartingFees({ profile }: { profile: OwnCreatorProfile }): ReactNode {
 
 export function PhotoStep({ onFinish }: { onFinish: () => void }): ReactNode {
   const profileQuery = useOwnProfileQuery();
-  const mutation = useReplaceAvatar();
+  const upload = useReplaceAvatar();
   const avatarSize = useIsSmallScreen() ? 72 : 144;
   const hasPhoto = Boolean(profileQuery.data?.avatarUrl);
 
@@ -59,11 +59,11 @@ export function PhotoStep({ onFinish }: { onFinish: () => void }): ReactNode {
   const footer = hasPhoto ? (
     <>
       <Button label="Finish" onPress={onFinish} />
-      <ChoosePhotoButton mutation={mutation} hasPhoto variant="text" isCompact />
+      <ChoosePhotoButton upload={upload} hasPhoto variant="text" isCompact />
     </>
   ) : (
     <>
-      <ChoosePhotoButton mutation={mutation} hasPhoto={false} />
+      <ChoosePhotoButton upload={upload} hasPhoto={false} />
       <Button label="Skip for now" variant="text" isCompact onPress={onFinish} />
     </>
   );
@@ -75,7 +75,7 @@ export function PhotoStep({ onFinish }: { onFinish: () => void }): ReactNode {
         {(profile) => (
           <>
             <Stack align="center" style={{ paddingBottom: 6 }}>
-              <UploadingAvatar profile={profile} size={avatarSize} isUploading={mutation.isPending} />
+              <UploadingAvatar profile={profile} size={avatarSize} uploadingUri={upload.uploadingUri} />
             </Stack>
             <StartingFees profile={profile} />
           </>

@@ -1,4 +1,5 @@
 import type { OwnCreatorProfile } from '@reach/contracts/creators';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,28 +10,32 @@ import { DARK_COLORS, RADII } from '../../ui/tokens';
 interface UploadingAvatarProps {
   profile: OwnCreatorProfile;
   size: number;
-  isUploading: boolean;
+  uploadingUri: string | undefined;
 }
 
-/** A Creator's own avatar, covered by a spinner while a new photo uploads. */
-export function UploadingAvatar({ profile, size, isUploading }: UploadingAvatarProps): ReactNode {
+/** A Creator's own avatar, or the photo that is uploading under a spinner. */
+export function UploadingAvatar({ profile, size, uploadingUri }: UploadingAvatarProps): ReactNode {
   return (
-    <View>
+    <View style={styles.frame}>
       <Avatar name={profile.displayName} uri={profile.avatarUrl} size={size} />
-      {isUploading && (
-        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-          <Spinner color="onMedia" />
-        </View>
+      {uploadingUri !== undefined && (
+        <>
+          <Image
+            source={{ uri: uploadingUri }}
+            cachePolicy="none"
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+            <Spinner color="onMedia" />
+          </View>
+        </>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.full,
-    backgroundColor: DARK_COLORS.surfaceRaised,
-  },
+  frame: { overflow: 'hidden', borderRadius: RADII.full },
+  scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: DARK_COLORS.backdrop },
 });

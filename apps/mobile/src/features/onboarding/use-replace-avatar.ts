@@ -1,5 +1,6 @@
 import { createAvatarUploadUrlEndpoint } from '@reach/contracts/avatars';
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { showErrorToast } from '../../api/error-toast';
 import { parseErrorResponse } from '../../api/errors';
@@ -7,26 +8,34 @@ import { useApiClient } from '../../api/hooks';
 import { refetchOwnProfile } from '../../api/own-profile-query';
 import { useDeviceServices } from '../../device/device-services';
 
-export type AvatarMutation = UseMutationResult<void, Error, void>;
+export interface AvatarUpload {
+  /** The local file of the photo that is uploading. */
+  uploadingUri: string | undefined;
+  choosePhoto: () => void;
+}
 
 /** Opens the photo picker, uploads the selected photo, then refetches the Creator's own profile. */
-export function useReplaceAvatar(): AvatarMutation {
+export function useReplaceAvatar(): AvatarUpload {
   const { imagePicker, files } = useDeviceServices();
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
+  const [uploadingUri, setUploadingUri] = useState<string>();
 
   async function replaceAvatar(): Promise<void> {
     const file = await imagePicker.pickSquareImage();
     if (file === null) return;
+    setUploadingUri(file.uri);
     try {
       const { url } = await apiClient.callEndpoint(createAvatarUploadUrlEndpoint, {});
       const response = await files.uploadFile({ url, file });
       if (response.status >= 300) throw parseErrorResponse(response.body);
       await refetchOwnProfile(queryClient);
     } finally {
+      setUploadingUri(undefined);
       await files.deleteFile(file.uri);
     }
   }
 
-  return useMutation({ mutationFn: replaceAvatar, onError: showErrorToast });
+  const mutation = useMutation({ mutationFn: replaceAvatar, onError: showErrorToast });
+  return { uploadingUri, choosePhoto: () => !mutation.isPending && mutation.mutate() };
 }

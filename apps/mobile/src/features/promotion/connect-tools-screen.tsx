@@ -6,20 +6,17 @@ import { useApiQuery } from '../../api/hooks';
 import { useDeviceServices } from '../../device/device-services';
 import { useOpenTab } from '../../navigation/routes';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { CompactHeader } from '../../ui/compact-header';
 import { IconButton } from '../../ui/icon-button';
 import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
-import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { SectionHeading } from '../../ui/section-heading';
 import { Skeleton } from '../../ui/skeleton';
-import { Stack } from '../../ui/stack';
 import { TextCardSkeleton } from '../../ui/text-card-skeleton';
 import { BannerThumbnails, BannerThumbnailsSkeleton } from './banner-thumbnails';
 import { PostSection } from './post-section';
-import { ProfileLinkCard } from './profile-link-card';
+import { ProfileLinkCard, ProfileLinkCardSkeleton } from './profile-link-card';
 
 export function ConnectToolsScreen(): ReactNode {
   const { sharing } = useDeviceServices();
@@ -62,21 +59,13 @@ function ModesOffNotice(): ReactNode {
 function ConnectToolsSkeleton(): ReactNode {
   return (
     <>
-      <Card>
-        <Row gap={12}>
-          <Skeleton width="50%" aspectRatio={1} />
-          <Stack flex={1} gap={10}>
-            {[0, 1, 2].map((index) => (
-              <Skeleton key={index} height={44} radius={22} />
-            ))}
-          </Stack>
-        </Row>
-        <Skeleton height={48} />
-      </Card>
+      <ProfileLinkCardSkeleton />
       <Skeleton width={96} height={26} />
       <BannerThumbnailsSkeleton />
       <Skeleton width={170} height={26} />
-      <TextCardSkeleton minHeight={154} />
+      <TextCardSkeleton>
+        <Skeleton height={44} radius={22} />
+      </TextCardSkeleton>
     </>
   );
 }

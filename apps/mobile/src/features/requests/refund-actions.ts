@@ -22,7 +22,7 @@ export function createDeclineAction({ id, type, fee, seeker }: PaidRequest): Ref
   return {
     endpoint: declineRequestEndpoint,
     requestId: id,
-    label: 'Decline',
+    label: type === 'dm' ? 'Decline' : 'Decline this call',
     confirmation: {
       title: `Decline this ${noun}?`,
       message: `${seeker.displayName} gets their ${formatAmount(fee)} back. Declining doesn't lower your response rate.`,

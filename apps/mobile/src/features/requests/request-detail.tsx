@@ -6,6 +6,7 @@ import { useCurrentUser } from '../../api/session';
 import { useTimeSelector } from '../../api/use-time-selector';
 import { useStackNavigation } from '../../navigation/routes';
 import { CompactHeader } from '../../ui/compact-header';
+import { InfoLine } from '../../ui/info-line';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { getCallPhase, isJoinable } from '../calls/call-phase';
@@ -87,6 +88,9 @@ export function RequestDetail({ request: cachedRequest, onRefresh }: RequestDeta
       <MessageCard request={request} />
       {hasCharge(request) && <PaymentCard request={request} />}
       <RequestTimeline request={request} />
+      {role === 'seeker' && needsAnotherCard && status === 'answered' && (
+        <InfoLine>{"Without another card, you can't watch this reply and you pay nothing."}</InfoLine>
+      )}
       {status === 'scheduled' && callStart && <ScheduledCallActions request={request} callStart={callStart} />}
       {isRefundable && <RefundActionButton action={createCreatorRefundAction(request)} variant="text" isCompact />}
       {isReplyShown && canSendAgain(request, role) && <SendAgainButton request={request} />}

@@ -17,6 +17,7 @@ function describeRefundCause({ creator, type }: PaidRequest, reason: RefundReaso
   const causes: Record<RefundReason, Record<Role, string>> = {
     declined: { seeker: `${creator.displayName} couldn't take this ${noun}`, creator: `You declined this ${noun}` },
     expired: { seeker: `${creator.displayName} didn't reply within 7 days`, creator: 'The 7 days to reply ran out' },
+    // A block, a suspension and an account deletion also cancel, and the other party is not told of those.
     cancelled: { seeker: `This ${noun} was cancelled`, creator: `This ${noun} was cancelled` },
     creator_no_show: {
       seeker: `${creator.displayName} didn't join the call`,

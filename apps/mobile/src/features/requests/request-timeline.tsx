@@ -32,7 +32,10 @@ function createPastStep(request: PaidRequest, { status, changedAt }: HistoryEntr
       return {
         title: `Booked, ${formatAmount(request.fee)} held`,
         // Once the call is closed, no other part of the screen gives its time.
-        subtitle: request.status === 'scheduled' ? subtitle : `For ${formatWeekdayDateTime(getCallStart(request))}`,
+        subtitle:
+          request.status === 'scheduled'
+            ? subtitle
+            : `${subtitle}\nCall time: ${formatWeekdayDateTime(getCallStart(request))}`,
         icon: Check,
         tone: 'success',
       };

@@ -98,7 +98,7 @@ describe('Request Detail', () => {
     const { creator, request } = await createCall();
     await openRequestDetail(creator, request);
 
-    await pressButton('Decline');
+    await pressButton('Decline this call');
     await pressButton('Decline call');
 
     expect(

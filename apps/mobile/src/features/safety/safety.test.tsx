@@ -75,7 +75,7 @@ describe('reporting', () => {
 
 describe('blocking', () => {
   test.each([
-    ['seeker', /Block Mia Runs/, /Pending DMs and calls in the next 24 hours stay open/],
+    ['seeker', /Block Mia Runs/, /Pending DMs stay open/],
     ['creator', /Block trailkid/, /declined and refunded in full/],
   ] as const)('tells a %s what happens to open requests', async (role, actionName, expectedText) => {
     await openSafetyMenu(role);

@@ -19,7 +19,8 @@ function listBlockConsequences(request: PaidRequest, role: Role): string[] {
     return [
       ...(isCallInProgress ? ["Blocking doesn't hang up. Leave the call, and report it to ask for a refund."] : []),
       "You won't be able to send them DMs or book calls. Replies you've paid for stay playable.",
-      'Calls at least 24 hours away are cancelled and refunded in full. Pending DMs and calls in the next 24 hours stay open, and you pay if they reply or join.',
+      'Pending DMs stay open, and you pay if they reply.',
+      'Calls in the next 24 hours stay booked, and you pay if they join. Later calls are cancelled and refunded in full.',
     ];
   }
   const callConsequence = `This call ends now. If they've joined, you keep the ${formatPrice(request.fee)} and we review the call. If not, they're refunded.`;

@@ -16,3 +16,8 @@ export function useReplaceAvailabilityMutation(): UseMutationResult<Availability
     apiClient.callEndpoint(replaceAvailabilityEndpoint, { body }),
   );
 }
+
+/** Returns true once the weekly hours have loaded and are empty. */
+export function useHasNoHours(): boolean {
+  return useAvailabilityQuery().data?.ranges.length === 0;
+}

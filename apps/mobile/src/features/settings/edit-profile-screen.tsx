@@ -33,7 +33,7 @@ export function EditProfileScreen(): ReactNode {
 
 function EditProfileForm({ profile }: { profile: OwnCreatorProfile }): ReactNode {
   const { apiClient, queryClient, updateSession } = useSession();
-  const avatarMutation = useReplaceAvatar();
+  const avatarUpload = useReplaceAvatar();
   const profileForm = useProfileForm(profile);
   const nameForm = useForm({
     resolver: createFormResolver(updateCurrentUserEndpoint.body),
@@ -88,9 +88,9 @@ function EditProfileForm({ profile }: { profile: OwnCreatorProfile }): ReactNode
     >
       <Stack gap={18}>
         <Stack gap={16} align="center">
-          <UploadingAvatar profile={profile} size={96} isUploading={avatarMutation.isPending} />
+          <UploadingAvatar profile={profile} size={96} uploadingUri={avatarUpload.uploadingUri} />
           <ChoosePhotoButton
-            mutation={avatarMutation}
+            upload={avatarUpload}
             hasPhoto={profile.avatarUrl !== null}
             variant="secondary"
             isCompact

@@ -15,6 +15,7 @@ import { ListRow } from '../../ui/list-row';
 import { Switch } from '../../ui/switch';
 import { useIsNarrowScreen } from '../../ui/screen-size';
 import { useInboxCapacity } from '../inbox/use-inbox-capacity';
+import { useHasNoHours } from './availability-queries';
 import { NumberSettingRow } from './number-setting-row';
 import { useUpdateProfileMutation } from './use-update-profile';
 
@@ -53,12 +54,13 @@ export function DmModeCard({ profile }: ModeCardProps): ReactNode {
 
 export function CallModeCard({ profile }: ModeCardProps): ReactNode {
   const { callEnabled } = profile;
+  const enabledSubtitle = useHasNoHours() ? 'On, but no hours are set' : 'Open to new bookings';
   return (
     <ListCard>
       <ModeRow
         field="callEnabled"
         title="Video calls"
-        subtitle={callEnabled ? 'Open to new bookings' : 'Off. Booked calls go ahead'}
+        subtitle={callEnabled ? enabledSubtitle : 'Off. Booked calls go ahead'}
         icon={callEnabled ? Video : VideoOff}
         isEnabled={callEnabled}
       />

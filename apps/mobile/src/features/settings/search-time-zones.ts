@@ -14,12 +14,17 @@ function getRegion(timeZone: string): string | undefined {
   return timeZone.split('/')[0];
 }
 
+function getSortKey({ name }: TimeZone): string {
+  return `${getRegion(name)}/${formatTimeZoneCity(name)}`;
+}
+
 /** Returns the zones that match `searchText`: `currentZone`, then the others in its region, then the rest. */
 export function searchTimeZones(timeZones: TimeZone[], searchText: string, currentZone: string): TimeZone[] {
   const normalizedSearchText = normalizeText(searchText);
   const matches = timeZones.filter(({ name, description }) =>
     [name, formatTimeZoneCity(name), description].some((text) => normalizeText(text).includes(normalizedSearchText)),
   );
+  matches.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
   const currentMatches = matches.filter(({ name }) => name === currentZone);
   const regionMatches = matches.filter(({ name }) => getRegion(name) === getRegion(currentZone));
   return [...new Set([...currentMatches, ...regionMatches, ...matches])];

@@ -5,6 +5,7 @@ import { LargeHeader } from '../../ui/large-header';
 import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { useIsLargeText } from '../../ui/screen-size';
 import { Skeleton } from '../../ui/skeleton';
 import { useAvailabilityQuery } from './availability-queries';
 import { AvailabilitySection } from './availability-section';
@@ -14,9 +15,10 @@ import { AccountLink, ProfileLinks } from './settings-links';
 export function SettingsScreen(): ReactNode {
   const profileQuery = useOwnProfileQuery();
   const availabilityQuery = useAvailabilityQuery();
+  const isLargeText = useIsLargeText();
   return (
     <Screen
-      header={<LargeHeader title="Settings & Modes" />}
+      header={<LargeHeader title={isLargeText ? 'Settings' : 'Settings & Modes'} />}
       onRefresh={() => Promise.all([profileQuery.refetch(), availabilityQuery.refetch()])}
     >
       <QueryView query={profileQuery} skeleton={<SettingsSkeleton />}>

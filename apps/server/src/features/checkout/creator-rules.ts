@@ -78,7 +78,8 @@ export async function checkCreatorRules(
   if (offer.isBlocked) throw createBlockedError();
   if (!offer.isEnabled) throw new ApiError('mode_disabled', `This creator isn't taking ${typeLabel} right now`);
   if (offer.fee !== input.expectedFee) {
-    throw new ApiError('fee_changed', `The fee has changed to ${formatPrice(offer.fee)}. You haven't been charged.`);
+    const change = `from ${formatPrice(input.expectedFee)} to ${formatPrice(offer.fee)}`;
+    throw new ApiError('fee_changed', `The fee has changed ${change}. You haven't been charged.`);
   }
   if (input.type === 'call') {
     assertSlotIsOpen(await getSchedule(transaction, parties.creatorId, now), new Date(input.callStart), now);

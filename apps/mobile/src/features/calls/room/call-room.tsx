@@ -31,6 +31,8 @@ import { RoomHeader } from './room-header';
 import { useCallConnection } from './use-call-connection';
 import { useLeaveConfirmation } from './use-leave-confirmation';
 
+const HEADER_HEIGHT = 56;
+
 interface CallRoomProps {
   request: PaidRequest;
   localMedia: LocalMedia;
@@ -42,13 +44,14 @@ interface CallRoomProps {
 
 function RoomBackground({ remoteStreamId }: { remoteStreamId: string | null }): ReactNode {
   const { StreamView } = useDeviceServices().callMedia;
+  const topInset = useSafeAreaInsets().top;
   if (!remoteStreamId) {
     return <LinearGradient colors={[DARK_COLORS.accentTint, DARK_COLORS.surface]} style={StyleSheet.absoluteFill} />;
   }
   return (
     <>
       <StreamView testID="remote-video" streamId={remoteStreamId} style={StyleSheet.absoluteFill} />
-      <MediaGradient edge="top" height={220} />
+      <MediaGradient edge="top" height={3 * (topInset + HEADER_HEIGHT)} />
       <MediaGradient edge="bottom" height={220} />
     </>
   );

@@ -50,7 +50,13 @@ export function NextCallNotice({ currentCall, isPeerPresent, onJoin }: NextCallN
             {`Switch to it by ${formatTime(getJoinDeadline(nextCall))}`}
           </Text>
         </Stack>
-        <Button label="Join" aria-label="Join next call" isCompact onPress={() => onJoin(nextCall.id)} />
+        <Button
+          label="Join"
+          aria-label="Join next call"
+          isCompact
+          maxFontScale={REDUCED_MAX_FONT_SCALE}
+          onPress={() => onJoin(nextCall.id)}
+        />
       </Row>
       {isPeerPresent && isOutcomeOpen && (
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>

@@ -2,9 +2,9 @@ import { createReplyPosterUrlEndpoint } from '@reach/contracts/replies';
 import type { PaidRequest } from '@reach/contracts/requests';
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useRef, type ReactNode } from 'react';
@@ -76,12 +76,12 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
       <Card style={!isLargeText && styles.frame}>
         <EmptyState
           isCompact
-          icon={CircleAlert}
+          icon={TriangleAlert}
           tone="danger"
           title="This reply didn't load"
           message="Check your connection and try again."
         >
-          <Button label="Retry" isCompact onPress={retryPlayback} />
+          <Button label="Retry" onPress={retryPlayback} />
         </EmptyState>
       </Card>
     );

@@ -12,6 +12,7 @@ import { ButtonRow } from '../../../ui/button-row';
 import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
 import { useAnnouncement } from '../../../ui/use-announcement';
+import { describeOutcome } from '../../requests/request-outcome';
 import { UPLOAD_FAILURE_MESSAGE, useUploadFailureButtons } from '../upload-errors';
 import { isInFlight, type UploadState } from '../upload-state';
 import { UploadStatus } from '../upload-status';
@@ -35,7 +36,7 @@ function SendingMessage({ request, uploadStatus }: SendingStepProps): ReactNode 
         icon={Check}
         tone="success"
         title={SENT_TITLE}
-        message={`${request.seeker.displayName} can watch it for 60 days. Download or share it from My Replies.`}
+        message={`${describeOutcome(request).creator.message} Your video is in My\u00a0Replies.`}
       />
     );
   }
@@ -111,7 +112,7 @@ export function SendingStep({ request, uploadStatus }: SendingStepProps): ReactN
   );
 
   return (
-    <RecorderFrame footer={footer}>
+    <RecorderFrame isFooterAlwaysPinned footer={footer}>
       <SendingMessage request={request} uploadStatus={uploadStatus} />
       {uploadStatus && (
         <Card>

@@ -25,6 +25,8 @@ import { ExportButtons } from './export-buttons';
 import type { ReplyExport } from './use-reply-export';
 
 const POSTER = { width: 96, height: 140, radius: 14 };
+/** A face is usually above the center of a portrait video. */
+const FACE_POSITION = { top: '20%', left: '50%' };
 const WARNING_DAY_COUNT = 7;
 
 interface SentReplyCardProps {
@@ -47,7 +49,12 @@ export function SentReplyCard({ reply, replyExport, onPosterError }: SentReplyCa
         <LinearGradient colors={ACCENT_GRADIENT} style={[StyleSheet.absoluteFill, styles.posterPlaceholder]}>
           <Icon icon={Video} size={28} color="onAccent" />
         </LinearGradient>
-        <ReplyPoster requestId={requestId} url={reply.posterUrl} onError={onPosterError} />
+        <ReplyPoster
+          requestId={requestId}
+          url={reply.posterUrl}
+          contentPosition={FACE_POSITION}
+          onError={onPosterError}
+        />
         <Badge tone="media" icon={Play} label={formatTimer(reply.durationSec)} />
       </Touchable>
       <Stack flex={isLargeText ? undefined : 1} gap={12} justify="space-between">
@@ -82,7 +89,7 @@ export function SentReplySkeleton(): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <Card style={[styles.card, isLargeText && styles.stackedCard]}>
-      {isLargeText ? <Skeleton aspectRatio={4 / 3} radius={POSTER.radius} /> : <Skeleton {...POSTER} />}
+      {isLargeText ? <Skeleton aspectRatio={1} radius={POSTER.radius} /> : <Skeleton {...POSTER} />}
       <Stack flex={isLargeText ? undefined : 1} gap={12} justify="space-between">
         <Stack gap={10}>
           <Skeleton width="50%" height={16} />
@@ -106,7 +113,7 @@ const styles = StyleSheet.create({
     borderRadius: POSTER.radius,
   },
   stackedCard: { flexDirection: 'column' },
-  widePoster: { width: '100%', aspectRatio: 4 / 3 },
+  widePoster: { width: '100%', aspectRatio: 1 },
   posterPlaceholder: { alignItems: 'center', justifyContent: 'center' },
   message: { marginBottom: 8 },
 });

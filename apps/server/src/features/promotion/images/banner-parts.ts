@@ -97,7 +97,7 @@ function createOfferRow({ type, fee }: Offer, fontSize: number, iconColor: strin
     createRow(
       { alignItems: 'baseline', gap: fontSize * 0.2 },
       createRow({ fontFamily: 'heading', fontSize: fontSize * 1.25 }, formatPrice(fee)),
-      createRow({ fontSize: fontSize * 0.52, color: DARK_PALETTE.textSecondary }, CURRENCY),
+      createRow({ fontSize: fontSize * 0.8 }, CURRENCY),
     ),
   );
 }
