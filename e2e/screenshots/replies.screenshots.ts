@@ -85,7 +85,7 @@ test('a failed upload', async ({ api, openApp }) => {
   await recordReply(page);
   await page.route(/video-upload/, (route) => route.abort());
   await pressButton(page, 'Send reply');
-  await captureWhenVisible(page, 'Send later', 'record-failed');
+  await captureWhenVisible(page, 'Not now', 'record-failed');
 
   await stallRequests(page, /video-upload/);
   await page.goto(new URL('/replies', page.url()).href);

@@ -114,7 +114,7 @@ test('a call that the Seeker cancels', async ({ api, openApp }) => {
   await captureWhenVisible(page, 'This call was cancelled', 'request-cancelled');
   await captureWhenVisible(
     await openApp({ account: creator, path: `/requests/${id}` }),
-    'Nothing was charged',
+    'Call cancelled',
     'request-cancelled-creator',
   );
 });

@@ -5,9 +5,6 @@ import { CALL_DURATION_MS, CALL_START_GRACE_PERIOD_MS } from './limits';
 
 const JOIN_WINDOW_MS = 5 * MINUTE_MS;
 
-/** A Seeker's wait counts toward a refund only this long after the call starts. */
-export const SEEKER_WAIT_WINDOW_MS = 10 * MINUTE_MS;
-
 export const CALL_HEARTBEAT_INTERVAL_MS = 3 * SECOND_MS;
 /** Either side treats a signaling socket as dead after this long without a heartbeat. */
 export const CALL_HEARTBEAT_TIMEOUT_MS = 10 * SECOND_MS;
@@ -83,6 +80,8 @@ const roomStateSchema = z.object({
   isRefundExpected: z.boolean(),
   /** Until when the recipient must stay for that outcome to hold. Null when leaving changes nothing. */
   stayUntil: timestampSchema.nullable(),
+  /** From when the Creator can leave and still be paid. Null while a refund is expected. */
+  feeSecuredAt: timestampSchema.nullable(),
 });
 export type RoomState = z.output<typeof roomStateSchema>;
 

@@ -28,7 +28,7 @@ test.each([
 
 test.each([
   ['2027-01', '2027-01', 'January 2027'],
-  ['2026-10', '2026-12', 'Oct – Dec\u00a02026'],
+  ['2026-10', '2026-12', 'Oct\u00a0–\u2060\u00a0Dec 2026'],
   ['2026-07', '2027-06', 'Jul\u00a02026 – Jun\u00a02027'],
 ])('abbreviates the period from %s to %s as "%s"', (startMonth, endMonth, expectedText) => {
   expect(formatShortPeriod({ startMonth, endMonth })).toBe(expectedText);

@@ -72,13 +72,13 @@ export function formatPeriod({ startMonth, endMonth }: ReportPeriod): string {
   return `${isSameYear ? getMonthName(startMonth) : formatMonth(startMonth)} – ${formatMonth(endMonth)}`;
 }
 
-/** Like `formatPeriod`, with short month names for a range: "Oct – Dec 2026". It wraps only at the dash. */
+/** Like `formatPeriod`, with short month names for a range: "Oct – Dec 2026". It wraps before a shared year, or after the dash. */
 export function formatShortPeriod({ startMonth, endMonth }: ReportPeriod): string {
   if (startMonth === endMonth) return formatMonth(startMonth);
   const [startYear, endYear] = [startMonth.slice(0, 4), endMonth.slice(0, 4)];
-  const start =
-    startYear === endYear ? getShortMonthName(startMonth) : `${getShortMonthName(startMonth)}\u00a0${startYear}`;
-  return `${start} – ${getShortMonthName(endMonth)}\u00a0${endYear}`;
+  const [startName, endName] = [getShortMonthName(startMonth), getShortMonthName(endMonth)];
+  if (startYear === endYear) return `${startName}\u00a0–\u2060\u00a0${endName} ${endYear}`;
+  return `${startName}\u00a0${startYear} – ${endName}\u00a0${endYear}`;
 }
 
 /** `2027-01-09` gives "9 Jan". */

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FieldError } from './field-error';
+import { useFontScale } from './font-scale';
 import { SelectionIndicator } from './selection-indicator';
 import { Stack } from './stack';
 import { Text } from './text';
+import { TEXT_STYLES } from './tokens';
 import { Touchable } from './touchable';
 
 interface CheckboxProps {
@@ -16,6 +18,7 @@ interface CheckboxProps {
 }
 
 export function Checkbox({ label, value, onChange, error, children }: CheckboxProps): ReactNode {
+  const firstLineHeight = TEXT_STYLES.body.lineHeight * useFontScale();
   return (
     <Stack>
       <Touchable
@@ -25,7 +28,9 @@ export function Checkbox({ label, value, onChange, error, children }: CheckboxPr
         onPress={() => onChange(!value)}
         style={styles.row}
       >
-        <SelectionIndicator shape="square" isSelected={value} isInvalid={Boolean(error)} />
+        <Stack justify="center" style={{ height: firstLineHeight }}>
+          <SelectionIndicator shape="square" isSelected={value} isInvalid={Boolean(error)} />
+        </Stack>
         <Text>{label}</Text>
       </Touchable>
       {children}
@@ -35,5 +40,5 @@ export function Checkbox({ label, value, onChange, error, children }: CheckboxPr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
 });

@@ -44,6 +44,8 @@ interface ScreenProps {
   isEdgeToEdge?: boolean;
   /** Omits the age of the cached data from the offline bar, on a screen that shows none. */
   isDataAgeHidden?: boolean;
+  /** Receives the vertical offset of edge-to-edge content. */
+  onScroll?: (offset: number) => void;
   /** Enables pull-to-refresh in the `scroll` layout. */
   onRefresh?: () => Promise<unknown>;
   /** Receives the scroll view of the `scroll` layout. */
@@ -59,6 +61,7 @@ export function Screen({
   layout = 'scroll',
   isEdgeToEdge,
   isDataAgeHidden,
+  onScroll,
   onRefresh,
   scrollRef: callerScrollRef,
   children,
@@ -79,8 +82,10 @@ export function Screen({
   const hasPinnedFooter = Boolean(footer) && !hasInlineFooter;
   const hasStickyFooter = hasPinnedFooter && footerHeight <= screenHeight * MAX_STICKY_FOOTER_FRACTION;
 
-  function updateHeaderBackground(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    setIsHeaderOpaque(event.nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET);
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const offset = event.nativeEvent.contentOffset.y;
+    setIsHeaderOpaque(offset > OPAQUE_HEADER_OFFSET);
+    onScroll?.(offset);
   }
 
   return (
@@ -102,7 +107,7 @@ export function Screen({
             bottomOffset={(hasStickyFooter ? footerHeight : 0) + CARET_MARGIN}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            onScroll={isEdgeToEdge ? updateHeaderBackground : undefined}
+            onScroll={isEdgeToEdge ? handleScroll : undefined}
             style={styles.body}
             contentContainerStyle={[
               styles.content,

@@ -108,7 +108,7 @@ export function SignUpScreen(): ReactNode {
         onChange={termsField.onChange}
         error={errors.hasAcceptedTerms?.message}
       >
-        <Row gap={20} isWrapping style={{ paddingLeft: isLargeText ? 0 : 36, rowGap: 0 }}>
+        <Row gap={20} isWrapping style={{ paddingLeft: 36, paddingVertical: isLargeText ? 8 : 0, rowGap: 0 }}>
           <Button label="Terms" variant="text" isCompact onPress={() => openWebPage('/terms')} />
           <Button label="Privacy policy" variant="text" isCompact onPress={() => openWebPage('/privacy')} />
         </Row>

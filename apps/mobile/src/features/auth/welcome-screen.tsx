@@ -16,7 +16,7 @@ import { SubmitError } from '../../ui/submit-error';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/tokens';
 import { useBottomInset } from '../../ui/use-bottom-inset';
-import { useIsNarrowScreen } from '../../ui/screen-size';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/screen-size';
 import { PortraitCollage } from './portrait-collage';
 
 /** The space kept between the caret and the keyboard, for an error and the button. */
@@ -27,6 +27,7 @@ export function WelcomeScreen(): ReactNode {
   const navigation = useStackNavigation();
   const bottomInset = useBottomInset();
   const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const form = useForm({ resolver: createFormResolver(sendSignInCodeEndpoint.body), defaultValues: { email: '' } });
   const { errors, isSubmitting } = form.formState;
 
@@ -63,7 +64,7 @@ export function WelcomeScreen(): ReactNode {
             label="Email address"
             isLabelHidden
             placeholder="Email address"
-            icon={Mail}
+            icon={isLargeText ? undefined : Mail}
             inputMode="email"
             autoComplete="email"
             autoCapitalize="none"

@@ -24,7 +24,7 @@ import { Notice } from '../../ui/notice';
 import { PersonRow } from '../../ui/person-row';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { useIsLargeText, useIsNarrowScreen, useIsSmallScreen } from '../../ui/screen-size';
+import { useIsNarrowScreen, useIsSmallScreen } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { JOIN_WINDOW_MESSAGE } from '../requests/request-labels';
@@ -43,13 +43,12 @@ interface DeviceCheckProps {
 
 function CameraPreview({ localMedia }: { localMedia: LocalMedia }): ReactNode {
   const { stream, isCameraEnabled, isMicrophoneEnabled } = localMedia;
-  const isLargeText = useIsLargeText();
   const isNarrowScreen = useIsNarrowScreen();
   const enabledLabel = isCameraEnabled && !isNarrowScreen ? 'Camera and mic on' : 'Mic on';
-  const minHeight = useIsSmallScreen() && !isLargeText ? 200 : 260;
+  const isSmallScreen = useIsSmallScreen();
   return (
     <>
-      <Stack style={[styles.preview, { minHeight }]}>
+      <Stack style={[styles.preview, isSmallScreen && styles.squarePreview]}>
         <SelfView localMedia={localMedia} style={StyleSheet.absoluteFill} />
         <Row>
           {stream && isMicrophoneEnabled && <Badge tone="media" icon={Check} label={enabledLabel} />}
@@ -66,7 +65,7 @@ function BookingCard({ request }: { request: PaidRequest }): ReactNode {
   const timing = useTimeSelector((now) => formatCallTiming(request, now));
   return (
     <Card>
-      <PersonRow person={person} title={`Call with ${person.displayName}`} subtitle={timing} />
+      <PersonRow person={person} subtitle={timing} />
       {request.body ? <MessageText text={request.body} /> : null}
     </Card>
   );
@@ -104,7 +103,8 @@ function DeviceCheckFooter({ request, localMedia, captureStatus, onJoin }: Devic
 /** Shows the user their own camera before the other party can see it. */
 export function DeviceCheck(props: DeviceCheckProps): ReactNode {
   const { request, localMedia, captureStatus } = props;
-  const header = <CompactHeader title="Ready to join?" leading="close" />;
+  const { displayName } = getOtherParty(request, useCurrentUser().role);
+  const header = <CompactHeader title={`Call with ${displayName}`} leading="close" />;
   if (localMedia.hasFailed) {
     return (
       <Screen header={header}>
@@ -121,11 +121,11 @@ export function DeviceCheck(props: DeviceCheckProps): ReactNode {
 
   return (
     <Screen header={header} isDataAgeHidden isFooterAlwaysPinned footer={<DeviceCheckFooter {...props} />}>
-      <CameraPreview localMedia={localMedia} />
-      <BookingCard request={request} />
       {captureStatus === 'unsupported' && (
         <Notice icon={ShieldAlert} message="This device can't block screenshots. Please don't record the call." />
       )}
+      <CameraPreview localMedia={localMedia} />
+      <BookingCard request={request} />
       {captureStatus === 'blocked' && (
         <InfoLine icon={Lock}>Calls aren&apos;t recorded, and screenshots are blocked on this phone.</InfoLine>
       )}
@@ -134,5 +134,7 @@ export function DeviceCheck(props: DeviceCheckProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  preview: { flexGrow: 1, padding: 12 },
+  preview: { flexGrow: 1, minHeight: 240, padding: 12 },
+  // A short preview at the full width would crop the head.
+  squarePreview: { alignSelf: 'center', width: 190, minHeight: 190 },
 });

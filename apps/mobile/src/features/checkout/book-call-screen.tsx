@@ -72,7 +72,7 @@ function BookCallForm({ creator, draftStore }: CheckoutInput): ReactNode {
           purchase={callStart && !noteError ? { type: 'call', callStart } : undefined}
           payLabel={callStart ? `Pay ${priceAndTime}` : 'Choose a time'}
           retryLabel={`Retry ${priceAndTime}`}
-          offlineMessage="Reconnect to book. Your time isn't reserved until you pay."
+          offlineMessage="Reconnect to book. No time is reserved."
           terms={callStart && <CallTerms creator={creator} callStart={callStart} />}
         />
       }

@@ -110,7 +110,7 @@ function FullTerms({ creator, expiryDate }: TermsProps): ReactNode {
 function BriefTerms({ creator, expiryDate }: TermsProps): ReactNode {
   return (
     <InfoLine>
-      {`We'll hold ${formatAmount(creator.dmFee)} ${creator.currency}, and release it if there's no reply by ${expiryDate}. `}
+      {`We'll hold ${formatAmount(creator.dmFee)} ${creator.currency} and charge it only if they reply by ${expiryDate}. `}
       {"Watch the reply for 60 days. You can't save it; they may share it publicly."}
     </InfoLine>
   );

@@ -33,7 +33,7 @@ export function CreatorResults(props: CreatorResultsProps): ReactNode {
       numColumns={columnCount}
       rowGap={18}
       getKey={(creator) => creator.handle}
-      renderItem={(creator) => <CreatorTile creator={creator} />}
+      renderItem={(creator) => <CreatorTile creator={creator} isSearchResult={Boolean(props.searchText)} />}
       skeleton={<ResultsSkeleton columnCount={columnCount} />}
       empty={<NoResults {...props} />}
     />

@@ -25,17 +25,24 @@ import { VerifiedBadge } from '../../ui/verified-badge';
 /** The narrowest screen on which "Replies in 12 hours" fits one line of a tile. */
 const FULL_BADGE_MIN_WIDTH = 375;
 
-function getAccessibleName(creator: CreatorSummary): string {
+function getAccessibleName(creator: CreatorSummary, subtitle: string): string {
   return [
     creator.isVerified ? `${creator.displayName}, verified` : creator.displayName,
-    CATEGORY_LABELS[creator.category].singular,
+    subtitle,
     creator.dmEnabled ? `DM ${formatPrice(creator.dmFee)}` : 'DMs off',
     creator.callEnabled ? `call ${formatPrice(creator.callFee)}` : 'calls off',
   ].join(', ');
 }
 
-export const CreatorTile = memo(function CreatorTile({ creator }: { creator: CreatorSummary }): ReactNode {
+interface CreatorTileProps {
+  creator: CreatorSummary;
+  /** Shows the handle instead of the category, to tell namesakes apart. */
+  isSearchResult: boolean;
+}
+
+export const CreatorTile = memo(function CreatorTile({ creator, isSearchResult }: CreatorTileProps): ReactNode {
   const navigation = useStackNavigation();
+  const subtitle = isSearchResult ? `@${creator.handle}` : CATEGORY_LABELS[creator.category].singular;
 
   function openProfile(): void {
     Keyboard.dismiss();
@@ -43,7 +50,7 @@ export const CreatorTile = memo(function CreatorTile({ creator }: { creator: Cre
   }
 
   return (
-    <Touchable aria-label={getAccessibleName(creator)} onPress={openProfile}>
+    <Touchable aria-label={getAccessibleName(creator, subtitle)} onPress={openProfile}>
       <View style={styles.portrait}>
         <Avatar name={creator.displayName} uri={creator.avatarUrl} variant="tile" />
         <Stack gap={4} style={styles.badges}>
@@ -57,7 +64,7 @@ export const CreatorTile = memo(function CreatorTile({ creator }: { creator: Cre
         {creator.isVerified && <VerifiedBadge />}
       </Row>
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
-        {CATEGORY_LABELS[creator.category].singular}
+        {subtitle}
       </Text>
       <View style={styles.fees}>
         <ModeFee icon={MessageCircle} fee={creator.dmFee} isEnabled={creator.dmEnabled} />

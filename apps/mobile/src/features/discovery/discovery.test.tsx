@@ -47,7 +47,7 @@ describe('Discover', () => {
     await fillField('Search creators', ' @JUNO ');
 
     await waitUntilRemoved('Chef Theo');
-    expect(screen.getByRole('button', { name: 'Juno, Celebrity, DM $50, call $150' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Juno, @juno, DM $50, call $150' })).toBeOnTheScreen();
   });
 
   test('re-renders no result while the user types', async () => {

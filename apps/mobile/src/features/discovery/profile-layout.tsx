@@ -12,7 +12,8 @@ import { Skeleton } from '../../ui/skeleton';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, SCREEN_MARGIN } from '../../ui/tokens';
 
-const STATUS_BAR_FADE_HEIGHT = 70;
+export const PORTRAIT_ASPECT_RATIO = 1.32;
+const STATUS_BAR_FADE_HEIGHT = 36;
 
 interface ProfileLayoutProps extends PropsWithChildren {
   portrait: ReactNode;
@@ -35,7 +36,9 @@ export function ProfileLayout({ portrait, statusBarStyle, children }: ProfileLay
       <View style={[styles.portraitViewport, isPortraitHidden && styles.hidden]}>
         <View style={styles.portrait}>{portrait}</View>
         {isPortraitAtTop && statusBarStyle === 'light' && (
-          <MediaGradient edge="top" height={topInset + STATUS_BAR_FADE_HEIGHT} />
+          <View style={styles.statusBarShade}>
+            <MediaGradient edge="top" height={topInset + STATUS_BAR_FADE_HEIGHT} />
+          </View>
         )}
       </View>
       <View style={styles.panel}>{children}</View>
@@ -57,7 +60,8 @@ export function ProfileSkeleton(): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   // The panel covers the bottom of the square photo, so that the face stays below the status bar.
-  portraitViewport: { width: '100%', aspectRatio: 1.32 },
+  portraitViewport: { width: '100%', aspectRatio: PORTRAIT_ASPECT_RATIO },
+  statusBarShade: { height: '100%', opacity: 0.55 },
   hidden: { opacity: 0 },
   portrait: { position: 'absolute', width: '100%', aspectRatio: 1 },
   panel: {

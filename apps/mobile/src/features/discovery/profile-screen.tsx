@@ -1,6 +1,7 @@
 import type { CreatorProfile } from '@reach/contracts/discovery';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hasErrorCode } from '../../api/errors';
 import { useOwnProfileQuery } from '../../api/own-profile-query';
@@ -18,7 +19,7 @@ import { CreatorNotFound } from './creator-not-found';
 import { useCreatorProfileQuery } from './creator-queries';
 import { ProfileActions, ProfilePreviewNotice } from './profile-actions';
 import { ProfileIntroduction } from './profile-introduction';
-import { ProfileLayout, ProfileSkeleton } from './profile-layout';
+import { PORTRAIT_ASPECT_RATIO, ProfileLayout, ProfileSkeleton } from './profile-layout';
 import { ProfileOffers } from './profile-offers';
 
 export function ProfileScreen(): ReactNode {
@@ -26,6 +27,9 @@ export function ProfileScreen(): ReactNode {
   const isSeeker = useCurrentUser().role === 'seeker';
   const query = useCreatorProfileQuery(handle);
   const creator = query.data;
+  const [isNameHidden, setIsNameHidden] = useState(false);
+  // At this offset the top of the panel reaches the header, which then covers the name.
+  const nameOffset = useSafeAreaFrame().width / PORTRAIT_ASPECT_RATIO - useSafeAreaInsets().top;
 
   if (hasErrorCode(query.error, 'not_found')) {
     return (
@@ -48,9 +52,13 @@ export function ProfileScreen(): ReactNode {
       isEdgeToEdge
       header={<CompactHeader isOverMedia trailing={<HeaderActions creator={creator} variant="media" />} />}
       opaqueHeader={
-        <CompactHeader title={creator.displayName} trailing={<HeaderActions creator={creator} variant="surface" />} />
+        <CompactHeader
+          title={isNameHidden ? creator.displayName : undefined}
+          trailing={<HeaderActions creator={creator} variant="surface" />}
+        />
       }
       footer={isSeeker ? <ProfileActions creator={creator} nextSlots={nextSlots} /> : <ProfilePreviewNotice />}
+      onScroll={(offset) => setIsNameHidden(offset > nameOffset)}
       onRefresh={query.refetch}
     >
       <ProfileLayout

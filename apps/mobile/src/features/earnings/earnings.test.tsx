@@ -82,8 +82,8 @@ describe('report', () => {
   test('shows G1 and 1A for the financial year', async () => {
     await openFinancialYear();
 
-    expect(await screen.findByLabelText('G1 Total sales, $220.00')).toBeOnTheScreen();
-    expect(screen.getByLabelText('1A GST on sales, $20.00')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Total sales (G1), $220.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('GST on sales (1A), $20.00')).toBeOnTheScreen();
   });
 
   test('offers no period before that of the first document', async () => {
@@ -127,7 +127,7 @@ describe('report', () => {
 
   test('disables sharing while offline', async () => {
     await openFinancialYear();
-    await screen.findByLabelText('G1 Total sales, $220.00');
+    await screen.findByLabelText('Total sales (G1), $220.00');
 
     network.goOffline();
 

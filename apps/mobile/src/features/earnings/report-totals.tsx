@@ -43,8 +43,8 @@ export function ReportTotals({ summary }: { summary: ReportSummary }): ReactNode
           <Text role="heading" variant="label">
             For your activity statement
           </Text>
-          <AmountLine label="G1 Total sales" amount={activityStatement.totalSales} />
-          <AmountLine label="1A GST on sales" amount={activityStatement.gstOnSales} />
+          <AmountLine label="Total sales (G1)" amount={activityStatement.totalSales} />
+          <AmountLine label="GST on sales (1A)" amount={activityStatement.gstOnSales} />
         </Card>
       )}
       <SectionHeading title="Invoices and credits" />

@@ -30,7 +30,7 @@ export function AnotherCardButton({ request }: { request: PaidRequest }): ReactN
       title: `Pay with ${formatCardDescription(card)}?`,
       message:
         request.status === 'scheduled'
-          ? `We hold ${amount} now, and charge it after the call.`
+          ? `We hold ${amount} now, and charge it only if ${request.creator.displayName} joins the call. If you miss it, you pay.`
           : `We charge ${amount} now.`,
       confirmLabel: `Pay ${formatPrice(request.fee)}`,
       cancelLabel: 'Not now',

@@ -12,8 +12,8 @@ function getUrgencyTone(remainingMs: number): Tone {
   return remainingMs < 2 * DAY_MS ? 'warning' : 'neutral';
 }
 
-export function ExpiryBadge({ expiresAt }: { expiresAt: string }): ReactNode {
+export function ExpiryBadge({ expiresAt, suffix = 'left' }: { expiresAt: string; suffix?: string }): ReactNode {
   const countdown = useTimeSelector((now) => formatCountdown(getRemainingMs(expiresAt, now)));
   const tone = useTimeSelector((now) => getUrgencyTone(getRemainingMs(expiresAt, now)));
-  return <Badge icon={Clock} tone={tone} label={`${countdown} left`} />;
+  return <Badge icon={Clock} tone={tone} label={`${countdown} ${suffix}`} />;
 }

@@ -37,8 +37,13 @@ function describeRefundCause({ creator, type }: PaidRequest, reason: RefundReaso
   return causes[reason];
 }
 
+function describeClosure({ type }: PaidRequest, reason: RefundReason): string {
+  const isNamedByStatus = reason === 'declined' || reason === 'expired' || reason === 'cancelled';
+  return isNamedByStatus ? `${type === 'dm' ? 'DM' : 'Call'} ${reason}` : 'Nothing was charged';
+}
+
 function describeRefund(request: PaidRequest, reason: RefundReason): OutcomesByRole {
-  const unchargedTitles = { seeker: "You weren't charged", creator: 'Nothing was charged' };
+  const unchargedTitles = { seeker: "You weren't charged", creator: describeClosure(request, reason) };
   const { titles, action } = {
     held: { titles: unchargedTitles, action: "we're releasing" },
     failed: { titles: unchargedTitles, action: "we're releasing" },

@@ -68,7 +68,7 @@ export function HoursSheet({ range, isNew, availability, onClose }: HoursSheetPr
           {!isNew && (
             <Button
               label="Remove"
-              variant="danger"
+              variant="dangerText"
               flex={1}
               isDisabled={isOffline || mutation.isPending}
               onPress={() => void removeRange()}

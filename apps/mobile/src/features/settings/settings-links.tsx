@@ -66,14 +66,17 @@ export function ProfileLinks({ profile }: { profile: OwnCreatorProfile }): React
 export function AccountLink(): ReactNode {
   const navigation = useStackNavigation();
   return (
-    <ListCard>
-      <ListRow
-        title="Account"
-        subtitle="Notifications, blocked users, sign out"
-        icon={CircleUser}
-        iconTone="neutral"
-        onPress={() => navigation.navigate('Account')}
-      />
-    </ListCard>
+    <>
+      <SectionHeading title="General" />
+      <ListCard>
+        <ListRow
+          title="Account"
+          subtitle="Notifications, blocked users, sign out"
+          icon={CircleUser}
+          iconTone="neutral"
+          onPress={() => navigation.navigate('Account')}
+        />
+      </ListCard>
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { decideOutcome, findStartTime, findStayDeadline } from './call-rules';
+import { decideOutcome, findFeeSecuredTime, findStartTime, findStayDeadline } from './call-rules';
 
 const COMPLETED = { refundReason: null, noShow: 'none' };
 const CALL_FAILED = { refundReason: 'call_failed', noShow: 'none' };
@@ -151,5 +151,22 @@ describe('the stay deadline', () => {
     ['is absent for a Creator after 5 minutes together', 'creator', { creator: [[0, null]], seeker: [[0, 6]] }, null],
   ])('%s', (_title, role, presences, expectedMinute) => {
     expect(findStayDeadline(buildCall(presences), role)).toEqual(toInstant(expectedMinute));
+  });
+});
+
+describe('the time from which the Creator can leave', () => {
+  test.each([
+    ['is after 5 minutes together', { creator: [[0, null]], seeker: [[2, null]] }, 7],
+    ['is at most 10 minutes after the start', { creator: [[0, null]], seeker: [[8, null]] }, 10],
+    ['is absent while a refund is expected', { creator: [[0, null]], seeker: [[0, null]], hasMediaFailed: true }, null],
+  ])('%s', (_title, call, expectedMinute) => {
+    expect(findFeeSecuredTime(buildCall(call))).toEqual(toInstant(expectedMinute));
+  });
+
+  test.each([
+    [2, 7],
+    [8, 10],
+  ])('with the Seeker joining at minute %d, leaving at minute %d completes the call', (joinMinute, leaveMinute) => {
+    expect(decideOutcome(buildCall({ creator: [[0, leaveMinute]], seeker: [[joinMinute, null]] }))).toEqual(COMPLETED);
   });
 });

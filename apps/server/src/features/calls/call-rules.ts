@@ -1,4 +1,4 @@
-import { getRoomCloseTime, SEEKER_WAIT_WINDOW_MS } from '@reach/contracts/calls';
+import { getRoomCloseTime } from '@reach/contracts/calls';
 import { addDuration, MINUTE_MS, SECOND_MS } from '@reach/contracts/durations';
 import { CALL_DURATION_MS } from '@reach/contracts/limits';
 import type { Role } from '@reach/contracts/users';
@@ -6,6 +6,7 @@ import { findAccumulationTime, intersectIntervals, invertIntervals, type Interva
 
 const MIN_SHARED_DURATION_MS = 5 * MINUTE_MS;
 const SEEKER_WAIT_DURATION_MS = 2 * MINUTE_MS;
+const SEEKER_WAIT_WINDOW_MS = 10 * MINUTE_MS;
 const MIN_OUTAGE_DURATION_MS = 2 * MINUTE_MS;
 /** One outage ends each presence at its own last heartbeat, so the two end times differ by up to this duration. */
 const MAX_INTERRUPTION_SKEW_MS = 10 * SECOND_MS;
@@ -132,4 +133,12 @@ export function findStayDeadline(call: CallRecord, role: Role): Date | null {
   if (hasMinSharedDuration(call, startedAt)) return null;
   if (role === 'seeker') return findSeekerWaitEnd(call, startedAt);
   return decideOutcome(call).refundReason ? null : addDuration(startedAt, SEEKER_WAIT_WINDOW_MS);
+}
+
+/** Returns from when the Creator can leave and still be paid, or null while a refund is expected. */
+export function findFeeSecuredTime(call: CallRecord): Date | null {
+  const startedAt = findStartTime(call);
+  if (!startedAt || decideOutcome(call).refundReason) return null;
+  const minSharedAtMs = findAccumulationTime(getSharedIntervals(call), MIN_SHARED_DURATION_MS);
+  return new Date(Math.min(minSharedAtMs, startedAt.getTime() + SEEKER_WAIT_WINDOW_MS));
 }

@@ -1,6 +1,6 @@
 import { getRoomCloseTime, type RoomState } from '@reach/contracts/calls';
 import type { StoredCall } from './call-lifecycle';
-import { decideOutcome, findStartTime, findStayDeadline, havePartiesMet } from './call-rules';
+import { decideOutcome, findFeeSecuredTime, findStartTime, findStayDeadline, havePartiesMet } from './call-rules';
 import type { Participant } from './participation';
 
 /** Returns the room as one participant sees it. */
@@ -15,6 +15,7 @@ export function toRoomState(call: StoredCall, { role, presenceId }: Participant)
     havePartiesMet: havePartiesMet(call),
     isRefundExpected: decideOutcome(call).refundReason !== null,
     stayUntil: findStayDeadline(call, role)?.toISOString() ?? null,
+    feeSecuredAt: findFeeSecuredTime(call)?.toISOString() ?? null,
   };
 }
 

@@ -14,6 +14,7 @@ const ROOM_STATE = {
   peerPresenceId: 'peer-presence-1',
   havePartiesMet: true,
   isRefundExpected: false,
+  feeSecuredAt: null,
   stayUntil: null,
 };
 

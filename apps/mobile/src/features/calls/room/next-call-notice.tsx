@@ -1,5 +1,4 @@
-import { SEEKER_WAIT_WINDOW_MS } from '@reach/contracts/calls';
-import { addDuration } from '@reach/contracts/durations';
+import type { RoomState } from '@reach/contracts/calls';
 import type { PaidRequest } from '@reach/contracts/requests';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -21,21 +20,16 @@ const TITLE = 'Your next call is waiting';
 
 interface NextCallNoticeProps {
   currentCall: PaidRequest;
-  /** While the other party is absent, the room itself says what leaving does to the fee. */
-  isPeerPresent: boolean;
+  room: RoomState | null;
   onJoin: (requestId: string) => void;
 }
 
-function canLeavingChangeOutcome({ call }: PaidRequest, now: Date): boolean {
-  return !call?.startedAt || now < addDuration(new Date(call.startedAt), SEEKER_WAIT_WINDOW_MS);
-}
-
 /** Appears when the current call overruns into the booked time of another. */
-export function NextCallNotice({ currentCall, isPeerPresent, onJoin }: NextCallNoticeProps): ReactNode {
+export function NextCallNotice({ currentCall, room, onJoin }: NextCallNoticeProps): ReactNode {
   const { role } = useCurrentUser();
   const nextCall = useNextCall(currentCall);
   const isWaiting = useTimeSelector((now) => nextCall !== undefined && now >= getCallStart(nextCall));
-  const isOutcomeOpen = useTimeSelector((now) => canLeavingChangeOutcome(currentCall, now));
+  const feeOutcome = useTimeSelector((now) => describeEarlyLeave(currentCall, role, room, now));
   useAnnouncement(isWaiting ? TITLE : undefined);
   if (!nextCall || !isWaiting) return null;
 
@@ -58,9 +52,10 @@ export function NextCallNotice({ currentCall, isPeerPresent, onJoin }: NextCallN
           onPress={() => onJoin(nextCall.id)}
         />
       </Row>
-      {isPeerPresent && isOutcomeOpen && (
+      {/* While the other party is absent, the room itself says what leaving does to the fee. */}
+      {Boolean(room?.peerPresenceId) && (
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
-          {describeEarlyLeave(currentCall, role)}
+          {feeOutcome}
         </Text>
       )}
     </Stack>

@@ -12,7 +12,7 @@ import { describeEarlyLeave, describeWait } from './wait-description';
 
 function describeLeaving(request: PaidRequest, role: Role, room: RoomState | null): string {
   if (room && !room.peerPresenceId) return describeWait(request, role, room, getServerTime());
-  return `You can rejoin until ${formatTime(room?.endsAt ?? getJoinDeadline(request))}. ${describeEarlyLeave(request, role)}`;
+  return `You can rejoin until ${formatTime(room?.endsAt ?? getJoinDeadline(request))}. ${describeEarlyLeave(request, role, room, getServerTime())}`;
 }
 
 /** Asks before the Leave button, Back or a swipe closes the room. */

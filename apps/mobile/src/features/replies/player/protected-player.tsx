@@ -20,7 +20,6 @@ import type { VideoHandle } from '../../../device/player';
 import { useCaptureProtection } from '../../../device/use-capture-protection';
 import { Avatar } from '../../../ui/avatar';
 import { Badge } from '../../../ui/badge';
-import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
 import { MediaGradient } from '../../../ui/media-gradient';
@@ -35,7 +34,7 @@ import { ReplyPoster } from './reply-poster';
 import { useReplyPlayback } from './use-reply-playback';
 import { Watermark } from './watermark';
 
-const CAPTURE_WARNING = "This device can't block screenshots. Please don't record this private reply.";
+const CAPTURE_WARNING = "This device can't block screenshots. Please don't record this reply.";
 
 export function UnavailableReply({ title, message }: { title: string; message?: string }): ReactNode {
   return (
@@ -80,9 +79,8 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
           tone="danger"
           title="This reply didn't load"
           message="Check your connection and try again."
-        >
-          <Button label="Retry" onPress={retryPlayback} />
-        </EmptyState>
+          action={{ label: 'Retry', onPress: retryPlayback }}
+        />
       </Card>
     );
   }
@@ -98,7 +96,9 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
         <Watermark positionSec={playback.positionSec} />
         {!needsConnection && <PlaybackOverlay status={playback.status} onPress={playback.togglePlayback} />}
         <Stack gap={6} style={styles.badges}>
-          <Badge tone="media" icon={Lock} label={protectionStatus === 'blocked' ? 'Protected' : 'Private'} />
+          {isSeeker && (
+            <Badge tone="media" icon={Lock} label={protectionStatus === 'blocked' ? 'Protected' : 'View only'} />
+          )}
           {needsConnection && <Badge tone="media" icon={WifiOff} label="Go online to watch" />}
         </Stack>
         <View style={styles.controls}>

@@ -70,7 +70,7 @@ function FailedStep({ request }: { request: PaidRequest }): ReactNode {
   const footer = (
     <>
       <ButtonRow>
-        <Button label="Send later" variant="secondary" flex={1} onPress={navigation.goBack} />
+        <Button label="Not now" variant="secondary" flex={1} onPress={navigation.goBack} />
         <Button {...buttons.retry} flex={1} />
       </ButtonRow>
       <Button {...buttons.discard} />
