@@ -139,6 +139,10 @@ test('the reply player', async ({ api, openApp }) => {
   const page = await openApp({ account: seeker, path: `/requests/${id}` });
   await captureWhenVisible(page, "can't block screenshots", 'player-ready');
 
+  await pressButton(page, 'Show the whole video');
+  await captureScreen(page, 'player-expanded');
+  await pressButton(page, 'Make the video smaller');
+
   await page.route(/seeker-playback/, (route) => route.abort());
   await pressButton(page, 'Play');
   await captureWhenVisible(page, "This reply didn't load", 'player-failed');

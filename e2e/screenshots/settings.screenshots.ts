@@ -92,7 +92,7 @@ test('verification', async ({ api, openApp }) => {
   await pressButton(page, /^Verification/);
   await captureWhenVisible(page, "Show it's really you", 'verification');
 
-  await page.getByLabel(/Paste the link/).fill('example.com/mia');
+  await page.getByLabel(/Enter the address/).fill('example.com/mia');
   await pressButton(page, 'Ask for verification');
   await getVisibleText(page, 'In review').waitFor();
   await page.reload();

@@ -23,9 +23,9 @@ export async function joinFirstCall(page: Page) {
   await expect(page.getByRole('timer')).toBeVisible();
 }
 
-/** Waits until the page has decoded further frames of the other party's video. */
-export async function expectRemoteVideoToPlay(page: Page) {
-  const video = page.getByTestId('remote-video').locator('video');
+/** Waits until the page has decoded further frames of the video with `testId`. */
+export async function expectVideoToPlay(page: Page, testId = 'remote-video') {
+  const video = page.getByTestId(testId).locator('video');
   const getFrameCount = () =>
     video.evaluate((element: HTMLVideoElement) => element.getVideoPlaybackQuality().totalVideoFrames);
   await expect.poll(getFrameCount).toBeGreaterThan((await getFrameCount()) + MIN_DECODED_FRAME_COUNT);

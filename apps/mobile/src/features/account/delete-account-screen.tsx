@@ -43,13 +43,13 @@ const CONSEQUENCES: Record<Role, { icon: LucideIcon; title: string; subtitle: st
     { icon: Undo2, title: 'Open requests and unwatched replies are refunded', subtitle: 'You lose those fees.' },
     {
       icon: Wallet,
-      title: "You're still paid",
+      title: 'Other earnings are still paid',
       subtitle: "We keep your bank details until you've received what you're owed.",
     },
     {
       icon: FileText,
       title: 'Download your invoices first',
-      subtitle: "We keep them, but you won't be able to open them.",
+      subtitle: "They're in Earnings. You won't be able to open them afterwards.",
     },
   ],
 };

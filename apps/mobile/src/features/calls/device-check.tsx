@@ -41,14 +41,13 @@ interface DeviceCheckProps {
   onJoin: () => void;
 }
 
-function CameraPreview({ localMedia }: { localMedia: LocalMedia }): ReactNode {
+function CameraPreview({ localMedia, size }: { localMedia: LocalMedia; size: number }): ReactNode {
   const { stream, isCameraEnabled, isMicrophoneEnabled } = localMedia;
   const isNarrowScreen = useIsNarrowScreen();
   const enabledLabel = isCameraEnabled && !isNarrowScreen ? 'Camera and mic on' : 'Mic on';
-  const isSmallScreen = useIsSmallScreen();
   return (
     <>
-      <Stack style={[styles.preview, isSmallScreen && styles.squarePreview]}>
+      <Stack style={[styles.preview, { width: size, height: size }]}>
         <SelfView localMedia={localMedia} style={StyleSheet.absoluteFill} />
         <Row>
           {stream && isMicrophoneEnabled && <Badge tone="media" icon={Check} label={enabledLabel} />}
@@ -103,6 +102,8 @@ function DeviceCheckFooter({ request, localMedia, captureStatus, onJoin }: Devic
 /** Shows the user their own camera before the other party can see it. */
 export function DeviceCheck(props: DeviceCheckProps): ReactNode {
   const { request, localMedia, captureStatus } = props;
+  const isSmallScreen = useIsSmallScreen();
+  const regularPreviewSize = captureStatus === 'unsupported' ? 260 : 300;
   const { displayName } = getOtherParty(request, useCurrentUser().role);
   const header = <CompactHeader title={`Call with ${displayName}`} leading="close" />;
   if (localMedia.hasFailed) {
@@ -124,7 +125,7 @@ export function DeviceCheck(props: DeviceCheckProps): ReactNode {
       {captureStatus === 'unsupported' && (
         <Notice icon={ShieldAlert} message="This device can't block screenshots. Please don't record the call." />
       )}
-      <CameraPreview localMedia={localMedia} />
+      <CameraPreview localMedia={localMedia} size={isSmallScreen ? 190 : regularPreviewSize} />
       <BookingCard request={request} />
       {captureStatus === 'blocked' && (
         <InfoLine icon={Lock}>Calls aren&apos;t recorded, and screenshots are blocked on this phone.</InfoLine>
@@ -134,7 +135,6 @@ export function DeviceCheck(props: DeviceCheckProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  preview: { flexGrow: 1, minHeight: 240, padding: 12 },
-  // A short preview at the full width would crop the head.
-  squarePreview: { alignSelf: 'center', width: 190, minHeight: 190 },
+  // Square, because a wider preview would crop the head.
+  preview: { alignSelf: 'center', padding: 12 },
 });

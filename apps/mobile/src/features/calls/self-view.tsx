@@ -1,3 +1,4 @@
+import Video from 'lucide-react-native/icons/video';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -20,6 +21,8 @@ export function SelfView({ localMedia, style }: { localMedia: LocalMedia; style:
       style={[styles.frame, style]}
     >
       {!stream && <Spinner />}
+      {/* The video covers this from its first frame. */}
+      {stream && isCameraEnabled && <Icon icon={Video} size={24} color="textSecondary" />}
       {stream && isCameraEnabled && (
         <StreamView
           testID="self-video"

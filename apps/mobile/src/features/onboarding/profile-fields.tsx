@@ -111,7 +111,7 @@ function BioField({ form: { control } }: ProfileFieldsProps): ReactNode {
       <FormTextField
         control={control}
         name="bio"
-        label="Bio"
+        label="Bio (optional)"
         placeholder="What should people ask you about?"
         multiline
         characterLimit={MAX_BIO_LENGTH}

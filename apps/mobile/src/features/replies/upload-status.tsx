@@ -1,9 +1,8 @@
-import X from 'lucide-react-native/icons/x';
 import Save from 'lucide-react-native/icons/save';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { IconButton } from '../../ui/icon-button';
+import { Button } from '../../ui/button';
 import { InfoLine } from '../../ui/info-line';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Row } from '../../ui/row';
@@ -59,19 +58,19 @@ function UploadProgress({
   const uploadManager = useUploadManager();
   return (
     <Stack gap={4}>
-      <Row gap={4}>
+      <Row gap={12}>
         <Text variant="bodyStrong" numberOfLines={2} style={styles.label}>
           {label}
         </Text>
-        <View style={styles.stopButton}>
-          <IconButton
-            icon={X}
-            label="Stop sending"
-            variant="plain"
-            isDisabled={percentage === 100}
-            onPress={() => uploadManager.cancelUpload(requestId)}
-          />
-        </View>
+        <Button
+          label="Stop"
+          aria-label="Stop sending"
+          variant="text"
+          isCompact
+          isDisabled={percentage === 100}
+          onPress={() => uploadManager.cancelUpload(requestId)}
+          style={styles.stopButton}
+        />
       </Row>
       <Row gap={10}>
         <Stack flex={1}>
@@ -85,6 +84,6 @@ function UploadProgress({
 
 const styles = StyleSheet.create({
   label: { flex: 1 },
-  // Aligns the button's icon, rather than its touch target, with the parent's edges.
-  stopButton: { marginVertical: -11, marginRight: -12 },
+  // Aligns the button's label, rather than its touch target, with the parent's edges.
+  stopButton: { justifyContent: 'flex-end', marginVertical: -11 },
 });

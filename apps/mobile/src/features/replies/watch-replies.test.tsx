@@ -53,6 +53,16 @@ describe('the reply player', () => {
     expect(screen.queryByRole('button', { name: /download|save|share/i })).toBeNull();
   });
 
+  test('keeps the same video view when it is expanded', async () => {
+    await openPlayer();
+    const videoView = await playUntil(5);
+
+    await pressButton('Show the whole video');
+
+    expect(screen.getByRole('button', { name: 'Make the video smaller' })).toBeOnTheScreen();
+    expect(screen.getByTestId('video-view')).toBe(videoView);
+  });
+
   test('offers no playback until the capture lock is held', async () => {
     const deviceServices = createFakeDeviceServices();
     deviceServices.captureProtection.acquireLock.mockReturnValue(new Promise(() => undefined));

@@ -16,7 +16,7 @@ export const PROFILE_REPORT_REASONS = [IMPERSONATION, 'Offensive photo, name or 
 /** Keyed by the reporter's role and the request's type. */
 const REQUEST_REPORT_REASONS: Record<Role, Record<RequestType, string[]>> = {
   seeker: {
-    dm: [POOR_REPLY, HARASSMENT, EXPLICIT_CONTENT, IMPERSONATION],
+    dm: [POOR_REPLY, HARASSMENT, EXPLICIT_CONTENT, IMPERSONATION, SCAM],
     call: ["The call wasn't what I paid for", HARASSMENT, EXPLICIT_CONTENT, IMPERSONATION],
   },
   creator: {

@@ -75,7 +75,7 @@ export function HoursSheet({ range, isNew, availability, onClose }: HoursSheetPr
             />
           )}
           <Button
-            label={isNew && !isLargeText ? `Add ${formatHours(hours)}` : 'Save'}
+            label={isNew ? `Add ${isLargeText ? 'hours' : formatHours(hours)}` : 'Save'}
             flex={1}
             isDisabled={isOffline || weekdays.length === 0}
             isLoading={mutation.isPending}

@@ -73,7 +73,6 @@ export function AccountLink(): ReactNode {
           title="Account"
           subtitle="Notifications, blocked users, sign out"
           icon={CircleUser}
-          iconTone="neutral"
           onPress={() => navigation.navigate('Account')}
         />
       </ListCard>

@@ -217,7 +217,7 @@ describe('profile and business details', () => {
 
     await fillField('Display name', 'Coach Mia');
     await fillField('Handle', '@Coach_Mia');
-    await fillField('Bio', 'Ask me about hills.');
+    await fillField('Bio (optional)', 'Ask me about hills.');
     await pressButton('Save');
 
     expect(await screen.findByText('@coach_mia')).toBeOnTheScreen();
@@ -260,7 +260,7 @@ describe('profile and business details', () => {
   test('shows the error of a verification request that fails', async () => {
     await openSettings();
     await pressButton(/^Verification/);
-    await fillField('2. Paste the link to that account', 'example.com/mia');
+    await fillField('2. Enter the address of that page', 'example.com/mia');
     network.blockServer();
 
     await pressButton('Ask for verification');
@@ -271,21 +271,21 @@ describe('profile and business details', () => {
   test('reopens the form to replace the link of a request in review', async () => {
     await openSettings();
     await pressButton(/^Verification/);
-    await fillField('2. Paste the link to that account', 'example.com/mia');
+    await fillField('2. Enter the address of that page', 'example.com/mia');
     await pressButton('Ask for verification');
     await screen.findByText('In review');
     await pressButton(/^Verification/);
 
     await pressButton('Send a different link');
 
-    expect(await screen.findByLabelText('2. Paste the link to that account')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('2. Enter the address of that page')).toBeOnTheScreen();
   });
 
   test('shows a verification request as in review', async () => {
     await openSettings();
     await pressButton(/^Verification/);
 
-    await fillField('2. Paste the link to that account', 'example.com/mia');
+    await fillField('2. Enter the address of that page', 'example.com/mia');
     await pressButton('Ask for verification');
 
     expect(await screen.findByText('In review')).toBeOnTheScreen();

@@ -95,15 +95,15 @@ function VerificationForm({ profile }: { profile: OwnCreatorProfile }): ReactNod
         The verified badge appears beside your name in Discover and on your profile.
       </FormHeading>
       <Stack gap={8}>
-        <Text variant="control">1. Put your profile link on a public account</Text>
+        <Text variant="control">1. Add this link to your bio or website</Text>
         <ProfileLinkRow profileUrl={profile.profileUrl} />
       </Stack>
       <FormTextField
         control={form.control}
         name="url"
-        label="2. Paste the link to that account"
+        label="2. Enter the address of that page"
         icon={Link}
-        placeholder={isLargeText ? 'Link' : 'instagram.com/yourname'}
+        placeholder={isLargeText ? 'Web address' : 'instagram.com/yourname'}
         hint="Use an account or website that people already know is yours."
         inputMode="url"
         autoCapitalize="none"

@@ -1,4 +1,4 @@
-import type { Availability, AvailabilityRange } from '@reach/contracts/availability';
+import { MINUTES_PER_DAY, type Availability, type AvailabilityRange } from '@reach/contracts/availability';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,7 @@ import { ListCard } from '../../ui/list-card';
 import { Row } from '../../ui/row';
 import { useIsLargeText } from '../../ui/screen-size';
 import { Text } from '../../ui/text';
+import { MIN_TOUCH_SIZE } from '../../ui/tokens';
 import { HoursSheet, type HoursSelection } from './hours-sheet';
 import { formatHours, suggestHours, WEEKDAYS } from './weekly-hours';
 
@@ -41,6 +42,7 @@ interface WeekdayRowProps {
 
 function WeekdayRow({ weekday, name, shortName, ranges, onSelect }: WeekdayRowProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const isAllDay = ranges.some(({ startMinute, endMinute }) => endMinute - startMinute === MINUTES_PER_DAY);
   const rangeChips = (
     <View style={styles.ranges}>
       {ranges.length === 0 && <Text color="textSecondary">Unavailable</Text>}
@@ -58,17 +60,19 @@ function WeekdayRow({ weekday, name, shortName, ranges, onSelect }: WeekdayRowPr
 
   return (
     <View style={styles.row}>
-      <Row gap={0} justify="space-between">
+      <Row gap={0} justify="space-between" style={{ minHeight: MIN_TOUCH_SIZE }}>
         <Text aria-label={name} variant="bodyStrong" style={styles.dayName}>
           {isLargeText ? name : shortName}
         </Text>
         {!isLargeText && <View style={styles.rangeColumn}>{rangeChips}</View>}
-        <IconButton
-          icon={Plus}
-          label={`Add hours on ${name}`}
-          variant="plain"
-          onPress={() => onSelect({ range: { weekday, ...suggestHours(ranges) }, isNew: true })}
-        />
+        {!isAllDay && (
+          <IconButton
+            icon={Plus}
+            label={`Add hours on ${name}`}
+            variant="plain"
+            onPress={() => onSelect({ range: { weekday, ...suggestHours(ranges) }, isNew: true })}
+          />
+        )}
       </Row>
       {isLargeText && <View style={styles.rangeLine}>{rangeChips}</View>}
     </View>

@@ -3,11 +3,13 @@ import type { PaidRequest } from '@reach/contracts/requests';
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOffline } from '../../../api/connection';
@@ -22,6 +24,7 @@ import { Avatar } from '../../../ui/avatar';
 import { Badge } from '../../../ui/badge';
 import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
+import { IconButton } from '../../../ui/icon-button';
 import { MediaGradient } from '../../../ui/media-gradient';
 import { Notice } from '../../../ui/notice';
 import { useIsLargeText } from '../../../ui/screen-size';
@@ -34,6 +37,7 @@ import { ReplyPoster } from './reply-poster';
 import { useReplyPlayback } from './use-reply-playback';
 import { Watermark } from './watermark';
 
+const VIDEO_ASPECT_RATIO = 9 / 16;
 const CAPTURE_WARNING = "This device can't block screenshots. Please don't record this reply.";
 
 export function UnavailableReply({ title, message }: { title: string; message?: string }): ReactNode {
@@ -59,6 +63,7 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
   const isLargeText = useIsLargeText();
   const isSeeker = useCurrentUser().role === 'seeker';
   const protectionStatus = useCaptureProtection(useIsFocused());
+  const [isExpanded, setIsExpanded] = useState(false);
   const videoRef = useRef<VideoHandle>(null);
   const { videoProps, error, retryPlayback, ...playback } = useReplyPlayback(videoRef, request.id, durationSec);
   const needsConnection = useIsOffline() && !videoProps;
@@ -89,9 +94,13 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
   return (
     <Stack gap={12}>
       {protectionStatus === 'unsupported' && isSeeker && <Notice icon={ShieldAlert} message={CAPTURE_WARNING} />}
-      <View style={styles.frame}>
-        <PlayerBackdrop request={request} />
-        {videoProps && <VideoView ref={videoRef} {...videoProps} contentFit="cover" style={StyleSheet.absoluteFill} />}
+      <View style={[styles.frame, isExpanded && styles.expandedFrame]}>
+        <View style={[styles.picture, !isExpanded && styles.croppedPicture]}>
+          <PlayerBackdrop request={request} />
+          {videoProps && (
+            <VideoView ref={videoRef} {...videoProps} contentFit="cover" style={StyleSheet.absoluteFill} />
+          )}
+        </View>
         <MediaGradient edge="bottom" height={150} />
         <Watermark positionSec={playback.positionSec} />
         {!needsConnection && <PlaybackOverlay status={playback.status} onPress={playback.togglePlayback} />}
@@ -101,6 +110,14 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
           )}
           {needsConnection && <Badge tone="media" icon={WifiOff} label="Go online to watch" />}
         </Stack>
+        <View style={styles.expandButton}>
+          <IconButton
+            icon={isExpanded ? Minimize2 : Maximize2}
+            label={isExpanded ? 'Make the video smaller' : 'Show the whole video'}
+            variant="media"
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </View>
         <View style={styles.controls}>
           <PlayerControls playback={playback} isDisabled={needsConnection} />
         </View>
@@ -117,6 +134,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
-  badges: { position: 'absolute', top: 12, left: 12, right: 12, pointerEvents: 'none' },
+  expandedFrame: { aspectRatio: VIDEO_ASPECT_RATIO },
+  picture: { position: 'absolute', top: 0, width: '100%', aspectRatio: VIDEO_ASPECT_RATIO },
+  // The frame hides more of the bottom than of the top, where the head is.
+  croppedPicture: { top: '-4%' },
+  expandButton: { position: 'absolute', top: 8, right: 8 },
+  badges: { position: 'absolute', top: 12, left: 12, right: 60, pointerEvents: 'none' },
   controls: { position: 'absolute', right: 10, bottom: 6, left: 10 },
 }));
