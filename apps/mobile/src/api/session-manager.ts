@@ -112,7 +112,7 @@ export function createSessionManager(apiUrl: string, deviceServices: DeviceServi
 
   function expireSession(): void {
     if (!getToken()) return;
-    showToast("You've been signed out.", 'info');
+    showToast("You've been signed out", 'info');
     void endSession();
   }
 

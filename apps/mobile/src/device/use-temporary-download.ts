@@ -3,12 +3,15 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useDeviceServices } from './device-services';
 import type { DownloadOptions, LocalFile } from './files';
 
-type TemporaryDownload = (options: Omit<DownloadOptions, 'signal'>) => Promise<LocalFile | null>;
+type TemporaryDownload = (
+  options: Omit<DownloadOptions, 'signal'>,
+  cancelSignal?: AbortSignal,
+) => Promise<LocalFile | null>;
 
 /**
- * Returns a function that downloads to a temporary file. Unmounting cancels a download, which then resolves to null,
- * and deletes the files. They are not deleted sooner because on Android the app that receives a shared file can read
- * it after the share sheet has closed.
+ * Returns a function that downloads to a temporary file. Unmounting or `cancelSignal` cancels a download, which then
+ * resolves to null, and deletes its file. It is not deleted sooner because on Android the app that receives a shared
+ * file can read it after the share sheet has closed.
  */
 export function useTemporaryDownload(): TemporaryDownload {
   const { files } = useDeviceServices();
@@ -21,9 +24,13 @@ export function useTemporaryDownload(): TemporaryDownload {
   }, []);
 
   return useCallback(
-    async (options) => {
-      const { signal } = controllerRef.current;
-      if (signal.aborted) return null;
+    async (options, cancelSignal) => {
+      const controller = new AbortController();
+      const { signal } = controller;
+      for (const sourceSignal of [controllerRef.current.signal, cancelSignal]) {
+        if (sourceSignal?.aborted) return null;
+        sourceSignal?.addEventListener('abort', () => controller.abort());
+      }
       try {
         const file = await files.downloadFile({ ...options, signal });
         if (signal.aborted) {

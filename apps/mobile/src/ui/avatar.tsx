@@ -33,6 +33,11 @@ export function Avatar({ name, uri, variant = 'circle', size = 48 }: AvatarProps
   // The tile image is usually cached, so `fill` shows it while the larger image loads, and if that fails.
   const fallbackUri = uri && variant === 'fill' ? getUriForWidth(uri, NOMINAL_WIDTHS.tile) : undefined;
   const sourceUri = [sizedUri, fallbackUri].find((candidate) => candidate && !failedUris.includes(candidate));
+
+  function clearFailure(): void {
+    if (failures.length > 0) setFailures(failures.filter((failure) => failure.uri !== sourceUri));
+  }
+
   return (
     <View aria-hidden style={[styles.avatar, styles[variant], isCircle && { width: size, height: size }]}>
       <LinearGradient
@@ -50,7 +55,7 @@ export function Avatar({ name, uri, variant = 'circle', size = 48 }: AvatarProps
           recyclingKey={uri}
           contentFit="cover"
           accessibilityLabel=""
-          onLoad={() => failures.length > 0 && setFailures(failures.filter((failure) => failure.uri !== sourceUri))}
+          onLoad={clearFailure}
           onError={() => setFailures([...failures, { uri: sourceUri, wasOffline: isOffline }])}
           style={styles.fill}
         />

@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './icon-button';
 import { Row } from './row';
@@ -13,6 +13,9 @@ const LEADING_BUTTONS = {
   back: { icon: ChevronLeft, label: 'Back' },
   close: { icon: X, label: 'Close' },
 };
+
+/** Large enough that the leading slot gives up its spare width before the title is truncated. */
+const LEADING_SLOT_SHRINK = 10_000;
 
 interface CompactHeaderProps {
   title?: string;
@@ -34,10 +37,12 @@ export function CompactHeader({
   children,
 }: CompactHeaderProps): ReactNode {
   const navigation = useContext(NavigationContext);
+  // Both slots have the same width, which centers the title.
+  const [trailingWidth, setTrailingWidth] = useState(MIN_TOUCH_SIZE);
   return (
     <Stack gap={12} style={styles.header}>
       <Row justify="space-between" style={styles.titleRow}>
-        <Row style={styles.slot}>
+        <Row style={[styles.slot, { width: trailingWidth, flexShrink: LEADING_SLOT_SHRINK }]}>
           {leading !== 'none' && (
             <IconButton
               {...LEADING_BUTTONS[leading]}
@@ -57,7 +62,11 @@ export function CompactHeader({
             {title}
           </Text>
         ) : null}
-        <Row justify="flex-end" style={styles.slot}>
+        <Row
+          justify="flex-end"
+          onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+          style={styles.slot}
+        >
           {trailing}
         </Row>
       </Row>

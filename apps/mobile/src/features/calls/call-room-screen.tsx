@@ -13,11 +13,10 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
-import { RADII } from '../../ui/tokens';
 import { MediaPermissionGate } from '../permissions/media-permission-gate';
 import { CallOutcome } from './call-outcome';
 import type { DisconnectReason } from './connection/call-connection';
-import { DeviceCheck } from './device-check';
+import { DeviceCheck, usePreviewSize } from './device-check';
 import { DisconnectedCall } from './disconnected-call';
 import { CallRoom } from './room/call-room';
 import { useLocalMedia } from './use-local-media';
@@ -61,9 +60,12 @@ function CallFlow({ request, onJoinNextCall, refetchRequest }: CallProps & { ref
 }
 
 function DeviceCheckSkeleton(): ReactNode {
+  const previewSize = usePreviewSize();
   return (
     <Stack gap={14}>
-      <Skeleton width="100%" height={380} radius={RADII.card} />
+      <Stack align="center">
+        <Skeleton width={previewSize} height={previewSize} />
+      </Stack>
       <CardListSkeleton cardCount={1} />
     </Stack>
   );

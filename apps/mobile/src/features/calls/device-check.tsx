@@ -41,6 +41,10 @@ interface DeviceCheckProps {
   onJoin: () => void;
 }
 
+export function usePreviewSize(): number {
+  return useIsSmallScreen() ? 190 : 260;
+}
+
 function CameraPreview({ localMedia, size }: { localMedia: LocalMedia; size: number }): ReactNode {
   const { stream, isCameraEnabled, isMicrophoneEnabled } = localMedia;
   const isNarrowScreen = useIsNarrowScreen();
@@ -102,8 +106,7 @@ function DeviceCheckFooter({ request, localMedia, captureStatus, onJoin }: Devic
 /** Shows the user their own camera before the other party can see it. */
 export function DeviceCheck(props: DeviceCheckProps): ReactNode {
   const { request, localMedia, captureStatus } = props;
-  const isSmallScreen = useIsSmallScreen();
-  const regularPreviewSize = captureStatus === 'unsupported' ? 260 : 300;
+  const previewSize = usePreviewSize();
   const { displayName } = getOtherParty(request, useCurrentUser().role);
   const header = <CompactHeader title={`Call with ${displayName}`} leading="close" />;
   if (localMedia.hasFailed) {
@@ -125,7 +128,7 @@ export function DeviceCheck(props: DeviceCheckProps): ReactNode {
       {captureStatus === 'unsupported' && (
         <Notice icon={ShieldAlert} message="This device can't block screenshots. Please don't record the call." />
       )}
-      <CameraPreview localMedia={localMedia} size={isSmallScreen ? 190 : regularPreviewSize} />
+      <CameraPreview localMedia={localMedia} size={previewSize} />
       <BookingCard request={request} />
       {captureStatus === 'blocked' && (
         <InfoLine icon={Lock}>Calls aren&apos;t recorded, and screenshots are blocked on this phone.</InfoLine>

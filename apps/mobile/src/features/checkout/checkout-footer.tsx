@@ -95,7 +95,7 @@ export function CheckoutFooter({
     <>
       {notice}
       {!isOffline && !isClosed && !isDeclined && hasSpaceForTerms && terms}
-      {isOffline && !notice && (
+      {isOffline && !notice && !isPaying && (
         <Text variant="caption" color="textSecondary" align="center">
           {offlineMessage}
         </Text>

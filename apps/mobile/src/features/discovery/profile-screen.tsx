@@ -22,14 +22,17 @@ import { ProfileIntroduction } from './profile-introduction';
 import { PORTRAIT_ASPECT_RATIO, ProfileLayout, ProfileSkeleton } from './profile-layout';
 import { ProfileOffers } from './profile-offers';
 
+/** The header's height, less the panel's padding above the name's letters. */
+const NAME_OVERLAP = 34;
+
 export function ProfileScreen(): ReactNode {
   const { handle } = useScreenParams<'Profile'>();
   const isSeeker = useCurrentUser().role === 'seeker';
   const query = useCreatorProfileQuery(handle);
   const creator = query.data;
   const [isNameHidden, setIsNameHidden] = useState(false);
-  // At this offset the top of the panel reaches the header, which then covers the name.
-  const nameOffset = useSafeAreaFrame().width / PORTRAIT_ASPECT_RATIO - useSafeAreaInsets().top;
+  // At this offset the header starts to cover the name.
+  const nameOffset = useSafeAreaFrame().width / PORTRAIT_ASPECT_RATIO - useSafeAreaInsets().top - NAME_OVERLAP;
 
   if (hasErrorCode(query.error, 'not_found')) {
     return (

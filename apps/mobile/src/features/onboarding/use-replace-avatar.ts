@@ -37,5 +37,10 @@ export function useReplaceAvatar(): AvatarUpload {
   }
 
   const mutation = useMutation({ mutationFn: replaceAvatar, onError: showErrorToast });
-  return { uploadingUri, choosePhoto: () => !mutation.isPending && mutation.mutate() };
+
+  function choosePhoto(): void {
+    if (!mutation.isPending) mutation.mutate();
+  }
+
+  return { uploadingUri, choosePhoto };
 }

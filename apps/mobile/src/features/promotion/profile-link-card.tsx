@@ -44,7 +44,13 @@ export function ProfileLinkCard({ promotion: { handle, profileUrl, qrCodeUrl } }
   const buttons = useImageButtons({ url: qrCodeUrl, fileName: `${handle}-qr-code.png`, label: 'QR code' });
   return (
     <CardLayout
-      qrCode={<PromotionImage url={qrCodeUrl} label="QR code of your profile link" />}
+      qrCode={
+        <PromotionImage
+          url={qrCodeUrl}
+          label="QR code of your profile link"
+          failureMessage="Your QR code didn't load"
+        />
+      }
       renderButtons={(isButtonRow) =>
         [buttons.share, buttons.save, buttons.copy].map(({ label, icon, ...buttonProps }) => (
           <Button

@@ -8,21 +8,29 @@ import { useApiQuery } from '../../api/hooks';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Skeleton } from '../../ui/skeleton';
+import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { RADII } from '../../ui/tokens';
+import { RADII, REDUCED_MAX_FONT_SCALE } from '../../ui/tokens';
 
 const THUMBNAIL_RADIUS = 10;
 
 interface PromotionImageProps {
   url: string;
   label: string;
+  failureMessage?: string;
   isThumbnail?: boolean;
   /** Replaces the image's own failure state. */
   onError?: () => void;
 }
 
 /** Fills its parent. A failed image loads again whenever the promotion query is refreshed. */
-export function PromotionImage({ url, label, isThumbnail = false, onError }: PromotionImageProps): ReactNode {
+export function PromotionImage({
+  url,
+  label,
+  failureMessage = "This banner didn't load",
+  isThumbnail = false,
+  onError,
+}: PromotionImageProps): ReactNode {
   const styles = useStyles();
   const { dataUpdatedAt, refetch } = useApiQuery(getPromotionEndpoint, {}, { refetchOnMount: false });
   const [isLoaded, setIsLoaded] = useState(false);
@@ -33,7 +41,17 @@ export function PromotionImage({ url, label, isThumbnail = false, onError }: Pro
     return (
       <View style={[styles.failure, { borderRadius }]}>
         <Icon icon={ImageOff} size={22} color="textSecondary" />
-        <Button label="Reload image" variant="text" isCompact onPress={() => void refetch()} />
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
+          {failureMessage}
+        </Text>
+        <Button
+          label="Reload"
+          aria-label="Reload image"
+          maxFontScale={REDUCED_MAX_FONT_SCALE}
+          variant="text"
+          isCompact
+          onPress={() => void refetch()}
+        />
       </View>
     );
   }
@@ -54,5 +72,12 @@ export function PromotionImage({ url, label, isThumbnail = false, onError }: Pro
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, overflow: 'hidden' },
-  failure: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceRaised },
+  failure: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    padding: 8,
+    backgroundColor: colors.surfaceRaised,
+  },
 }));

@@ -199,6 +199,20 @@ describe('My Replies', () => {
     };
   }
 
+  test('Stop aborts a download', async () => {
+    const { files } = await openMyReplies();
+    files.downloadFile.mockImplementation(
+      ({ signal }) =>
+        new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted')))),
+    );
+    await pressButton(/^Download, reply to/);
+    await waitFor(() => expect(files.downloadFile).toHaveBeenCalled());
+
+    await pressButton('Stop downloading');
+
+    expect(await screen.findByRole('button', { name: /^Download, reply to/ })).toBeEnabled();
+  });
+
   test("a reply can also be downloaded from the Creator's Request Detail", async () => {
     await renderApp({ account: request.creator, initialUrl: `/requests/${request.id}` });
 

@@ -20,9 +20,8 @@ export function AnotherCardButton({ request }: { request: PaidRequest }): ReactN
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const mutation = useApiMutation(replaceRequestCardEndpoint, useRequestMutationOptions('Your card was accepted'));
   const requestConfirmation = useConfirmation();
-  const lastDeclinedCardId =
-    hasErrorCode(mutation.error, 'payment_declined') && mutation.variables?.body.paymentMethodId;
-  const declinedCardIds = [request.declinedPaymentMethodId, lastDeclinedCardId].filter((id) => typeof id === 'string');
+  const [declinedReplacementIds, setDeclinedReplacementIds] = useState<string[]>([]);
+  const declinedCardIds = declinedReplacementIds.concat(request.declinedPaymentMethodId ?? []);
 
   async function confirmPayment(card: PaymentMethod): Promise<void> {
     const amount = `${formatAmount(request.fee)} ${request.currency}`;
@@ -36,7 +35,15 @@ export function AnotherCardButton({ request }: { request: PaidRequest }): ReactN
       cancelLabel: 'Not now',
       isDestructive: false,
     });
-    if (isConfirmed) mutation.mutate({ params: { id: request.id }, body: { paymentMethodId: card.id } });
+    if (!isConfirmed) return;
+    mutation.mutate(
+      { params: { id: request.id }, body: { paymentMethodId: card.id } },
+      {
+        onError(error) {
+          if (hasErrorCode(error, 'payment_declined')) setDeclinedReplacementIds((ids) => [...ids, card.id]);
+        },
+      },
+    );
   }
 
   return (

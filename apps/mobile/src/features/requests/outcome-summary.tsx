@@ -46,7 +46,12 @@ export function OutcomeSummary({ request, avatarSize = 88 }: { request: PaidRequ
       </Stack>
       <Row justify="center" isWrapping>
         <StatusBadge status={request.status} />
-        {deadline && <ExpiryBadge expiresAt={deadline} suffix={request.needsAnotherCard ? 'to pay' : undefined} />}
+        {deadline && (
+          <ExpiryBadge
+            expiresAt={deadline}
+            suffix={request.needsAnotherCard && role === 'seeker' ? 'to pay' : undefined}
+          />
+        )}
         {!deadline && request.status === 'scheduled' && <TimingBadge request={request} />}
       </Row>
     </Stack>

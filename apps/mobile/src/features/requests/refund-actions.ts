@@ -59,6 +59,6 @@ export function createCreatorRefundAction({ id, type, fee, seeker }: PaidRequest
       message: `${seeker.displayName} gets the money back${consequence}. It comes out of your earnings, and you can't undo this.`,
       confirmLabel: 'Refund in full',
     },
-    successMessage: `${formatAmount(fee)} goes back to ${seeker.displayName}.`,
+    successMessage: `Refunded. ${formatAmount(fee)} goes back to ${seeker.displayName}.`,
   };
 }

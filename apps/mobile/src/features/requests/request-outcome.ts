@@ -3,6 +3,7 @@ import type { PaidRequest, RefundReason } from '@reach/contracts/requests';
 import type { Role } from '@reach/contracts/users';
 
 import { formatWeekdayDateTime } from '../../format/dates';
+import { hasCharge } from './request-rules';
 
 /** Where a request stands, and what happens to its money. */
 interface Outcome {
@@ -120,7 +121,8 @@ function describeScheduledCall({ fee, creator }: PaidRequest, callStart: string)
   };
 }
 
-function describeDelivery({ fee, call, creator, seeker }: PaidRequest): OutcomesByRole {
+function describeDelivery(request: PaidRequest): OutcomesByRole {
+  const { fee, call, creator, seeker } = request;
   const amount = formatAmount(fee);
   if (call?.noShow === 'seeker') {
     return {
@@ -135,9 +137,10 @@ function describeDelivery({ fee, call, creator, seeker }: PaidRequest): Outcomes
     };
   }
   const title = call ? 'Call completed' : 'Reply sent';
+  const isCharged = hasCharge(request);
   return {
-    seeker: { title, message: `We charged ${amount} to your card.` },
-    creator: { title, message: `We added ${amount} to your earnings.` },
+    seeker: { title, message: `${isCharged ? 'We charged' : "We're charging"} ${amount} to your card.` },
+    creator: { title, message: `${isCharged ? 'We added' : "We're adding"} ${amount} to your earnings.` },
   };
 }
 

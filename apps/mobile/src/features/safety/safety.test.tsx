@@ -76,6 +76,7 @@ describe('reporting', () => {
 describe('blocking', () => {
   test.each([
     ['seeker', /Block Mia Runs/, /Pending DMs stay open/],
+    ['seeker', /Block Mia Runs/, /Calls in the next 24 hours stay booked, and you pay if they join/],
     ['creator', /Block trailkid/, /declined and refunded in full/],
   ] as const)('tells a %s what happens to open requests', async (role, actionName, expectedText) => {
     await openSafetyMenu(role);

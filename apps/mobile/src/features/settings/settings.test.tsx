@@ -276,7 +276,7 @@ describe('profile and business details', () => {
     await screen.findByText('In review');
     await pressButton(/^Verification/);
 
-    await pressButton('Send a different link');
+    await pressButton('Use a different page');
 
     expect(await screen.findByLabelText('2. Enter the address of that page')).toBeOnTheScreen();
   });

@@ -49,7 +49,7 @@ function PendingState({
   return (
     <Screen
       header={HEADER}
-      footer={<Button label="Send a different link" variant="secondary" onPress={onReplaceLink} />}
+      footer={<Button label="Use a different page" variant="secondary" onPress={onReplaceLink} />}
     >
       <EmptyState
         icon={Clock}
@@ -95,7 +95,7 @@ function VerificationForm({ profile }: { profile: OwnCreatorProfile }): ReactNod
         The verified badge appears beside your name in Discover and on your profile.
       </FormHeading>
       <Stack gap={8}>
-        <Text variant="control">1. Add this link to your bio or website</Text>
+        <Text variant="control">1. Add this link to your social media bio or website</Text>
         <ProfileLinkRow profileUrl={profile.profileUrl} />
       </Stack>
       <FormTextField

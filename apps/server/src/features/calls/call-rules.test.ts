@@ -155,9 +155,12 @@ describe('the stay deadline', () => {
 });
 
 describe('the time from which the Creator can leave', () => {
+  // prettier-ignore
   test.each([
     ['is after 5 minutes together', { creator: [[0, null]], seeker: [[2, null]] }, 7],
     ['is at most 10 minutes after the start', { creator: [[0, null]], seeker: [[8, null]] }, 10],
+    ['is after 5 minutes together when the Seeker has waited', { creator: [[0, 1], [8, null]], seeker: [[0, null]] }, 12],
+    ['is after 5 minutes together following an outage', { creator: [[0, 1, INTERRUPTED], [7, null]], seeker: [[7, null]] }, 12],
     ['is absent while a refund is expected', { creator: [[0, null]], seeker: [[0, null]], hasMediaFailed: true }, null],
   ])('%s', (_title, call, expectedMinute) => {
     expect(findFeeSecuredTime(buildCall(call))).toEqual(toInstant(expectedMinute));

@@ -135,10 +135,23 @@ export function findStayDeadline(call: CallRecord, role: Role): Date | null {
   return decideOutcome(call).refundReason ? null : addDuration(startedAt, SEEKER_WAIT_WINDOW_MS);
 }
 
+function withCreatorLeavingAt(call: CallRecord, instant: Date): CallRecord {
+  const presences = call.presences.map((presence) =>
+    presence.role === 'creator' && presence.leftAt === null
+      ? { ...presence, leftAt: instant > presence.joinedAt ? instant : presence.joinedAt }
+      : presence,
+  );
+  return { ...call, presences };
+}
+
 /** Returns from when the Creator can leave and still be paid, or null while a refund is expected. */
 export function findFeeSecuredTime(call: CallRecord): Date | null {
   const startedAt = findStartTime(call);
   if (!startedAt || decideOutcome(call).refundReason) return null;
   const minSharedAtMs = findAccumulationTime(getSharedIntervals(call), MIN_SHARED_DURATION_MS);
-  return new Date(Math.min(minSharedAtMs, startedAt.getTime() + SEEKER_WAIT_WINDOW_MS));
+  const windowEnd = addDuration(startedAt, SEEKER_WAIT_WINDOW_MS);
+  // After the window no wait or outage counts, but an earlier one can still be outweighed only by time together.
+  const isSecuredAtWindowEnd = !decideOutcome(withCreatorLeavingAt(call, windowEnd)).refundReason;
+  const securedAtMs = Math.min(minSharedAtMs, isSecuredAtWindowEnd ? windowEnd.getTime() : Infinity);
+  return securedAtMs === Infinity ? null : new Date(securedAtMs);
 }

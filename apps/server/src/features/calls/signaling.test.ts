@@ -140,6 +140,12 @@ describe('a signal', () => {
 });
 
 describe('the room', () => {
+  test('tells the Creator from when the fee is secured', async () => {
+    const { creator } = await createJoinedCall(context);
+
+    await expect.poll(creator.getRoomState, WAIT_OPTIONS).toMatchObject({ feeSecuredAt: '2027-01-13T00:05:00.000Z' });
+  });
+
   test('tells a Seeker who is left alone how long to stay for a refund', async () => {
     const { request, creator, seeker } = await createJoinedCall(context);
     setCallMinute(context, request, 3);

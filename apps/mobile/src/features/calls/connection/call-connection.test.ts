@@ -291,3 +291,12 @@ describe('the end', () => {
     expect(sockets).toHaveLength(1);
   });
 });
+
+test('withdraws the time at which the fee is secured while signaling is down', async () => {
+  const { getState } = await joinRoom('creator');
+  await receiveMessage({ ...ROOM_STATE, feeSecuredAt: '2027-01-13T00:05:00.000Z' });
+
+  sockets.at(-1).onclose({ code: 1006 });
+
+  expect(getState().room.feeSecuredAt).toBeNull();
+});

@@ -70,6 +70,8 @@ export class CallConnection {
       onMessage: (message) => this.handleMessage(message),
       onFailure: () => {
         this.isSignalingFailing = true;
+        // The forecast assumed that this party stays, and the server now counts them as absent.
+        this.room = this.room && { ...this.room, feeSecuredAt: null };
         this.publishState();
       },
       onRefusal: (reason) => this.abortCall(reason),

@@ -95,7 +95,7 @@ export function CallRoom(props: CallRoomProps): ReactNode {
         )}
         {status === 'retrying' && visibleStreamId !== null && <Notice icon={WifiOff} message={RETRYING_MESSAGE} />}
         <LastMinuteNotice endsAt={endsAt} />
-        <NextCallNotice currentCall={request} room={room} onJoin={onJoinNextCall} />
+        <NextCallNotice currentCall={request} callState={callState} onJoin={onJoinNextCall} />
         <RoomControls localMedia={localMedia} />
       </Stack>
     </View>

@@ -1,4 +1,3 @@
-import type { RoomState } from '@reach/contracts/calls';
 import type { PaidRequest } from '@reach/contracts/requests';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,6 +12,7 @@ import { Text } from '../../../ui/text';
 import { DARK_COLORS, RADII, REDUCED_MAX_FONT_SCALE } from '../../../ui/tokens';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { getCallStart, getJoinDeadline } from '../call-phase';
+import type { CallState } from '../connection/call-connection';
 import { useNextCall } from '../use-next-call';
 import { describeEarlyLeave } from './wait-description';
 
@@ -20,12 +20,12 @@ const TITLE = 'Your next call is waiting';
 
 interface NextCallNoticeProps {
   currentCall: PaidRequest;
-  room: RoomState | null;
+  callState: CallState;
   onJoin: (requestId: string) => void;
 }
 
 /** Appears when the current call overruns into the booked time of another. */
-export function NextCallNotice({ currentCall, room, onJoin }: NextCallNoticeProps): ReactNode {
+export function NextCallNotice({ currentCall, callState: { status, room }, onJoin }: NextCallNoticeProps): ReactNode {
   const { role } = useCurrentUser();
   const nextCall = useNextCall(currentCall);
   const isWaiting = useTimeSelector((now) => nextCall !== undefined && now >= getCallStart(nextCall));
@@ -52,8 +52,8 @@ export function NextCallNotice({ currentCall, room, onJoin }: NextCallNoticeProp
           onPress={() => onJoin(nextCall.id)}
         />
       </Row>
-      {/* While the other party is absent, the room itself says what leaving does to the fee. */}
-      {Boolean(room?.peerPresenceId) && (
+      {/* While waiting, the room itself says what leaving does to the fee. */}
+      {status !== 'waiting' && (
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
           {feeOutcome}
         </Text>

@@ -11,6 +11,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOffline } from '../../../api/connection';
 import { getErrorMessage, hasErrorCode } from '../../../api/errors';
@@ -30,7 +31,7 @@ import { Notice } from '../../../ui/notice';
 import { useIsLargeText } from '../../../ui/screen-size';
 import { Stack } from '../../../ui/stack';
 import { createThemedStyles } from '../../../ui/theme';
-import { RADII } from '../../../ui/tokens';
+import { RADII, SCREEN_MARGIN } from '../../../ui/tokens';
 import { PlaybackOverlay } from './playback-overlay';
 import { PlayerControls } from './player-controls';
 import { ReplyPoster } from './reply-poster';
@@ -38,6 +39,7 @@ import { useReplyPlayback } from './use-reply-playback';
 import { Watermark } from './watermark';
 
 const VIDEO_ASPECT_RATIO = 9 / 16;
+const HEADER_AND_MARGIN_HEIGHT = 76;
 const CAPTURE_WARNING = "This device can't block screenshots. Please don't record this reply.";
 
 export function UnavailableReply({ title, message }: { title: string; message?: string }): ReactNode {
@@ -56,6 +58,14 @@ function PlayerBackdrop({ request }: { request: PaidRequest }): ReactNode {
   return <Avatar variant="fill" name={request.creator.displayName} uri={request.creator.avatarUrl} />;
 }
 
+/** Returns the largest width at which the whole video is visible below the header. */
+function useExpandedWidth(): number {
+  const { width, height } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const visibleHeight = height - insets.top - insets.bottom - HEADER_AND_MARGIN_HEIGHT;
+  return Math.min(width - 2 * SCREEN_MARGIN, visibleHeight * VIDEO_ASPECT_RATIO);
+}
+
 export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest; durationSec: number }): ReactNode {
   const styles = useStyles();
   const { VideoView } = useDeviceServices().player;
@@ -64,6 +74,7 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
   const isSeeker = useCurrentUser().role === 'seeker';
   const protectionStatus = useCaptureProtection(useIsFocused());
   const [isExpanded, setIsExpanded] = useState(false);
+  const expandedWidth = useExpandedWidth();
   const videoRef = useRef<VideoHandle>(null);
   const { videoProps, error, retryPlayback, ...playback } = useReplyPlayback(videoRef, request.id, durationSec);
   const needsConnection = useIsOffline() && !videoProps;
@@ -91,10 +102,13 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
   }
   if (protectionStatus === 'pending') return <View style={styles.frame} />;
 
+  const captureWarning = protectionStatus === 'unsupported' && isSeeker && (
+    <Notice icon={ShieldAlert} message={CAPTURE_WARNING} />
+  );
   return (
     <Stack gap={12}>
-      {protectionStatus === 'unsupported' && isSeeker && <Notice icon={ShieldAlert} message={CAPTURE_WARNING} />}
-      <View style={[styles.frame, isExpanded && styles.expandedFrame]}>
+      {!isExpanded && captureWarning}
+      <View style={[styles.frame, isExpanded && [styles.expandedFrame, { width: expandedWidth }]]}>
         <View style={[styles.picture, !isExpanded && styles.croppedPicture]}>
           <PlayerBackdrop request={request} />
           {videoProps && (
@@ -122,6 +136,7 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
           <PlayerControls playback={playback} isDisabled={needsConnection} />
         </View>
       </View>
+      {isExpanded && captureWarning}
     </Stack>
   );
 }
@@ -134,11 +149,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
-  expandedFrame: { aspectRatio: VIDEO_ASPECT_RATIO },
+  expandedFrame: { alignSelf: 'center', aspectRatio: VIDEO_ASPECT_RATIO },
   picture: { position: 'absolute', top: 0, width: '100%', aspectRatio: VIDEO_ASPECT_RATIO },
   // The frame hides more of the bottom than of the top, where the head is.
   croppedPicture: { top: '-4%' },
-  expandButton: { position: 'absolute', top: 8, right: 8 },
-  badges: { position: 'absolute', top: 12, left: 12, right: 60, pointerEvents: 'none' },
+  expandButton: { position: 'absolute', top: 12, right: 12 },
+  badges: { position: 'absolute', top: 12, left: 12, right: 64, pointerEvents: 'none' },
   controls: { position: 'absolute', right: 10, bottom: 6, left: 10 },
 }));

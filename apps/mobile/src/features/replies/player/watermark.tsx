@@ -10,7 +10,7 @@ const SHORT_ID_LENGTH = 4;
 
 /** Spread over the picture, so that no crop of a filmed screen removes them all. */
 const POSITIONS: ViewStyle[] = [
-  { top: '19%', right: '4%' },
+  { top: '20%', right: 12 },
   { top: '66%', left: '6%' },
   { top: '40%', right: '8%' },
   { top: '22%', left: '10%' },

@@ -11,15 +11,19 @@ import { useFontScale } from '../../../ui/font-scale';
 import { Row } from '../../../ui/row';
 import type { ReplyExport } from './use-reply-export';
 
+/** The largest scale at which both buttons fit one line of a card. */
+const MAX_WIDTH_SCALE = 1.45;
+
 export function ExportButtons({
   reply: { requestId, seekerName },
   transfer,
   savedRequestIds,
   exportReply,
+  cancelExport,
 }: ReplyExport & { reply: Pick<SentReply, 'requestId' | 'seekerName'> }): ReactNode {
   const isOffline = useIsOffline();
   const isSaved = savedRequestIds.includes(requestId);
-  const widthScale = Math.min(useFontScale(), 1.45);
+  const widthScale = Math.min(useFontScale(), MAX_WIDTH_SCALE);
   // Fixed widths keep the row still while a label changes.
   const buttons = [
     { action: 'download', label: isSaved ? 'Saved' : 'Download', icon: isSaved ? Check : Download, width: 110 },
@@ -30,6 +34,21 @@ export function ExportButtons({
     <Row isWrapping>
       {buttons.map(({ action, label, icon, width }) => {
         const isActive = transfer?.requestId === requestId && transfer.action === action;
+        const style = [styles.button, { flexBasis: width * widthScale }];
+        if (transfer?.requestId === requestId && !isActive) {
+          return (
+            <Button
+              key={action}
+              label="Stop"
+              aria-label="Stop downloading"
+              variant="secondary"
+              isCompact
+              isDisabled={transfer.percentage === 100}
+              onPress={cancelExport}
+              style={style}
+            />
+          );
+        }
         return (
           <Button
             key={action}
@@ -41,7 +60,7 @@ export function ExportButtons({
             isLoading={isActive}
             isDisabled={isOffline || transfer !== undefined}
             onPress={() => void exportReply(requestId, action)}
-            style={[styles.button, { flexBasis: width * widthScale }]}
+            style={style}
           />
         );
       })}

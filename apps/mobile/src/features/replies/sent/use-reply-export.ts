@@ -1,5 +1,5 @@
 import { createReplyDownloadUrlEndpoint } from '@reach/contracts/replies';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { getErrorMessage, hasErrorCode } from '../../../api/errors';
 import { useApiClient } from '../../../api/hooks';
@@ -21,6 +21,7 @@ export interface ReplyExport {
   transfer: { requestId: string; action: ExportAction; percentage: number } | undefined;
   savedRequestIds: string[];
   exportReply: (requestId: string, action: ExportAction) => Promise<void>;
+  cancelExport: () => void;
 }
 
 /** Downloads a reply to a temporary file, then saves it to the photo library or shares it. Unmounting cancels it. */
@@ -31,6 +32,7 @@ export function useReplyExport(): ReplyExport {
   const saveToPhotos = useSaveToPhotos();
   const [transfer, setTransfer] = useState<ReplyExport['transfer']>();
   const [savedRequestIds, setSavedRequestIds] = useState<string[]>([]);
+  const controllerRef = useRef<AbortController>(undefined);
 
   async function saveReply(requestId: string, file: LocalFile): Promise<void> {
     try {
@@ -46,11 +48,13 @@ export function useReplyExport(): ReplyExport {
   }
 
   async function exportReply(requestId: string, action: ExportAction): Promise<void> {
+    const controller = new AbortController();
+    controllerRef.current = controller;
     setTransfer({ requestId, action, percentage: 0 });
     try {
       const { url } = await apiClient.callEndpoint(createReplyDownloadUrlEndpoint, { params: { id: requestId } });
       const fileName = `reply-${requestId.slice(0, 8)}.mp4`;
-      const file = await downloadFile({ url, fileName, onProgress: updateProgress });
+      const file = await downloadFile({ url, fileName, onProgress: updateProgress }, controller.signal);
       if (!file) return;
       await (action === 'download' ? saveReply(requestId, file) : sharing.shareFile(file));
     } catch (error) {
@@ -60,5 +64,5 @@ export function useReplyExport(): ReplyExport {
     }
   }
 
-  return { transfer, savedRequestIds, exportReply };
+  return { transfer, savedRequestIds, exportReply, cancelExport: () => controllerRef.current?.abort() };
 }
