@@ -64,7 +64,7 @@ test('Connect Tools with both modes off and failed images', async ({ api, contex
 
   await context.route('**/media/promotion/**', (route) => route.abort());
   await page.reload();
-  await captureWithImages(page, "Your QR code didn't load", 'connect-tools-failed-images');
+  await captureWithImages(page, "QR code didn't load", 'connect-tools-failed-images');
 });
 
 test('public profile page', async ({ api, page }) => {

@@ -13,14 +13,12 @@ interface CheckboxProps {
   value: boolean;
   onChange: (value: boolean) => void;
   error?: string;
-  /** Links that belong to the label. */
-  children?: ReactNode;
 }
 
-export function Checkbox({ label, value, onChange, error, children }: CheckboxProps): ReactNode {
+export function Checkbox({ label, value, onChange, error }: CheckboxProps): ReactNode {
   const firstLineHeight = TEXT_STYLES.body.lineHeight * useFontScale();
   return (
-    <Stack>
+    <Stack gap={6}>
       <Touchable
         role="checkbox"
         aria-label={label}
@@ -33,7 +31,6 @@ export function Checkbox({ label, value, onChange, error, children }: CheckboxPr
         </Stack>
         <Text>{label}</Text>
       </Touchable>
-      {children}
       <FieldError message={error} />
     </Stack>
   );

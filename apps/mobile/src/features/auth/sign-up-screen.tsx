@@ -20,7 +20,6 @@ import { createFormResolver } from '../../ui/form-resolver';
 import { OptionCard } from '../../ui/option-card';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { useIsLargeText } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { SubmitError } from '../../ui/submit-error';
 import { DisplayNameField } from './display-name-field';
@@ -46,7 +45,6 @@ export function SignUpScreen(): ReactNode {
   const { apiClient, updateSession } = useSession();
   const confirmSignOut = useConfirmedSignOut();
   const openWebPage = useOpenWebPage();
-  const isLargeText = useIsLargeText();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useForm({
     resolver: createFormResolver(signUpEndpoint.body),
@@ -102,17 +100,18 @@ export function SignUpScreen(): ReactNode {
         <FieldError message={errors.role?.message} />
       </Stack>
       <DisplayNameField control={form.control} userRole={roleField.value} />
-      <Checkbox
-        label="I'm 18 or older and accept the terms and the privacy policy"
-        value={termsField.value}
-        onChange={termsField.onChange}
-        error={errors.hasAcceptedTerms?.message}
-      >
-        <Row gap={20} isWrapping style={{ paddingLeft: 36, paddingVertical: isLargeText ? 8 : 0, rowGap: 0 }}>
-          <Button label="Terms" variant="text" isCompact onPress={() => openWebPage('/terms')} />
+      <Stack gap={4}>
+        <Row gap={20} isWrapping style={{ rowGap: 0 }}>
+          <Button label="Terms of use" variant="text" isCompact onPress={() => openWebPage('/terms')} />
           <Button label="Privacy policy" variant="text" isCompact onPress={() => openWebPage('/privacy')} />
         </Row>
-      </Checkbox>
+        <Checkbox
+          label="I'm 18 or older and accept the terms and the privacy policy"
+          value={termsField.value}
+          onChange={termsField.onChange}
+          error={errors.hasAcceptedTerms?.message}
+        />
+      </Stack>
     </Screen>
   );
 }

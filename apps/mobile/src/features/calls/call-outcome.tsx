@@ -9,7 +9,6 @@ import { shortenName } from '../../format/names';
 import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
-import { CompactHeader } from '../../ui/compact-header';
 import { Screen } from '../../ui/screen';
 import { useIsNarrowScreen } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
@@ -17,7 +16,7 @@ import { useAnnouncement } from '../../ui/use-announcement';
 import { OutcomeSummary } from '../requests/outcome-summary';
 import { describeOutcome } from '../requests/request-outcome';
 import { getOtherParty } from '../requests/request-party';
-import { RequestSafetyButton } from '../safety/request-safety-button';
+import { CallHeader } from './call-header';
 import { getCallPhase, isJoinable } from './call-phase';
 import { useNextCall } from './use-next-call';
 
@@ -31,7 +30,7 @@ export function CallOutcome({ request }: { request: PaidRequest }): ReactNode {
   useAnnouncement(describeOutcome(request)[role].title);
   return (
     <Screen
-      header={<CompactHeader leading="close" trailing={<RequestSafetyButton request={request} />} />}
+      header={<CallHeader request={request} />}
       footer={
         <>
           {nextCall && isNextCallOpen && (

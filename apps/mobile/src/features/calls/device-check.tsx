@@ -16,10 +16,8 @@ import type { CaptureProtectionStatus } from '../../device/use-capture-protectio
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { CompactHeader } from '../../ui/compact-header';
 import { EmptyState } from '../../ui/empty-state';
 import { InfoLine } from '../../ui/info-line';
-import { MessageText } from '../../ui/message-text';
 import { Notice } from '../../ui/notice';
 import { PersonRow } from '../../ui/person-row';
 import { Row } from '../../ui/row';
@@ -30,6 +28,8 @@ import { Text } from '../../ui/text';
 import { JOIN_WINDOW_MESSAGE } from '../requests/request-labels';
 import { getOtherParty } from '../requests/request-party';
 import { CallControls } from './call-controls';
+import { CallHeader } from './call-header';
+import { CallNote } from './call-note';
 import { formatCallTiming, getCallPhase, isJoinable } from './call-phase';
 import { SelfView } from './self-view';
 import type { LocalMedia } from './use-local-media';
@@ -42,7 +42,7 @@ interface DeviceCheckProps {
 }
 
 export function usePreviewSize(): number {
-  return useIsSmallScreen() ? 190 : 260;
+  return useIsSmallScreen() ? 190 : 244;
 }
 
 function CameraPreview({ localMedia, size }: { localMedia: LocalMedia; size: number }): ReactNode {
@@ -69,7 +69,7 @@ function BookingCard({ request }: { request: PaidRequest }): ReactNode {
   return (
     <Card>
       <PersonRow person={person} subtitle={timing} />
-      {request.body ? <MessageText text={request.body} /> : null}
+      <CallNote request={request} />
     </Card>
   );
 }
@@ -107,8 +107,7 @@ function DeviceCheckFooter({ request, localMedia, captureStatus, onJoin }: Devic
 export function DeviceCheck(props: DeviceCheckProps): ReactNode {
   const { request, localMedia, captureStatus } = props;
   const previewSize = usePreviewSize();
-  const { displayName } = getOtherParty(request, useCurrentUser().role);
-  const header = <CompactHeader title={`Call with ${displayName}`} leading="close" />;
+  const header = <CallHeader request={request} />;
   if (localMedia.hasFailed) {
     return (
       <Screen header={header}>

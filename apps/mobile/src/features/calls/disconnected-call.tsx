@@ -9,11 +9,10 @@ import { useIsOffline } from '../../api/connection';
 import { useCurrentUser } from '../../api/session';
 import { formatTime } from '../../format/dates';
 import { useStackNavigation } from '../../navigation/routes';
-import { CompactHeader } from '../../ui/compact-header';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { RequestSafetyButton } from '../safety/request-safety-button';
+import { CallHeader } from './call-header';
 import { getJoinDeadline } from './call-phase';
 import type { DisconnectReason } from './connection/call-connection';
 
@@ -55,7 +54,7 @@ export function DisconnectedCall({ request, reason, onRejoin }: DisconnectedCall
   };
   useAnnouncement(contentByReason[reason].title);
   return (
-    <Screen header={<CompactHeader leading="close" trailing={<RequestSafetyButton request={request} />} />}>
+    <Screen header={<CallHeader request={request} />}>
       <EmptyState {...contentByReason[reason]} />
     </Screen>
   );

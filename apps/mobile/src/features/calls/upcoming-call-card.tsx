@@ -5,10 +5,10 @@ import { memo, type ReactNode } from 'react';
 import { useCurrentUser } from '../../api/session';
 import { formatWeekdayDateTime } from '../../format/dates';
 import { Card } from '../../ui/card';
-import { MessageText } from '../../ui/message-text';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { CARD_PROBLEM_LABELS } from '../requests/request-labels';
+import { CallNote } from './call-note';
 import { getCallStart } from './call-phase';
 import { CallSummary } from './call-summary';
 import { TimingBadge } from './timing-badge';
@@ -18,7 +18,7 @@ export const UpcomingCallCard = memo(function UpcomingCallCard({ request }: { re
   return (
     <Card gap={10}>
       <CallSummary request={request} subtitle={formatWeekdayDateTime(getCallStart(request))} />
-      {request.body ? <MessageText text={request.body} numberOfLines={2} /> : null}
+      <CallNote request={request} numberOfLines={2} />
       <Row justify="space-between" isWrapping>
         <TimingBadge request={request} />
         <Text variant="caption" color={request.needsAnotherCard ? 'danger' : 'textSecondary'}>

@@ -14,7 +14,7 @@ import { AddCardButton } from '../cards/add-card-button';
 import { CheckoutCardPicker } from './checkout-card-picker';
 import type { Checkout, Purchase } from './use-checkout';
 
-const SAVED_DRAFT_MESSAGE = "You haven't been charged, and your draft is saved for later.";
+const SAVED_DRAFT_MESSAGE = "You haven't been charged. Your draft is saved, so check back soon.";
 
 const NEXT_STEPS: Partial<Record<ErrorCode, string>> = {
   payment_declined: "You haven't been charged. Try another card.",
@@ -28,6 +28,8 @@ interface CheckoutFooterProps {
   checkout: Checkout;
   /** Why the Creator accepts no new request of this type. */
   closedReason?: string;
+  /** Replaces the pay button while there is a `closedReason`. */
+  closedAction?: { label: string; onPress: () => void };
   /** Shown above the pay button. */
   terms?: ReactNode;
   /** Undefined while the form is incomplete or invalid. */
@@ -42,6 +44,7 @@ interface CheckoutFooterProps {
 export function CheckoutFooter({
   checkout,
   closedReason,
+  closedAction,
   terms,
   purchase,
   payLabel,
@@ -64,6 +67,7 @@ export function CheckoutFooter({
   const hasSpaceForTerms = !notice || !isSmallScreen || isLargeText || hasErrorCode(checkout.error, 'fee_changed');
 
   function renderButton(): ReactNode {
+    if (isClosed && closedAction && !isPaying) return <Button {...closedAction} isCompact={isNarrowScreen} />;
     if (needsCard)
       return <AddCardButton label="Add a card to pay" isCompact={isNarrowScreen} onAdded={checkout.selectCard} />;
     if (isDeclined) {

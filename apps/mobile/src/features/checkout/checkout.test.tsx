@@ -121,6 +121,16 @@ describe('Compose DM', () => {
     expect(await listHolds(seeker)).toEqual([]);
   });
 
+  test('offers a call when the inbox fills before payment', async () => {
+    const { creator } = await composeDm({ dmActiveLimit: 1, callEnabled: true });
+    await api.sendDm(await api.createSeeker(), creator);
+    await pressButton(PAY_LABEL);
+
+    await pressButton('Book a call instead');
+
+    expect(await screen.findByText('15-minute video call')).toBeOnTheScreen();
+  });
+
   test('rejects a message over 1,000 characters', async () => {
     await composeDm({ message: 'a'.repeat(1001) });
     await screen.findByText('Visa ···· 4242');

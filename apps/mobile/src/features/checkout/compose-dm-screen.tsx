@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 
 import { useServerTime } from '../../api/server-time';
 import { formatWeekdayDate } from '../../format/dates';
-import { useScreenParams } from '../../navigation/routes';
+import { useScreenParams, useStackNavigation } from '../../navigation/routes';
 import { CompactHeader } from '../../ui/compact-header';
 import { InfoLine } from '../../ui/info-line';
 import { ListCard } from '../../ui/list-card';
@@ -17,7 +17,7 @@ import { ListRow } from '../../ui/list-row';
 import { PersonRow } from '../../ui/person-row';
 import { Screen } from '../../ui/screen';
 import { useIsLargeText, useIsNarrowScreen, useIsSmallScreen } from '../../ui/screen-size';
-import { getDmClosedReason } from '../discovery/closed-mode-reasons';
+import { getCallClosedReason, getDmClosedReason } from '../discovery/closed-mode-reasons';
 import { CheckoutFooter } from './checkout-footer';
 import { CheckoutLoader } from './checkout-loader';
 import { MessageField } from './message-field';
@@ -49,6 +49,10 @@ function ComposeDmForm({ creator, draftStore }: CheckoutInput): ReactNode {
   const expiryDate = formatWeekdayDate(addDuration(useServerTime(), DM_LIFETIME_MS));
   const bodyError = dmBodySchema.safeParse(checkout.draft.body).error?.issues[0]?.message;
   const isBodyEmpty = checkout.draft.body.trim() === '';
+  const navigation = useStackNavigation();
+  const closedAction = getCallClosedReason(creator, creator.nextSlots)
+    ? { label: 'Go back', onPress: () => navigation.goBack() }
+    : { label: 'Book a call instead', onPress: () => navigation.replace('BookCall', { handle: creator.handle }) };
 
   return (
     <Screen
@@ -57,6 +61,7 @@ function ComposeDmForm({ creator, draftStore }: CheckoutInput): ReactNode {
         <CheckoutFooter
           checkout={checkout}
           closedReason={getDmClosedReason(creator)}
+          closedAction={closedAction}
           purchase={bodyError ? undefined : { type: 'dm' }}
           payLabel={`Pay ${formatPrice(creator.dmFee)} and send`}
           retryLabel={`Retry ${formatPrice(creator.dmFee)} payment`}

@@ -48,5 +48,5 @@ test('shows DMs as full when the inbox has reached its limit', async () => {
 
   await renderApp({ account: creator });
 
-  expect(await screen.findByText('Full · $50')).toBeOnTheScreen();
+  expect(await screen.findByText('Inbox full')).toBeOnTheScreen();
 });

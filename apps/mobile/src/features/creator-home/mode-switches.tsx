@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../api/connection';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/row';
+import { useIsNarrowScreen } from '../../ui/screen-size';
 import { Stack } from '../../ui/stack';
 import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
@@ -13,24 +14,29 @@ import { useInboxCapacity } from '../inbox/use-inbox-capacity';
 import { useHasNoHours } from '../settings/availability-queries';
 import { useUpdateProfileMutation } from '../settings/use-update-profile';
 
+const MIN_TWO_COLUMN_WIDTH = 390;
+/** A fee from $1,000 does not fit a half-width card. In minor units. */
+const MIN_WIDE_FEE = 100_000;
+
 interface ModeSwitchProps {
   title: string;
   fee: number;
   isEnabled: boolean;
-  /** Why the mode accepts nothing although it is on. */
+  isStacked: boolean;
+  /** Replaces the status when the mode is on but accepts nothing. */
   closedReason?: string;
   onChange: (isEnabled: boolean) => void;
 }
 
-function ModeSwitch({ title, fee, isEnabled, closedReason, onChange }: ModeSwitchProps): ReactNode {
+function ModeSwitch({ title, fee, isEnabled, isStacked, closedReason, onChange }: ModeSwitchProps): ReactNode {
   const isOffline = useIsOffline();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isStacked && styles.column]}>
       <Row gap={2} justify="space-between">
         <Stack style={styles.description}>
           <Text variant="label">{title}</Text>
           <Text variant="caption" color={isEnabled && closedReason ? 'warning' : 'textSecondary'}>
-            {isEnabled ? (closedReason ?? 'Open') : 'Off'} · {formatPrice(fee)}
+            {isEnabled ? (closedReason ?? `Open · ${formatPrice(fee)}`) : `Off · ${formatPrice(fee)}`}
           </Text>
         </Stack>
         <Switch label={title} value={isEnabled} isDisabled={isOffline} onChange={onChange} />
@@ -43,28 +49,33 @@ export function ModeSwitches({ profile }: { profile: OwnCreatorProfile }): React
   const profileMutation = useUpdateProfileMutation();
   const capacity = useInboxCapacity();
   const hasNoHours = useHasNoHours();
+  // The layout ignores the switches' values, so that a tap never moves a switch.
+  const isStacked = useIsNarrowScreen(MIN_TWO_COLUMN_WIDTH) || Math.max(profile.dmFee, profile.callFee) >= MIN_WIDE_FEE;
   return (
-    <Row gap={12} align="stretch" isWrapping>
+    <Stack gap={12} style={!isStacked && styles.columns}>
       <ModeSwitch
         title="DMs"
+        isStacked={isStacked}
         fee={profile.dmFee}
         isEnabled={profile.dmEnabled}
-        closedReason={capacity?.isFull ? 'Full' : undefined}
+        closedReason={capacity?.isFull ? 'Inbox full' : undefined}
         onChange={(dmEnabled) => profileMutation.mutate({ dmEnabled })}
       />
       <ModeSwitch
         title="Calls"
+        isStacked={isStacked}
         fee={profile.callFee}
         isEnabled={profile.callEnabled}
         closedReason={hasNoHours ? 'No hours' : undefined}
         onChange={(callEnabled) => profileMutation.mutate({ callEnabled })}
       />
-    </Row>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  // The two cards share a line until the text of one needs more than half of it.
-  card: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', paddingVertical: 13 },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+  card: { paddingVertical: 13 },
   description: { flexShrink: 1 },
 });

@@ -45,11 +45,7 @@ export function ProfileLinkCard({ promotion: { handle, profileUrl, qrCodeUrl } }
   return (
     <CardLayout
       qrCode={
-        <PromotionImage
-          url={qrCodeUrl}
-          label="QR code of your profile link"
-          failureMessage="Your QR code didn't load"
-        />
+        <PromotionImage url={qrCodeUrl} label="QR code of your profile link" failureMessage="QR code didn't load" />
       }
       renderButtons={(isButtonRow) =>
         [buttons.share, buttons.save, buttons.copy].map(({ label, icon, ...buttonProps }) => (

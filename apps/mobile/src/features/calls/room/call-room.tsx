@@ -81,7 +81,10 @@ export function CallRoom(props: CallRoomProps): ReactNode {
   return (
     <View style={styles.room}>
       <RoomBackground remoteStreamId={visibleStreamId} />
-      <Stack gap={12} style={[styles.overlay, { paddingTop: insets.top + 4, paddingBottom: insets.bottom + 8 }]}>
+      <Stack
+        gap={12}
+        style={[styles.overlay, { paddingTop: insets.top + 4, paddingBottom: Math.max(insets.bottom + 8, 14) }]}
+      >
         <RoomHeader peerName={peerName} endsAt={endsAt} isCaptureBlocked={captureStatus === 'blocked'} />
         <Row justify="space-between" align="flex-start">
           <RequestSafetyButton request={request} isOverMedia />

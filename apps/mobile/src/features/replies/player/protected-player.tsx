@@ -116,7 +116,7 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
           )}
         </View>
         <MediaGradient edge="bottom" height={150} />
-        <Watermark positionSec={playback.positionSec} />
+        {isSeeker && <Watermark positionSec={playback.positionSec} />}
         {!needsConnection && <PlaybackOverlay status={playback.status} onPress={playback.togglePlayback} />}
         <Stack gap={6} style={styles.badges}>
           {isSeeker && (
