@@ -148,7 +148,7 @@ test('a call that the Seeker misses, on a failing network', async ({ api, contex
   await captureWhenVisible(page, "We couldn't connect your call", 'call-retries-exhausted');
 
   isSignalingReachable = true;
-  await pressButton(page, 'Try again');
+  await pressButton(page, 'Rejoin');
   await pressButton(page, 'Join call');
   await captureWhenVisible(page, 'Waiting for trailkid', 'call-waiting-creator');
 

@@ -64,10 +64,11 @@ async function applyVariant(page: Page, { colorScheme, viewport, fontScale }: (t
   await page.emulateMedia({ colorScheme });
   await simulateFontScale(page, fontScale);
   await page.setViewportSize(viewport);
-  // The app applies a viewport change in the next frames.
+  // The app applies a viewport or theme change in the next frames.
   await page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
     await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
   });
   await page.evaluate(revealInvalidField);
 }

@@ -7,6 +7,7 @@ import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from './tokens';
 
 interface LargeHeaderProps {
   title: string;
+  titleVariant?: 'title' | 'headline';
   /** A line above the title. */
   caption?: string;
   trailing?: ReactNode;
@@ -14,7 +15,13 @@ interface LargeHeaderProps {
   children?: ReactNode;
 }
 
-export function LargeHeader({ title, caption, trailing, children }: LargeHeaderProps): ReactNode {
+export function LargeHeader({
+  title,
+  titleVariant = 'title',
+  caption,
+  trailing,
+  children,
+}: LargeHeaderProps): ReactNode {
   return (
     <Stack gap={10} style={styles.header}>
       <Row gap={12} justify="space-between" style={styles.titleRow}>
@@ -24,7 +31,7 @@ export function LargeHeader({ title, caption, trailing, children }: LargeHeaderP
               {caption}
             </Text>
           ) : null}
-          <Text role="heading" variant="title" numberOfLines={caption ? 1 : 2}>
+          <Text role="heading" variant={titleVariant} numberOfLines={2}>
             {title}
           </Text>
         </Stack>

@@ -37,7 +37,7 @@ export function AccountScreen(): ReactNode {
       </ListCard>
       <ListCard>
         <ListRow title="Help and support" onPress={() => openWebPage('/support')} />
-        <ListRow title="Terms" onPress={() => openWebPage('/terms')} />
+        <ListRow title="Terms of use" onPress={() => openWebPage('/terms')} />
         <ListRow title="Privacy policy" onPress={() => openWebPage('/privacy')} />
       </ListCard>
       <ListCard>

@@ -84,7 +84,10 @@ function DeviceCheckFooter({ request, localMedia, captureStatus, onJoin }: Devic
     if (phase === 'upcoming') return JOIN_WINDOW_MESSAGE;
     if (phase === 'closed') return 'This call is over.';
     if (isOffline) return 'Reconnect to join this call.';
-    return `${role === 'seeker' ? 'You pay' : "You're paid"} ${formatPrice(request.fee)} when the call is completed.`;
+    const price = formatPrice(request.fee);
+    return role === 'seeker'
+      ? `You pay ${price} if they join, even if you don't.`
+      : `You're paid ${price} when the call is completed.`;
   }
 
   return (

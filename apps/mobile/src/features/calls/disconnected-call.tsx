@@ -37,7 +37,7 @@ export function DisconnectedCall({ request, reason, onRejoin }: DisconnectedCall
       tone: 'danger',
       title: "We couldn't connect your call",
       message: `Try another network, then rejoin by ${formatTime(getJoinDeadline(request))}. ${failureConsequence}`,
-      action: { label: 'Try again', onPress: onRejoin, isDisabled: isOffline },
+      action: { label: 'Rejoin', onPress: onRejoin, isDisabled: isOffline },
     },
     replaced: {
       icon: Smartphone,

@@ -2,6 +2,7 @@ import { listSlotsEndpoint } from '@reach/contracts/availability';
 import type { CreatorProfile } from '@reach/contracts/discovery';
 import { timestampSchema } from '@reach/contracts/endpoint';
 import { formatAmount, formatPrice } from '@reach/contracts/money';
+import type { PaymentMethod } from '@reach/contracts/payment-methods';
 import { callNoteSchema, getCancellationDeadline, SLOT_CONFLICT_MESSAGE } from '@reach/contracts/requests';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useCallback, type ReactNode } from 'react';
@@ -9,6 +10,7 @@ import { useCallback, type ReactNode } from 'react';
 import { getErrorMessage, hasErrorCode } from '../../api/errors';
 import { useApiQuery } from '../../api/hooks';
 import { formatWeekdayDateTime } from '../../format/dates';
+import { preventWrapping } from '../../format/wrapping';
 import { useScreenParams, useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { CompactHeader } from '../../ui/compact-header';
@@ -21,6 +23,7 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { MIN_MULTI_COLUMN_WIDTH, useSeparator } from '../../ui/screen-size';
 import { Text } from '../../ui/text';
+import { formatCardLabel } from '../cards/card-label';
 import { getCallClosedReason, getDmClosedReason } from '../discovery/closed-mode-reasons';
 import type { CheckoutDraft } from './checkout-draft';
 import { CheckoutFooter } from './checkout-footer';
@@ -73,7 +76,7 @@ function BookCallForm({ creator, draftStore }: CheckoutInput): ReactNode {
           payLabel={callStart ? `Pay ${priceAndTime}` : 'Choose a time'}
           retryLabel={`Retry ${priceAndTime}`}
           offlineMessage="Reconnect to book. No time is reserved."
-          terms={callStart && <CallTerms creator={creator} callStart={callStart} />}
+          terms={callStart && <CallTerms creator={creator} callStart={callStart} card={checkout.card} />}
         />
       }
     >
@@ -102,12 +105,19 @@ function BookCallForm({ creator, draftStore }: CheckoutInput): ReactNode {
   );
 }
 
+interface CallTermsProps {
+  creator: CreatorProfile;
+  callStart: string;
+  card: PaymentMethod | undefined;
+}
+
 /** Rendered in the footer, because a day with many times pushes the end of the form off the screen. */
-function CallTerms({ creator, callStart }: { creator: CreatorProfile; callStart: string }): ReactNode {
+function CallTerms({ creator, callStart, card }: CallTermsProps): ReactNode {
+  const cardPhrase = card ? ` on ${preventWrapping(formatCardLabel(card))}` : '';
   const cancellationDeadline = formatWeekdayDateTime(getCancellationDeadline(new Date(callStart)));
   return (
     <InfoLine>
-      {`We'll hold ${formatAmount(creator.callFee)} ${creator.currency} and charge it after the call. `}
+      {`We'll hold ${formatAmount(creator.callFee)} ${creator.currency}${cardPhrase} and charge it after the call. `}
       {`Cancel free until ${cancellationDeadline}. Full refund if they don't join; if you miss it, you pay.`}
     </InfoLine>
   );

@@ -5,7 +5,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 // Days and hours are in the phone's time zone.
 
 const DAY_PARTS = [
-  { name: 'Overnight', startHour: 0, endHour: 5 },
+  { name: 'Early morning', startHour: 0, endHour: 5 },
   { name: 'Morning', startHour: 5, endHour: 12 },
   { name: 'Afternoon', startHour: 12, endHour: 17 },
   { name: 'Evening', startHour: 17, endHour: 24 },

@@ -8,6 +8,7 @@ import { useRequestSummaryQuery } from '../../api/request-queries';
 import { useCurrentUser } from '../../api/session';
 import { useTimeSelector } from '../../api/use-time-selector';
 import { formatLongWeekdayDate } from '../../format/dates';
+import { shortenName } from '../../format/names';
 import { useStackNavigation } from '../../navigation/routes';
 import { Avatar } from '../../ui/avatar';
 import { Card } from '../../ui/card';
@@ -22,8 +23,11 @@ import { Touchable } from '../../ui/touchable';
 import { NextCallCard } from '../calls/next-call-card';
 import { PushPermissionPrompt } from '../notifications/push-permission-prompt';
 import { MissingHoursNotice } from './missing-hours-notice';
-import { ModeSwitches } from './mode-switches';
+import { ModeSwitches, ModeSwitchesSkeleton } from './mode-switches';
 import { PendingDmsCard } from './pending-dms-card';
+
+/** The longest name that fits beside the avatar in the title size on a small phone. */
+const MAX_TITLE_NAME_LENGTH = 9;
 
 function HomeHeader({ avatarUrl }: { avatarUrl?: string | null }): ReactNode {
   const { displayName } = useCurrentUser();
@@ -32,7 +36,8 @@ function HomeHeader({ avatarUrl }: { avatarUrl?: string | null }): ReactNode {
   return (
     <LargeHeader
       caption={currentDate}
-      title={`Hi, ${displayName}`}
+      title={`Hi, ${shortenName(displayName)}`}
+      titleVariant={displayName.length > MAX_TITLE_NAME_LENGTH ? 'headline' : 'title'}
       trailing={
         <Touchable aria-label="Your account" onPress={() => navigation.navigate('Account')}>
           <Avatar name={displayName} uri={avatarUrl} />
@@ -51,7 +56,7 @@ function HomeSkeleton(): ReactNode {
         <Skeleton width="70%" />
         <Skeleton height={44} radius={22} />
       </Card>
-      <ListCardSkeleton rowCount={1} />
+      <ModeSwitchesSkeleton />
       <ListCardSkeleton rowCount={2} />
     </>
   );
@@ -73,7 +78,7 @@ export function CreatorHomeScreen(): ReactNode {
           <>
             <PendingDmsCard summary={summary} />
             <NextCallCard />
-            <QueryView query={profileQuery} skeleton={<ListCardSkeleton rowCount={1} />}>
+            <QueryView query={profileQuery} skeleton={<ModeSwitchesSkeleton />}>
               {(profile) => <ModeSwitches profile={profile} />}
             </QueryView>
             {profileQuery.data?.callEnabled && <MissingHoursNotice />}

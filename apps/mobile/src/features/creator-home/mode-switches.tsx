@@ -7,6 +7,7 @@ import { useIsOffline } from '../../api/connection';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { useIsNarrowScreen } from '../../ui/screen-size';
+import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
 import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
@@ -69,6 +70,25 @@ export function ModeSwitches({ profile }: { profile: OwnCreatorProfile }): React
         closedReason={hasNoHours ? 'No hours' : undefined}
         onChange={(callEnabled) => profileMutation.mutate({ callEnabled })}
       />
+    </Stack>
+  );
+}
+
+export function ModeSwitchesSkeleton(): ReactNode {
+  const isStacked = useIsNarrowScreen(MIN_TWO_COLUMN_WIDTH);
+  return (
+    <Stack gap={12} style={!isStacked && styles.columns}>
+      {[0, 1].map((index) => (
+        <Card key={index} style={!isStacked && styles.column}>
+          <Row justify="space-between">
+            <Stack gap={10}>
+              <Skeleton width={44} />
+              <Skeleton width={68} height={12} />
+            </Stack>
+            <Skeleton width={52} height={30} />
+          </Row>
+        </Card>
+      ))}
     </Stack>
   );
 }

@@ -74,16 +74,11 @@ function EditProfileForm({ profile }: { profile: OwnCreatorProfile }): ReactNode
     <Screen
       header={HEADER}
       footer={
-        <>
-          {profile.isVerified && isIdentityChanged && (
-            <Notice message="Changing your name or handle removes your verified badge. You can ask for it again." />
-          )}
-          <SubmitFooter
-            label="Save"
-            formState={{ errors: profileErrors, isDirty, isSubmitting }}
-            onSubmit={submitForms}
-          />
-        </>
+        <SubmitFooter
+          label="Save"
+          formState={{ errors: profileErrors, isDirty, isSubmitting }}
+          onSubmit={submitForms}
+        />
       }
     >
       <Stack gap={18}>
@@ -103,6 +98,9 @@ function EditProfileForm({ profile }: { profile: OwnCreatorProfile }): ReactNode
           submitBehavior="submit"
           onSubmitEditing={() => profileForm.setFocus('handle')}
         />
+        {profile.isVerified && isIdentityChanged && (
+          <Notice message="Changing your name or handle removes your verified badge. You can ask for it again." />
+        )}
         <ProfileFields form={profileForm} savedHandle={profile.handle} />
       </Stack>
     </Screen>

@@ -59,8 +59,8 @@ export function SentReplyCard({ reply, replyExport, onPosterError }: SentReplyCa
       </Touchable>
       <Stack flex={isLargeText ? undefined : 1} gap={12} justify="space-between">
         <Stack>
-          <Text variant="label" numberOfLines={1}>{`To ${seekerName}`}</Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.message}>
+          <Text variant="label" numberOfLines={isLargeText ? 2 : 1}>{`To ${seekerName}`}</Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={isLargeText ? 2 : 1} style={styles.message}>
             {reply.message.body ?? DELETED_BODY_MESSAGE}
           </Text>
           <DeletionBadge deleteAt={reply.deleteAt} />
