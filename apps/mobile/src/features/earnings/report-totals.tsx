@@ -34,7 +34,6 @@ export function ReportTotals({ summary }: { summary: ReportSummary }): ReactNode
         <AmountLine label={`Sales (${sales.count.toLocaleString('en-AU')})`} amount={sales.total} />
         <AmountLine label={`Credits (${credits.count.toLocaleString('en-AU')})`} amount={-credits.total} />
         <Divider />
-        <AmountLine label="Total" amount={summary.total} />
         <AmountLine label="Net of GST" amount={summary.net} />
         <AmountLine label={activityStatement ? 'GST included' : NO_GST_MESSAGE} amount={summary.gst} />
       </Card>

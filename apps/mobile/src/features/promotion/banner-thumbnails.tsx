@@ -1,15 +1,8 @@
-import {
-  BANNER_FORMATS,
-  bannerFormatSchema,
-  getPromotionEndpoint,
-  type Banner,
-  type BannerFormat,
-} from '@reach/contracts/promotion';
+import { BANNER_FORMATS, bannerFormatSchema, type Banner, type BannerFormat } from '@reach/contracts/promotion';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useApiQuery } from '../../api/hooks';
 import { useStackNavigation } from '../../navigation/routes';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
@@ -20,24 +13,24 @@ import { Text } from '../../ui/text';
 import { REDUCED_MAX_FONT_SCALE } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { PromotionImage } from './promotion-image';
+import { useImageFailure } from './use-image-failure';
 
 const RELATIVE_WIDTHS: Record<BannerFormat, number> = { story: 7, post: 10, 'link-card': 15 };
 
 export function BannerThumbnails({ banners }: { banners: Banner[] }): ReactNode {
   const navigation = useStackNavigation();
-  const { dataUpdatedAt, refetch } = useApiQuery(getPromotionEndpoint, {}, { refetchOnMount: false });
-  const [failedDataUpdatedAt, setFailedDataUpdatedAt] = useState<number>();
-  if (failedDataUpdatedAt === dataUpdatedAt) {
+  const failure = useImageFailure();
+  if (failure.hasFailed) {
     return (
       <ListCard>
         <ListRow
           title="Your banners didn't load"
           icon={ImageOff}
           iconTone="neutral"
-          value="Reload"
+          value="Retry"
           valueColor="accentText"
           hasChevron={false}
-          onPress={() => void refetch()}
+          onPress={failure.retryLoading}
         />
       </ListCard>
     );
@@ -52,7 +45,7 @@ export function BannerThumbnails({ banners }: { banners: Banner[] }): ReactNode 
           style={{ flex: RELATIVE_WIDTHS[format], gap: 4 }}
         >
           <View style={{ aspectRatio: width / height }}>
-            <PromotionImage url={url} label="" isThumbnail onError={() => setFailedDataUpdatedAt(dataUpdatedAt)} />
+            <PromotionImage url={url} label="" isThumbnail failure={failure} />
           </View>
           <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
             {BANNER_FORMATS[format].label}

@@ -133,7 +133,7 @@ describe('images', () => {
     await openConnectTools();
     fireEvent(screen.getByLabelText('QR code of your profile link'), 'error', { nativeEvent: { error: 'Timeout' } });
 
-    await pressButton('Reload image');
+    await pressButton('Retry loading the image');
 
     expect(await screen.findByLabelText('QR code of your profile link')).toBeVisible();
   });

@@ -13,6 +13,7 @@ import { RADII } from '../../ui/tokens';
 import { ProfileLinkRow } from './profile-link-row';
 import { PromotionImage } from './promotion-image';
 import { useImageButtons } from './use-image-buttons';
+import { useImageFailure } from './use-image-failure';
 
 const QR_CODE_SIZE = 152;
 
@@ -42,10 +43,16 @@ function CardLayout({ qrCode, renderButtons, link }: CardLayoutProps): ReactNode
 
 export function ProfileLinkCard({ promotion: { handle, profileUrl, qrCodeUrl } }: { promotion: Promotion }): ReactNode {
   const buttons = useImageButtons({ url: qrCodeUrl, fileName: `${handle}-qr-code.png`, label: 'QR code' });
+  const failure = useImageFailure();
   return (
     <CardLayout
       qrCode={
-        <PromotionImage url={qrCodeUrl} label="QR code of your profile link" failureMessage="QR code didn't load" />
+        <PromotionImage
+          url={qrCodeUrl}
+          label="QR code of your profile link"
+          failure={failure}
+          failureMessage="QR code didn't load"
+        />
       }
       renderButtons={(isButtonRow) =>
         [buttons.share, buttons.save, buttons.copy].map(({ label, icon, ...buttonProps }) => (
@@ -55,6 +62,7 @@ export function ProfileLinkCard({ promotion: { handle, profileUrl, qrCodeUrl } }
             label={isButtonRow ? label : `${label} QR`}
             icon={isButtonRow ? undefined : icon}
             variant="secondary"
+            isDisabled={buttonProps.isDisabled || failure.hasFailed}
             isCompact
             flex={isButtonRow ? 1 : undefined}
             style={{ paddingHorizontal: 12 }}

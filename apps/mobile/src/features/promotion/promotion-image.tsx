@@ -1,16 +1,15 @@
-import { getPromotionEndpoint } from '@reach/contracts/promotion';
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApiQuery } from '../../api/hooks';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { RADII, REDUCED_MAX_FONT_SCALE } from '../../ui/tokens';
+import { useImageFailure, type ImageFailure } from './use-image-failure';
 
 const THUMBNAIL_RADIUS = 10;
 
@@ -19,25 +18,25 @@ interface PromotionImageProps {
   label: string;
   failureMessage?: string;
   isThumbnail?: boolean;
-  /** Replaces the image's own failure state. */
-  onError?: () => void;
+  /** Lets the parent react to a failure. Defaults to the image's own state. */
+  failure?: ImageFailure;
 }
 
-/** Fills its parent. A failed image loads again whenever the promotion query is refreshed. */
+/** Fills its parent. */
 export function PromotionImage({
   url,
   label,
   failureMessage = "This banner didn't load",
   isThumbnail = false,
-  onError,
+  failure,
 }: PromotionImageProps): ReactNode {
   const styles = useStyles();
-  const { dataUpdatedAt, refetch } = useApiQuery(getPromotionEndpoint, {}, { refetchOnMount: false });
+  const ownFailure = useImageFailure();
+  const { hasFailed, recordFailure, retryLoading } = failure ?? ownFailure;
   const [isLoaded, setIsLoaded] = useState(false);
-  const [failedDataUpdatedAt, setFailedDataUpdatedAt] = useState<number>();
   const borderRadius = isThumbnail ? THUMBNAIL_RADIUS : RADII.field;
 
-  if (failedDataUpdatedAt === dataUpdatedAt) {
+  if (hasFailed) {
     return (
       <View style={[styles.failure, { borderRadius }]}>
         <Icon icon={ImageOff} size={22} color="textSecondary" />
@@ -45,12 +44,12 @@ export function PromotionImage({
           {failureMessage}
         </Text>
         <Button
-          label="Reload"
-          aria-label="Reload image"
+          label="Retry"
+          aria-label="Retry loading the image"
           maxFontScale={REDUCED_MAX_FONT_SCALE}
           variant="text"
           isCompact
-          onPress={() => void refetch()}
+          onPress={retryLoading}
         />
       </View>
     );
@@ -63,7 +62,7 @@ export function PromotionImage({
         accessible={!isThumbnail}
         accessibilityLabel={label}
         onLoad={() => setIsLoaded(true)}
-        onError={onError ?? (() => setFailedDataUpdatedAt(dataUpdatedAt))}
+        onError={recordFailure}
         style={StyleSheet.absoluteFill}
       />
     </View>

@@ -221,6 +221,17 @@ describe('My Replies', () => {
     expect(await screen.findByText('Saved to your photos')).toBeOnTheScreen();
   });
 
+  test('the Creator can still watch a reply that they refunded', async () => {
+    const { id, creator } = await createAnsweredDm();
+    await api.callRoute(creator, `POST /v1/requests/${id}/refund`);
+    await api.runJobs();
+
+    await renderApp({ account: creator, initialUrl: `/requests/${id}` });
+
+    expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
+    expect(screen.getByText('The fee was refunded')).toBeOnTheScreen();
+  });
+
   test("the Seeker's Request Detail has no Download", async () => {
     await renderApp({ account: request.seeker, initialUrl: `/requests/${request.id}` });
 

@@ -13,6 +13,7 @@ import { ReplyPlayer } from '../replies/reply-player';
 import { ExportButtons } from '../replies/sent/export-buttons';
 import { useReplyExport } from '../replies/sent/use-reply-export';
 import { STATUS_APPEARANCES } from './request-labels';
+import { StatusBadge } from './status-badge';
 
 function AvailabilityText({ deleteAt }: { deleteAt: string }): ReactNode {
   const dayCount = useTimeSelector((now) => getRemainingDayCount(deleteAt, now));
@@ -30,7 +31,11 @@ export function ReplySection({ request }: { request: PaidRequest }): ReactNode {
     <>
       <ReplyPlayer request={request} />
       <Row justify="space-between" isWrapping>
-        <Badge {...STATUS_APPEARANCES.answered} icon={Check} />
+        {request.status === 'answered' ? (
+          <Badge {...STATUS_APPEARANCES.answered} icon={Check} />
+        ) : (
+          <StatusBadge status={request.status} />
+        )}
         {request.reply?.availability === 'available' && <AvailabilityText deleteAt={request.reply.deleteAt} />}
       </Row>
       {role === 'creator' && request.reply?.availability === 'available' && (

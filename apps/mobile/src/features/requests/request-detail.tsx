@@ -62,7 +62,10 @@ export function RequestDetail({ request: cachedRequest, onRefresh }: RequestDeta
   const request = useEffectiveRequest(cachedRequest);
   const { role } = useCurrentUser();
   const { status, refundReason, needsAnotherCard, callStart } = request;
-  const isReplyShown = status === 'answered' && !refundReason && request.reply?.availability !== 'locked';
+  // A refund ends only the Seeker's access to the reply.
+  const isReplyShown = refundReason
+    ? role === 'creator' && request.reply?.availability === 'available'
+    : status === 'answered' && request.reply?.availability !== 'locked';
   const isRoomOpen = useTimeSelector((now) => status === 'scheduled' && isJoinable(getCallPhase(request, now)));
   const isRefundable = role === 'creator' && isDeliveredStatus(status) && !refundReason && !needsAnotherCard;
 
@@ -79,7 +82,9 @@ export function RequestDetail({ request: cachedRequest, onRefresh }: RequestDeta
       onRefresh={onRefresh}
     >
       {isReplyShown ? <ReplySection request={request} /> : <OutcomeSummary request={request} />}
-      {isReplyShown && needsAnotherCard && <Notice {...describeOutcome(request)[role]} />}
+      {isReplyShown && (needsAnotherCard || refundReason) && (
+        <Notice {...describeOutcome(request)[role]} tone={refundReason ? 'accent' : 'warning'} />
+      )}
       {role === 'seeker' && isActiveStatus(status) && !needsAnotherCard && (
         <PushPermissionPrompt
           purpose={status === 'pending' ? 'Know when your reply arrives' : 'Get a reminder before your call'}

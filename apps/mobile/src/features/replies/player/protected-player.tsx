@@ -58,12 +58,12 @@ function PlayerBackdrop({ request }: { request: PaidRequest }): ReactNode {
   return <Avatar variant="fill" name={request.creator.displayName} uri={request.creator.avatarUrl} />;
 }
 
-/** Returns the largest width at which the whole video is visible below the header. */
-function useExpandedWidth(): number {
+/** Returns the frame's aspect ratio for the whole video, or for as much of it as fits below the header. */
+function useExpandedAspectRatio(): number {
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const visibleHeight = height - insets.top - insets.bottom - HEADER_AND_MARGIN_HEIGHT;
-  return Math.min(width - 2 * SCREEN_MARGIN, visibleHeight * VIDEO_ASPECT_RATIO);
+  return Math.max(VIDEO_ASPECT_RATIO, (width - 2 * SCREEN_MARGIN) / visibleHeight);
 }
 
 export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest; durationSec: number }): ReactNode {
@@ -74,7 +74,7 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
   const isSeeker = useCurrentUser().role === 'seeker';
   const protectionStatus = useCaptureProtection(useIsFocused());
   const [isExpanded, setIsExpanded] = useState(false);
-  const expandedWidth = useExpandedWidth();
+  const expandedAspectRatio = useExpandedAspectRatio();
   const videoRef = useRef<VideoHandle>(null);
   const { videoProps, error, retryPlayback, ...playback } = useReplyPlayback(videoRef, request.id, durationSec);
   const needsConnection = useIsOffline() && !videoProps;
@@ -108,7 +108,7 @@ export function ProtectedPlayer({ request, durationSec }: { request: PaidRequest
   return (
     <Stack gap={12}>
       {!isExpanded && captureWarning}
-      <View style={[styles.frame, isExpanded && [styles.expandedFrame, { width: expandedWidth }]]}>
+      <View style={[styles.frame, isExpanded && { aspectRatio: expandedAspectRatio }]}>
         <View style={[styles.picture, !isExpanded && styles.croppedPicture]}>
           <PlayerBackdrop request={request} />
           {videoProps && (
@@ -149,7 +149,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
-  expandedFrame: { alignSelf: 'center', aspectRatio: VIDEO_ASPECT_RATIO },
   picture: { position: 'absolute', top: 0, width: '100%', aspectRatio: VIDEO_ASPECT_RATIO },
   // The frame hides more of the bottom than of the top, where the head is.
   croppedPicture: { top: '-4%' },

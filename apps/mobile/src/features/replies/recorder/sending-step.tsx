@@ -1,3 +1,4 @@
+import { formatPrice } from '@reach/contracts/money';
 import type { PaidRequest } from '@reach/contracts/requests';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -5,6 +6,7 @@ import Send from 'lucide-react-native/icons/send';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
+import { formatWeekdayDateTime } from '../../../format/dates';
 import { shortenName } from '../../../format/names';
 import { useStackNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
@@ -65,6 +67,9 @@ function SendingMessage({ request, uploadStatus }: SendingStepProps): ReactNode 
 function FailedStep({ request }: { request: PaidRequest }): ReactNode {
   const navigation = useStackNavigation();
   const title = `Your reply to ${shortenName(request.seeker.displayName)} wasn't\u00a0sent`;
+  const deadlineSentence = request.expiresAt
+    ? ` Send it by ${formatWeekdayDateTime(request.expiresAt)} to earn ${formatPrice(request.fee)}.`
+    : '';
   const buttons = useUploadFailureButtons(request.id);
   useAnnouncement(title);
   const footer = (
@@ -78,7 +83,13 @@ function FailedStep({ request }: { request: PaidRequest }): ReactNode {
   );
   return (
     <RecorderFrame footer={footer}>
-      <EmptyState isCompact icon={CloudOff} tone="danger" title={title} message={UPLOAD_FAILURE_MESSAGE} />
+      <EmptyState
+        isCompact
+        icon={CloudOff}
+        tone="danger"
+        title={title}
+        message={UPLOAD_FAILURE_MESSAGE + deadlineSentence}
+      />
     </RecorderFrame>
   );
 }
