@@ -101,7 +101,7 @@ test('Record Reply with the longest values, offline and closed', async ({ api, c
 
   await recordReply(page);
   await context.setOffline(true);
-  await captureWhenVisible(page, "Send it when you're online", 'record-offline');
+  await captureWhenVisible(page, 'Send it from your Inbox', 'record-offline');
 
   await context.setOffline(false);
   await api.callRoute(creator, `POST /v1/requests/${id}/decline`);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ListCard } from './list-card';
 import { Row } from './row';
+import { useIsLargeText } from './screen-size';
 import { Skeleton } from './skeleton';
 import { Stack } from './stack';
 
@@ -9,14 +10,20 @@ interface ListCardSkeletonProps {
   rowCount?: number;
   /** The number of following rows with only a title and a value. */
   plainRowCount?: number;
+  hasIcons?: boolean;
 }
 
-export function ListCardSkeleton({ rowCount = 3, plainRowCount = 0 }: ListCardSkeletonProps): ReactNode {
+export function ListCardSkeleton({
+  rowCount = 3,
+  plainRowCount = 0,
+  hasIcons = true,
+}: ListCardSkeletonProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <ListCard>
       {Array.from({ length: rowCount }, (_, index) => (
-        <Row key={index} gap={12} style={{ paddingVertical: 12 }}>
-          <Skeleton width={44} height={44} radius={22} />
+        <Row key={index} gap={12} style={{ minHeight: 66, paddingVertical: 12 }}>
+          {hasIcons && !isLargeText && <Skeleton width={44} height={44} radius={22} />}
           <Stack flex={1} gap={8}>
             <Skeleton width="55%" />
             <Skeleton width="80%" height={10} />

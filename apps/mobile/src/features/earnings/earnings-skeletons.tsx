@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../ui/card';
 import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { Row } from '../../ui/row';
+import { useIsNarrowScreen } from '../../ui/screen-size';
 import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
 
@@ -10,6 +11,7 @@ const BAR_HEIGHTS = [30, 44, 38, 58, 72, 28];
 const A4_ASPECT_RATIO = 210 / 297;
 
 export function SummarySkeleton({ hasChart }: { hasChart?: boolean }): ReactNode {
+  const barHeights = BAR_HEIGHTS.slice(useIsNarrowScreen() ? 1 : 0);
   return (
     <>
       <Card gap={14} style={{ padding: 19 }}>
@@ -23,9 +25,10 @@ export function SummarySkeleton({ hasChart }: { hasChart?: boolean }): ReactNode
         </Row>
         {hasChart && (
           <Row gap={10} align="flex-end">
-            {BAR_HEIGHTS.map((height) => (
-              <Stack key={height} flex={1}>
+            {barHeights.map((height) => (
+              <Stack key={height} flex={1} gap={10} align="center">
                 <Skeleton height={height} radius={10} />
+                <Skeleton width={26} height={12} />
               </Stack>
             ))}
           </Row>

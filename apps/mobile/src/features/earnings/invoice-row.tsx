@@ -20,7 +20,7 @@ export const InvoiceRow = memo(function InvoiceRow({ invoice }: { invoice: Invoi
   const isCredit = invoice.kind === 'credit';
   const isCurrentYear = invoice.issueDate.startsWith(String(getServerTime().getFullYear()));
   const issueDate = isCurrentYear ? formatDayAndMonth(invoice.issueDate) : formatCalendarDate(invoice.issueDate);
-  const hasSeparateDateLine = isLargeText || (isCredit && (isNarrowScreen || !isCurrentYear));
+  const hasSeparateDateLine = isLargeText || isCredit;
   const icon = isCredit ? Undo2 : FileText;
   const description = invoice.originalInvoiceNumber
     ? `Credit for ${preventWrapping(invoice.originalInvoiceNumber)}`

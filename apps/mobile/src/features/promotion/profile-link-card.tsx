@@ -32,7 +32,10 @@ function CardLayout({ qrCode, renderButtons, link }: CardLayoutProps): ReactNode
     <Card>
       <Row gap={12} justify="center" isWrapping={isNarrowScreen}>
         <View style={styles.qrCode}>{qrCode}</View>
-        <Stack gap={10} style={[styles.buttons, isNarrowScreen && styles.fullWidth, isButtonRow && styles.buttonRow]}>
+        <Stack
+          gap={isButtonRow ? 4 : 10}
+          style={[styles.buttons, isNarrowScreen && styles.fullWidth, isButtonRow && styles.buttonRow]}
+        >
           {renderButtons(isButtonRow)}
         </Stack>
       </Row>
@@ -59,13 +62,13 @@ export function ProfileLinkCard({ promotion: { handle, profileUrl, qrCodeUrl } }
           <Button
             key={label}
             {...buttonProps}
-            label={isButtonRow ? label : `${label} QR`}
+            label={`${label} QR`}
             icon={isButtonRow ? undefined : icon}
             variant="secondary"
             isDisabled={buttonProps.isDisabled || failure.hasFailed}
             isCompact
             flex={isButtonRow ? 1 : undefined}
-            style={{ paddingHorizontal: 12 }}
+            style={{ paddingHorizontal: isButtonRow ? 4 : 12 }}
           />
         ))
       }

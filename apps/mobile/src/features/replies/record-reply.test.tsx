@@ -201,7 +201,7 @@ describe('an unsent recording', () => {
   test('is kept when the Creator closes the screen offline', async () => {
     const { request } = await openPreview();
     network.goOffline();
-    await screen.findByText("Your recording is saved. Send it when you're online.");
+    await screen.findByText(/^Send it from your Inbox by .* to earn \$50\.$/);
 
     await pressButton('Close');
 
@@ -215,7 +215,8 @@ describe('an unsent recording', () => {
 
     network.goOffline();
 
-    expect(await screen.findByRole('button', { name: 'Send reply', disabled: true })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Save for later' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Send reply' })).toBeNull();
   });
 });
 

@@ -45,7 +45,7 @@ export function OutcomeSummary({ request, avatarSize = 88 }: { request: PaidRequ
         </Text>
       </Stack>
       <Row justify="center" isWrapping>
-        <StatusBadge status={request.status} />
+        <StatusBadge status={request.status} isDetail />
         {deadline && (
           <ExpiryBadge
             expiresAt={deadline}

@@ -60,11 +60,12 @@ function describeRefund(request: PaidRequest, reason: RefundReason): OutcomesByR
     ? 'This creator has deleted their account, and'
     : `${causes.seeker}, so`;
   const amount = formatAmount(request.fee);
+  const replyNote = request.reply ? ' They can no longer watch your reply.' : '';
   return {
     seeker: { title: titles.seeker, message: `${seekerCause} ${action} your ${amount} in full.` },
     creator: {
       title: titles.creator,
-      message: `${causes.creator}, so ${action} ${request.seeker.displayName}'s ${amount} in full.`,
+      message: `${causes.creator}, so ${action} ${request.seeker.displayName}'s ${amount} in full.${replyNote}`,
     },
   };
 }

@@ -5,7 +5,7 @@ import { LargeHeader } from '../../ui/large-header';
 import { ListCardSkeleton } from '../../ui/list-card-skeleton';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
-import { useIsLargeText } from '../../ui/screen-size';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/screen-size';
 import { Skeleton } from '../../ui/skeleton';
 import { useAvailabilityQuery } from './availability-queries';
 import { AvailabilitySection } from './availability-section';
@@ -37,10 +37,11 @@ export function SettingsScreen(): ReactNode {
 }
 
 function SettingsSkeleton(): ReactNode {
+  const hasIcons = !useIsNarrowScreen();
   return (
     <>
-      <ListCardSkeleton rowCount={1} plainRowCount={2} />
-      <ListCardSkeleton rowCount={1} plainRowCount={1} />
+      <ListCardSkeleton hasIcons={hasIcons} rowCount={1} plainRowCount={2} />
+      <ListCardSkeleton hasIcons={hasIcons} rowCount={1} plainRowCount={1} />
       <Skeleton width="50%" height={24} />
       <ListCardSkeleton rowCount={0} plainRowCount={7} />
     </>

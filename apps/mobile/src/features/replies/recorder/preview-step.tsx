@@ -9,6 +9,8 @@ import { useIsOffline } from '../../../api/connection';
 import { useDeviceServices } from '../../../device/device-services';
 import type { LocalFile } from '../../../device/files';
 import type { VideoHandle } from '../../../device/player';
+import { formatWeekdayDateTime } from '../../../format/dates';
+import { useStackNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
 import { ButtonRow } from '../../../ui/button-row';
 import { Notice } from '../../../ui/notice';
@@ -33,6 +35,8 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
   const { VideoView } = useDeviceServices().player;
   const uploadManager = useUploadManager();
   const requestConfirmation = useConfirmation();
+  const navigation = useStackNavigation();
+  const deadlinePhrase = request.expiresAt ? ` by ${formatWeekdayDateTime(request.expiresAt)}` : '';
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const isLargeText = useIsLargeText();
@@ -83,19 +87,27 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
       )}
       <ButtonRow>
         <Button label="Re-take" variant="secondary" flex={1} onPress={() => void confirmRetake()} />
-        <Button
-          label={isLargeText ? 'Send' : 'Send reply'}
-          aria-label="Send reply"
-          icon={Send}
-          flex={1.7}
-          hasHaptic
-          isDisabled={isOffline}
-          onPress={() => uploadManager.sendDraft(request.id)}
-        />
+        {isOffline ? (
+          <Button
+            label={isLargeText ? 'Save' : 'Save for later'}
+            aria-label="Save for later"
+            flex={1.7}
+            onPress={navigation.goBack}
+          />
+        ) : (
+          <Button
+            label={isLargeText ? 'Send' : 'Send reply'}
+            aria-label="Send reply"
+            icon={Send}
+            flex={1.7}
+            hasHaptic
+            onPress={() => uploadManager.sendDraft(request.id)}
+          />
+        )}
       </ButtonRow>
       <Text variant="caption" color="textSecondary" align="center">
         {isOffline
-          ? "Your recording is saved. Send it when you're online."
+          ? `Send it from your Inbox${deadlinePhrase} to earn ${formatPrice(request.fee)}.`
           : `You earn ${formatPrice(request.fee)} when your reply is delivered.`}
       </Text>
     </RecorderLayout>
