@@ -68,7 +68,11 @@ describe('Earnings', () => {
 
     await pressButton(/Payouts/);
 
-    expect(await screen.findByText(/to your account ending in 678\./)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(
+        'Our team sends each payout to your account ending in 678. There is no fixed payout date.',
+      ),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -198,12 +198,12 @@ describe('an unsent recording', () => {
     await waitFor(async () => expect(await files.listDrafts()).toEqual([]));
   });
 
-  test('is kept when the Creator closes the screen offline', async () => {
+  test.each(['Close', 'Save for later'])('is kept when the Creator taps %s offline', async (buttonName) => {
     const { request } = await openPreview();
     network.goOffline();
     await screen.findByText(/^Send it from your Inbox by .* to earn \$50\.$/);
 
-    await pressButton('Close');
+    await pressButton(buttonName);
 
     await waitFor(() => expect(screen.queryByRole('heading', { name: 'Preview' })).toBeNull());
     openUrl(`/requests/${request.id}/record`);

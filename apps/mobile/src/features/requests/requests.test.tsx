@@ -126,10 +126,15 @@ describe('Request Detail', () => {
     expect(screen.queryByRole('button', { name: 'Cancel call' })).toBeNull();
   });
 
-  test('the Seeker keeps a call by paying with another card', async () => {
-    const { seeker, request } = await createCall({ card: 'decline_after_first', callStart: '2027-01-31T00:00:00Z' });
+  async function createCallWithDeclinedRenewal() {
+    const call = await createCall({ card: 'decline_after_first', callStart: '2027-01-31T00:00:00Z' });
     await api.setClock('2027-01-29T01:00:00Z');
     await api.runJobs();
+    return call;
+  }
+
+  test('the Seeker keeps a call by paying with another card', async () => {
+    const { seeker, request } = await createCallWithDeclinedRenewal();
     await api.addCard(seeker, 'approve');
     await openRequestDetail(seeker, request);
 
@@ -143,9 +148,7 @@ describe('Request Detail', () => {
   });
 
   test('the card picker marks a replacement card that was declined', async () => {
-    const { seeker, request } = await createCall({ card: 'decline_after_first', callStart: '2027-01-31T00:00:00Z' });
-    await api.setClock('2027-01-29T01:00:00Z');
-    await api.runJobs();
+    const { seeker, request } = await createCallWithDeclinedRenewal();
     await api.addCard(seeker, 'decline');
     await openRequestDetail(seeker, request);
     await pressButton('Use another card · $150');
@@ -159,9 +162,7 @@ describe('Request Detail', () => {
   });
 
   test('the card picker marks the card whose renewal was declined', async () => {
-    const { seeker, request } = await createCall({ card: 'decline_after_first', callStart: '2027-01-31T00:00:00Z' });
-    await api.setClock('2027-01-29T01:00:00Z');
-    await api.runJobs();
+    const { seeker, request } = await createCallWithDeclinedRenewal();
     await openRequestDetail(seeker, request);
 
     await pressButton('Use another card · $150');

@@ -9,7 +9,6 @@ import { useIsOffline } from '../../../api/connection';
 import { useDeviceServices } from '../../../device/device-services';
 import type { LocalFile } from '../../../device/files';
 import type { VideoHandle } from '../../../device/player';
-import { formatWeekdayDateTime } from '../../../format/dates';
 import { useStackNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
 import { ButtonRow } from '../../../ui/button-row';
@@ -24,6 +23,7 @@ import { usePlayback } from '../player/use-playback';
 import { useRecordingGuard } from '../use-recording-guard';
 import { useUploadManager } from '../use-reply-upload';
 import { RecorderLayout } from './recorder-layout';
+import { describeReplyDeadline } from './reply-deadline';
 
 const RETAKE_CONFIRMATION = {
   title: 'Record it again?',
@@ -36,7 +36,6 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
   const uploadManager = useUploadManager();
   const requestConfirmation = useConfirmation();
   const navigation = useStackNavigation();
-  const deadlinePhrase = request.expiresAt ? ` by ${formatWeekdayDateTime(request.expiresAt)}` : '';
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const isLargeText = useIsLargeText();
@@ -107,7 +106,7 @@ export function PreviewStep({ request, file }: { request: PaidRequest; file: Loc
       </ButtonRow>
       <Text variant="caption" color="textSecondary" align="center">
         {isOffline
-          ? `Send it from your Inbox${deadlinePhrase} to earn ${formatPrice(request.fee)}.`
+          ? `Send it from your Inbox ${describeReplyDeadline(request)}.`
           : `You earn ${formatPrice(request.fee)} when your reply is delivered.`}
       </Text>
     </RecorderLayout>

@@ -1,4 +1,3 @@
-import { formatPrice } from '@reach/contracts/money';
 import type { PaidRequest } from '@reach/contracts/requests';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -6,7 +5,6 @@ import Send from 'lucide-react-native/icons/send';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
-import { formatWeekdayDateTime } from '../../../format/dates';
 import { shortenName } from '../../../format/names';
 import { useStackNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
@@ -21,6 +19,7 @@ import { UploadStatus } from '../upload-status';
 import { useNextDm } from '../use-next-dm';
 import { NextDmCard } from './next-dm-card';
 import { RecorderFrame } from './recorder-frame';
+import { describeReplyDeadline } from './reply-deadline';
 
 const SENT_TITLE = 'Reply sent';
 
@@ -67,9 +66,6 @@ function SendingMessage({ request, uploadStatus }: SendingStepProps): ReactNode 
 function FailedStep({ request }: { request: PaidRequest }): ReactNode {
   const navigation = useStackNavigation();
   const title = `Your reply to ${shortenName(request.seeker.displayName)} wasn't\u00a0sent`;
-  const deadlineSentence = request.expiresAt
-    ? ` Send it by ${formatWeekdayDateTime(request.expiresAt)} to earn ${formatPrice(request.fee)}.`
-    : '';
   const buttons = useUploadFailureButtons(request.id);
   useAnnouncement(title);
   const footer = (
@@ -88,7 +84,7 @@ function FailedStep({ request }: { request: PaidRequest }): ReactNode {
         icon={CloudOff}
         tone="danger"
         title={title}
-        message={UPLOAD_FAILURE_MESSAGE + deadlineSentence}
+        message={`${UPLOAD_FAILURE_MESSAGE} Send it ${describeReplyDeadline(request)}.`}
       />
     </RecorderFrame>
   );
